@@ -1,0 +1,76 @@
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+// A layer may import only from itself and from the layers below it.
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['hooks'],
+  ['stores', 'services'],
+  [
+    'activities',
+    'activityPlayer',
+    'audio',
+    'curriculum',
+    'entitlements',
+    'parentLock',
+    'profiles',
+    'progress',
+    'storage',
+    'tracing',
+  ],
+  ['components'],
+  ['data', 'geometry', 'theme', 'types', 'utils'],
+].map((directories) => directories.map((directory) => `./src/${directory}`));
+
+const layerZones = LAYERS.slice(1).map((target, index) => ({
+  target,
+  from: LAYERS.slice(0, index + 1).flat(),
+  message: 'Imports point one way: navigation, screens, hooks, stores, domains, components, data.',
+}));
+
+module.exports = defineConfig([
+  { ignores: ['dist', '**/.expo', '.cache', 'functions/lib', 'test-results'] },
+  expoConfig,
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // tsc covers these rules, which parse every imported package.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['index.ts', 'src/**/*.{ts,tsx}', 'functions/src/**/*.ts'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      'no-restricted-globals': [
+        'error',
+        '__DEV__',
+        'window',
+        'document',
+        'navigator',
+        'localStorage',
+        'location',
+      ],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...layerZones,
+            {
+              target: ['./index.ts', './src', './functions/src'],
+              from: ['./dev', './functions/dev', './scripts', './test', './e2e'],
+              message: 'Production code must not import development or test code.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+]);

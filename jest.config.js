@@ -1,0 +1,27 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+
+function createPlatformProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ['<rootDir>/src', '<rootDir>/dev'],
+    testMatch: ['**/*.test.tsx'],
+    setupFiles: ['<rootDir>/test/setupNativeMocks.js'],
+    moduleNameMapper,
+  };
+}
+
+// *.test.ts covers pure modules in Node; *.test.tsx runs under both phone presets.
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts', '<rootDir>/test'],
+      testMatch: ['**/*.test.ts'],
+      moduleNameMapper,
+    },
+    createPlatformProject('android'),
+    createPlatformProject('ios'),
+  ],
+};

@@ -1,0 +1,10 @@
+import type { Subject, SubjectId } from '@/types/catalog';
+
+export const SUBJECTS: Record<SubjectId, Subject> = {
+  baca: { id: 'baca', titleId: 'Baca', order: 1 },
+  tulis: { id: 'tulis', titleId: 'Tulis', order: 2 },
+  hitung: { id: 'hitung', titleId: 'Hitung', order: 3 },
+  pola: { id: 'pola', titleId: 'Pola & Logika', order: 4 },
+  permainan: { id: 'permainan', titleId: 'Permainan', order: 5 },
+  kelas1: { id: 'kelas1', titleId: 'Kelas 1', order: 6 },
+};

@@ -1,0 +1,22 @@
+export type ClipKind = 'letterSound' | 'letterName' | 'syllable' | 'number' | 'word' | 'line';
+
+/** One bundled narrator clip. Its audio key is derived from `clipKind` and `text`. */
+export interface Clip {
+  clipKind: ClipKind;
+  text: string;
+}
+
+/** Clips that play back to back. */
+export type Utterance = readonly Clip[];
+
+export type SoundEffectId = 'tap' | 'pop' | 'correct' | 'retry' | 'star' | 'fanfare';
+
+export interface Narrator {
+  /**
+   * Cancels the current utterance and plays `utterance`. Always settles: `true` at its end, also
+   * when a clip is missing or reports no finish event, and `false` when cancelled.
+   */
+  playUtterance(utterance: Utterance): Promise<boolean>;
+  cancelUtterance(): void;
+  playEffect(effectId: SoundEffectId): void;
+}
