@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from '@/App';
+import { devServices } from './devServices';
 
-registerRootComponent(() => createElement(App));
+registerRootComponent(() => createElement(App, { services: devServices }));

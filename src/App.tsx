@@ -1,18 +1,49 @@
 import { Lexend_500Medium } from '@expo-google-fonts/lexend/500Medium';
 import { Lexend_700Bold } from '@expo-google-fonts/lexend/700Bold';
 import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { AppText } from '@/components/AppText';
-import { Picture } from '@/components/Picture';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from 'react-error-boundary';
+import { ServicesContext } from '@/hooks/useServices';
+import { useStoreHydration } from '@/hooks/useStoreHydration';
+import { StoresContext } from '@/hooks/useStores';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { RecoveryScreen } from '@/screens/system/RecoveryScreen';
+import { StorageNoticeScreen } from '@/screens/system/StorageNoticeScreen';
+import type { Services } from '@/types/services';
 
-export function App() {
-  useFonts({ Lexend_500Medium, Lexend_700Bold });
+void SplashScreen.preventAutoHideAsync();
+
+export function App({ services }: { services: Services }) {
+  const [areFontsLoaded, fontError] = useFonts({ Lexend_500Medium, Lexend_700Bold });
+  const { stores, failure, isLoading, retryHydration } = useStoreHydration(services);
+  // After a font error the app runs with the system font.
+  const isReady = (areFontsLoaded || fontError !== null) && Boolean(stores ?? failure);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <AppText variant="display">Kunang</AppText>
-        <Picture pictureKey="ui_star" size={96} />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="dark" />
+        {isReady && failure && (
+          <StorageNoticeScreen failure={failure} isRetrying={isLoading} onRetry={retryHydration} />
+        )}
+        {isReady && stores && (
+          <ServicesContext value={services}>
+            <StoresContext value={stores}>
+              {/* The stores are outside the boundary, so a render error loses no progress. */}
+              <ErrorBoundary FallbackComponent={RecoveryScreen}>
+                <RootNavigator />
+              </ErrorBoundary>
+            </StoresContext>
+          </ServicesContext>
+        )}
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

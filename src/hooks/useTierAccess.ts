@@ -1,0 +1,10 @@
+import { useStore } from 'zustand';
+import { canAccessTier, type Tier } from '@/entitlements/canAccessTier';
+import { useCurrentTime } from './useCurrentTime';
+import { useStores } from './useStores';
+
+export function useTierAccess(): (tier: Tier) => boolean {
+  const entitlements = useStore(useStores().entitlements, (state) => state.entitlements);
+  const now = useCurrentTime();
+  return (tier) => canAccessTier(tier, entitlements, now);
+}

@@ -1,0 +1,56 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useActiveProfile } from '@/hooks/useActiveProfile';
+import { useStores } from '@/hooks/useStores';
+import { ChildNameScreen } from '@/screens/parent/ChildNameScreen';
+import { ParentGate } from '@/screens/parent/ParentGate';
+import { ParentLockScreen } from '@/screens/parent/ParentLockScreen';
+import { colors } from '@/theme/tokens';
+import type { ParentRouteParams, RootStackParamList } from '@/types/navigation';
+import { loadDeferredScreens } from './createDeferredScreen';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+// Declare a screen of deferredScreens.ts here, as createDeferredScreen((screens) => screens.Name).
+
+const PARENT_ROUTES: Record<keyof ParentRouteParams, true> = { ChildName: true };
+
+/** Leaves the first screen time to draw its pictures. */
+const PRELOAD_DELAY_MS = 300;
+
+function schedulePreload() {
+  // A screen that needs the module loads it again and reports the failure.
+  setTimeout(() => loadDeferredScreens().catch(() => {}), PRELOAD_DELAY_MS);
+}
+
+export function RootNavigator() {
+  const { parentLock } = useStores();
+  const hasName = useActiveProfile().name !== '';
+  return (
+    <NavigationContainer
+      initialState={{ routes: [{ name: hasName ? 'ChildHome' : 'Welcome' }] }}
+      documentTitle={{ enabled: false }}
+      onReady={schedulePreload}
+    >
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          // On iOS, a drag or a stroke near the edge would otherwise close the screen.
+          gestureEnabled: false,
+          contentStyle: { backgroundColor: colors.childPage },
+        }}
+        screenListeners={({ route }) => ({
+          focus() {
+            if (!(route.name in PARENT_ROUTES)) parentLock.getState().endUnlock();
+          },
+        })}
+        screenLayout={({ route, children }) =>
+          route.name in PARENT_ROUTES ? <ParentGate>{children}</ParentGate> : children
+        }
+      >
+        <Stack.Screen name="ParentLock" component={ParentLockScreen} />
+        <Stack.Screen name="ChildName" component={ChildNameScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,73 @@
+import type { AttemptResult } from '@/types/attempt';
+import type { Unit } from '@/types/catalog';
+import { addConfusions } from './confusions';
+import { addDailyTotals } from './dailyTotals';
+import { getLocalDay } from './localDay';
+import type { Attempt, Progress } from './progressDocument';
+import { addSkillPractice } from './skills';
+import { calculateStars, getActivityStars } from './stars';
+import { advanceStreak } from './streak';
+
+const MAX_ATTEMPT_COUNT = 200;
+
+type AttemptUnit = Pick<Unit, 'subjectId' | 'skillIds'>;
+
+/** Applies every effect of an attempt that ended at `now`, so that one write stores them all. */
+export function applyAttempt(
+  progress: Progress,
+  result: AttemptResult,
+  unit: AttemptUnit,
+  now: number,
+): { progress: Progress; attempt: Attempt } {
+  const today = getLocalDay(now);
+  const attempt = createAttempt((progress.attempts.at(-1)?.id ?? 0) + 1, result, now);
+  return {
+    attempt,
+    progress: {
+      ...(attempt.completed ? applyCompletion(progress, attempt, unit, today) : progress),
+      confusions: addConfusions(progress.confusions, result.confusions, today),
+      dailyTotals: addDailyTotals(progress.dailyTotals, today, unit.subjectId, [
+        toNonNegativeInteger(result.activeMs / 1000),
+        attempt.stars,
+        attempt.completed ? 1 : 0,
+      ]),
+      attempts: [...progress.attempts, attempt].slice(-MAX_ATTEMPT_COUNT),
+    },
+  };
+}
+
+function createAttempt(id: number, result: AttemptResult, now: number): Attempt {
+  const wrong = toNonNegativeInteger(result.wrong);
+  return {
+    id,
+    activityId: result.activityId,
+    startedAt: toNonNegativeInteger(result.startedAt),
+    endedAt: now,
+    correct: toNonNegativeInteger(result.correct),
+    wrong,
+    stars: result.completed ? calculateStars(wrong) : 0,
+    completed: result.completed,
+  };
+}
+
+function applyCompletion(
+  progress: Progress,
+  attempt: Attempt,
+  unit: AttemptUnit,
+  today: number,
+): Progress {
+  const previousStars = getActivityStars(progress, attempt.activityId);
+  const bestStars = attempt.stars > previousStars ? attempt.stars : previousStars;
+  return {
+    ...progress,
+    starCount: progress.starCount + attempt.stars,
+    streak: advanceStreak(progress.streak, today),
+    activities: { ...progress.activities, [attempt.activityId]: [bestStars, today] },
+    skills: addSkillPractice(progress.skills, unit.skillIds, attempt, today),
+  };
+}
+
+/** JSON stores NaN and Infinity as null, which would invalidate the document and its backup. */
+function toNonNegativeInteger(value: number): number {
+  return Number.isFinite(value) ? Math.max(0, Math.round(value)) : 0;
+}

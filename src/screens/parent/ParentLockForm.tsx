@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Picture } from '@/components/Picture';
+import { useStores } from '@/hooks/useStores';
+import { MAX_FAILURE_COUNT } from '@/parentLock/cooldown';
+import { MAX_ANSWER_LENGTH } from '@/parentLock/lockPrompt';
+import { NumberPad } from '@/parentLock/NumberPad';
+import { colors, radii, spacing } from '@/theme/tokens';
+import { ParentFormPage } from './ParentFormPage';
+
+const FACTOR_WORDS = ['tiga', 'empat', 'lima', 'enam', 'tujuh', 'delapan', 'sembilan'];
+
+interface ParentLockFormProps {
+  onBack: () => void;
+  onUnlock?: () => void;
+}
+
+export function ParentLockForm({ onBack, onUnlock }: ParentLockFormProps) {
+  const { prompt, failureCount, cooldownSeconds, submitAnswer } = useStore(useStores().parentLock);
+  const [digits, setDigits] = useState('');
+  const hasCooldown = cooldownSeconds > 0;
+
+  function submitDigits() {
+    setDigits('');
+    if (submitAnswer(Number(digits))) onUnlock?.();
+  }
+
+  return (
+    <ParentFormPage title="Khusus orang tua" onBack={onBack} testID="parent-lock">
+      <Card>
+        <View style={styles.instructionRow}>
+          <Picture pictureKey="gembok" size={44} />
+          <AppText
+            variant="body"
+            aria-live="polite"
+            style={[styles.instruction, failureCount > 0 && styles.error]}
+            testID="parent-lock-message"
+          >
+            {getInstruction(failureCount)}
+          </AppText>
+        </View>
+        <AppText variant="title" style={styles.centered} testID="parent-lock-prompt">
+          {prompt.map((factor) => FACTOR_WORDS[factor - 3]).join(' kali ')}
+        </AppText>
+        <View style={styles.answerField}>
+          {hasCooldown ? (
+            <AppText
+              variant="section"
+              accessibilityRole="timer"
+              style={styles.centered}
+              testID="parent-lock-cooldown"
+            >
+              Coba lagi dalam {cooldownSeconds} detik
+            </AppText>
+          ) : (
+            <AppText
+              variant={digits ? 'title' : 'body'}
+              aria-live="polite"
+              testID="parent-lock-answer"
+            >
+              {digits || 'Jawaban'}
+            </AppText>
+          )}
+        </View>
+      </Card>
+      <NumberPad
+        disabled={hasCooldown}
+        hasInput={digits !== ''}
+        onDigit={(digit) => setDigits((typed) => (typed + digit).slice(0, MAX_ANSWER_LENGTH))}
+        onDelete={() => setDigits((typed) => typed.slice(0, -1))}
+        onSubmit={submitDigits}
+      />
+    </ParentFormPage>
+  );
+}
+
+function getInstruction(failureCount: number): string {
+  if (failureCount === 0) return 'Ayah atau Bunda, ketik hasil perkalian ini.';
+  if (failureCount >= MAX_FAILURE_COUNT) return 'Tiga jawaban belum tepat. Tunggu sebentar, ya.';
+  return `Belum tepat. Coba soal baru ini (sisa ${MAX_FAILURE_COUNT - failureCount} kesempatan).`;
+}
+
+const styles = StyleSheet.create({
+  instructionRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  instruction: { flex: 1 },
+  error: { color: colors.danger },
+  centered: { textAlign: 'center' },
+  answerField: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 52,
+    borderRadius: radii.answer,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+});

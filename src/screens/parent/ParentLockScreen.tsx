@@ -1,0 +1,14 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ScreenProps } from '@/types/navigation';
+import { ParentLockForm } from './ParentLockForm';
+
+export function ParentLockScreen({ route }: ScreenProps<'ParentLock'>) {
+  const navigation = useNavigation();
+  const destination = route.params?.destination ?? 'ChildName';
+  return (
+    <ParentLockForm
+      onBack={() => navigation.goBack()}
+      onUnlock={() => navigation.dispatch(StackActions.replace(destination))}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { File, Paths } from 'expo-file-system';
+import type { FileStorage } from '@/types/services';
+
+function getFiles(path: string) {
+  return {
+    targetFile: new File(Paths.document, path),
+    temporaryFile: new File(Paths.document, `${path}.tmp`),
+  };
+}
+
+export const nativeFileStorage: FileStorage = {
+  async readText(path) {
+    const { targetFile, temporaryFile } = getFiles(path);
+    // move() deletes its target before renaming, so a crash can leave only the temporary file.
+    const file = [targetFile, temporaryFile].find((candidate) => candidate.exists);
+    return file ? file.text() : null;
+  },
+
+  async writeText(path, text) {
+    const { targetFile, temporaryFile } = getFiles(path);
+    temporaryFile.create({ intermediates: true, overwrite: true });
+    temporaryFile.write(text);
+    await temporaryFile.move(targetFile, { overwrite: true });
+  },
+
+  async deleteFile(path) {
+    const { targetFile, temporaryFile } = getFiles(path);
+    for (const file of [temporaryFile, targetFile]) if (file.exists) file.delete();
+  },
+};

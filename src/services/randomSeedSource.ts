@@ -1,0 +1,5 @@
+import type { SeedSource } from '@/types/services';
+
+export const randomSeedSource: SeedSource = {
+  createSeed: () => Math.floor(Math.random() * 2 ** 32),
+};

@@ -1,0 +1,3 @@
+import type { Clock } from '@/types/services';
+
+export const systemClock: Clock = { getTime: () => Date.now() };

@@ -1,0 +1,40 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { DocumentDefinition } from './documentFormat';
+import {
+  loadPersistedDocument,
+  type PersistedDocument,
+  type StorageServices,
+} from './persistedDocument';
+import { createWriteQueue, type WriteQueue } from './writeQueue';
+
+export interface DocumentStorage {
+  status: StoreApi<{ hasFailingWrite: boolean }>;
+  /** Call it once per document: two instances would not serialize their writes. */
+  openDocument<Value>(definition: DocumentDefinition<Value>): Promise<PersistedDocument<Value>>;
+  /** Runs every pending write now. Resolves to whether nothing is left unsaved. */
+  flushWrites(): Promise<boolean>;
+}
+
+export function createDocumentStorage(services: StorageServices): DocumentStorage {
+  const status = createStore(() => ({ hasFailingWrite: false }));
+  const writeQueues: WriteQueue[] = [];
+  const failingNames = new Set<string>();
+
+  return {
+    status,
+    async openDocument(definition) {
+      const writeQueue = createWriteQueue((isFailing) => {
+        if (isFailing) failingNames.add(definition.name);
+        else failingNames.delete(definition.name);
+        status.setState({ hasFailingWrite: failingNames.size > 0 });
+      });
+      const persistedDocument = await loadPersistedDocument(definition, services, writeQueue);
+      writeQueues.push(writeQueue);
+      return persistedDocument;
+    },
+    async flushWrites() {
+      const results = await Promise.all(writeQueues.map((queue) => queue.flushWrites()));
+      return results.every(Boolean);
+    },
+  };
+}
