@@ -1,0 +1,40 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+
+const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
+
+/** Mono samples from -1 to 1. */
+export interface Signal {
+  samples: Float32Array;
+  sampleRate: number;
+}
+
+function getRawFormat(sampleRate: number): string[] {
+  return ['-f', 'f32le', '-ar', String(sampleRate), '-ac', '1'];
+}
+
+async function runFfmpeg(ffmpegArguments: string[], input?: Float32Array): Promise<Buffer> {
+  const execution = promisify(execFile)('ffmpeg', ['-v', 'error', '-y', ...ffmpegArguments], {
+    encoding: 'buffer',
+    maxBuffer: MAX_OUTPUT_BYTES,
+  });
+  // A broken pipe means that ffmpeg exited, which rejects `execution` with the cause.
+  execution.child.stdin?.on('error', () => undefined);
+  execution.child.stdin?.end(
+    input && Buffer.from(input.buffer, input.byteOffset, input.byteLength),
+  );
+  return (await execution).stdout;
+}
+
+/** Writes `signal` in the format of `filePath`'s extension. Equal input gives equal bytes. */
+export async function encodeAudioFile(
+  { samples, sampleRate }: Signal,
+  filePath: string,
+  codecArguments: string[] = [],
+): Promise<void> {
+  const bitExactFlags = ['-fflags', '+bitexact', '-flags:a', '+bitexact'];
+  await runFfmpeg(
+    [...getRawFormat(sampleRate), '-i', '-', ...codecArguments, ...bitExactFlags, filePath],
+    samples,
+  );
+}
