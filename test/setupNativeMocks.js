@@ -1,6 +1,7 @@
 /* global jest */
 require('react-native-gesture-handler/jestSetup');
 
+jest.mock('expo-audio', () => require('./expoAudioMock'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock(
   'react-native-safe-area-context',

@@ -20,3 +20,12 @@ export interface Narrator {
   cancelUtterance(): void;
   playEffect(effectId: SoundEffectId): void;
 }
+
+export interface NarrationStatus {
+  /** The text of the latest utterance. It outlasts the audio, and is empty after a cancellation. */
+  caption: string;
+  /** The device volume or the narrator volume is 0. */
+  isMuted: boolean;
+  /** A clip is missing or failed, and no later utterance has been audible. */
+  isAudioMissing: boolean;
+}
