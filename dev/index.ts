@@ -1,8 +1,6 @@
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
-import { App } from '@/App';
 import { installBrowserAudioHandling } from './browserAudio';
-import { devServices } from './devServices';
+import { DevApp } from './DevApp';
 
 installBrowserAudioHandling();
-registerRootComponent(() => createElement(App, { services: devServices }));
+registerRootComponent(DevApp);

@@ -1,10 +1,15 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import type { FileStorage } from '@/types/services';
+
+/** Libraries also write to the document directory, so the app's files have their own. */
+export function getRootDirectory(): Directory {
+  return new Directory(Paths.document, 'kunang');
+}
 
 function getFiles(path: string) {
   return {
-    targetFile: new File(Paths.document, path),
-    temporaryFile: new File(Paths.document, `${path}.tmp`),
+    targetFile: new File(getRootDirectory(), path),
+    temporaryFile: new File(getRootDirectory(), `${path}.tmp`),
   };
 }
 
