@@ -1,0 +1,43 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { defineConfig } from '@playwright/test';
+
+/** An already running app. Without it, the tests serve dist/web on `E2E_PORT`. */
+const E2E_BASE_URL = process.env.E2E_BASE_URL;
+const E2E_PORT = process.env.E2E_PORT ?? '8181';
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** `undefined` selects the browser that `npx playwright install chromium` downloads. */
+function findChromiumPath(): string | undefined {
+  return (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) => CHROMIUM_COMMANDS.map((command) => path.join(directory, command)))
+    .find((candidatePath) => existsSync(candidatePath));
+}
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: E2E_BASE_URL ?? `http://127.0.0.1:${E2E_PORT}`,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'id-ID',
+    timezoneId: 'Asia/Jakarta',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromiumPath() },
+  },
+  webServer: E2E_BASE_URL
+    ? undefined
+    : {
+        command: `serve dist/web --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${E2E_PORT}`,
+        url: `http://127.0.0.1:${E2E_PORT}`,
+        env: { NO_UPDATE_CHECK: '1' },
+      },
+});
