@@ -1,4 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createAudioController, type AudioController } from '@/audio/createAudioController';
+import { getActiveProfile } from '@/profiles/profileList';
 import { createDocumentStorage, type DocumentStorage } from '@/storage/documentStorage';
 import type { Services } from '@/types/services';
 import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
@@ -13,6 +15,7 @@ export interface Stores {
   progress: ProgressStore;
   entitlements: EntitlementStore;
   parentLock: ParentLockStore;
+  audio: AudioController;
 }
 
 /** Resolves to hydrated stores. Rejects if a document cannot be read or has a newer schema. */
@@ -26,12 +29,17 @@ export async function createStores(services: Services): Promise<Stores> {
   const { activeProfileId } = profiles.getState().profileList;
   const progress = await createProgressStore(storage, services.clock, activeProfileId);
 
+  const audio = createAudioController(services.volumeMonitor);
+  audio.setSettings(getActiveProfile(profiles.getState().profileList));
+  profiles.subscribe(({ profileList }) => audio.setSettings(getActiveProfile(profileList)));
+
   const lifecycle = createStore(() => ({ isForeground: true }));
   lifecycle.subscribe(({ isForeground }) => {
+    audio.setForeground(isForeground);
     if (!isForeground) parentLock.getState().endUnlock();
     // The system may end a backgrounded app, and a returning parent may have freed storage.
     void storage.flushWrites();
   });
 
-  return { storage, lifecycle, profiles, progress, entitlements, parentLock };
+  return { storage, lifecycle, profiles, progress, entitlements, parentLock, audio };
 }

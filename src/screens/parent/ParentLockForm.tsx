@@ -4,14 +4,13 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Picture } from '@/components/Picture';
+import { spellNumber } from '@/data/numberWords';
 import { useStores } from '@/hooks/useStores';
 import { MAX_FAILURE_COUNT } from '@/parentLock/cooldown';
 import { MAX_ANSWER_LENGTH } from '@/parentLock/lockPrompt';
 import { NumberPad } from '@/parentLock/NumberPad';
 import { colors, radii, spacing } from '@/theme/tokens';
 import { ParentFormPage } from './ParentFormPage';
-
-const FACTOR_WORDS = ['tiga', 'empat', 'lima', 'enam', 'tujuh', 'delapan', 'sembilan'];
 
 interface ParentLockFormProps {
   onBack: () => void;
@@ -43,7 +42,7 @@ export function ParentLockForm({ onBack, onUnlock }: ParentLockFormProps) {
           </AppText>
         </View>
         <AppText variant="title" style={styles.centered} testID="parent-lock-prompt">
-          {prompt.map((factor) => FACTOR_WORDS[factor - 3]).join(' kali ')}
+          {prompt.map((factor) => spellNumber(factor)).join(' kali ')}
         </AppText>
         <View style={styles.answerField}>
           {hasCooldown ? (
