@@ -15,13 +15,13 @@ const EMOJI_PATTERN = /[\u2300-\u23FF\u2600-\u27BF\u2B00-\u2BFF\uD83C-\uD83E]|\u
 export function parseChildName(input: string): NameResult {
   const text = input
     .replace(INVISIBLE_PATTERN, '')
-    .normalize('NFC')
     .replace(/[‘’ʼʻ`´]/g, "'")
     .replace(/[\u2010-\u2015]/g, '-')
     .replace(/\s+/g, ' ')
     .trim();
-  const error = findNameError(text);
-  return error ? { error } : { name: normalizeCase(text) };
+  const name = normalizeCase(text).normalize('NFC');
+  const error = findNameError(name);
+  return error ? { error } : { name };
 }
 
 function findNameError(text: string): NameError | undefined {
@@ -50,9 +50,9 @@ export function removeAccents(text: string): string {
   return text.normalize('NFD').replace(/[\u0300-\u036F]/g, '');
 }
 
-/** Mixed case is deliberate and is kept; a name typed in one case gets initial capitals. */
+/** Keyboards capitalize the first letter, so only mixed case after it is deliberate and is kept. */
 function normalizeCase(text: string): string {
-  const lowercaseText = text.toLowerCase();
-  if (text !== lowercaseText && text !== text.toUpperCase()) return text;
-  return lowercaseText.replace(/(^|[ .-])'?[^ '.-]/g, (wordStart) => wordStart.toUpperCase());
+  const suffix = text.slice(1);
+  if (suffix !== suffix.toLowerCase() && suffix !== suffix.toUpperCase()) return text;
+  return text.toLowerCase().replace(/(^|[ .-])'?[^ '.-]/g, (wordStart) => wordStart.toUpperCase());
 }

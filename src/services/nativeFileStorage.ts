@@ -23,6 +23,8 @@ export const nativeFileStorage: FileStorage = {
 
   async writeText(path, text) {
     const { targetFile, temporaryFile } = getFiles(path);
+    // The only copy must not be overwritten. move() changes its receiver's URI, hence the new File.
+    if (!targetFile.exists && temporaryFile.exists) await new File(temporaryFile).move(targetFile);
     temporaryFile.create({ intermediates: true, overwrite: true });
     temporaryFile.write(text);
     await temporaryFile.move(targetFile, { overwrite: true });

@@ -13,6 +13,8 @@ export interface DocumentStorage {
   openDocument<Value>(definition: DocumentDefinition<Value>): Promise<PersistedDocument<Value>>;
   /** Runs every pending write now. Resolves to whether nothing is left unsaved. */
   flushWrites(): Promise<boolean>;
+  /** Ends all writing, so that no late retry overwrites what another instance has saved. */
+  closeDocuments(): void;
 }
 
 export function createDocumentStorage(services: StorageServices): DocumentStorage {
@@ -22,19 +24,21 @@ export function createDocumentStorage(services: StorageServices): DocumentStorag
 
   return {
     status,
-    async openDocument(definition) {
+    openDocument(definition) {
       const writeQueue = createWriteQueue((isFailing) => {
         if (isFailing) failingNames.add(definition.name);
         else failingNames.delete(definition.name);
         status.setState({ hasFailingWrite: failingNames.size > 0 });
       });
-      const persistedDocument = await loadPersistedDocument(definition, services, writeQueue);
       writeQueues.push(writeQueue);
-      return persistedDocument;
+      return loadPersistedDocument(definition, services, writeQueue);
     },
     async flushWrites() {
       const results = await Promise.all(writeQueues.map((queue) => queue.flushWrites()));
       return results.every(Boolean);
+    },
+    closeDocuments() {
+      for (const queue of writeQueues) queue.closeQueue();
     },
   };
 }

@@ -10,6 +10,8 @@ export interface WriteQueue {
   enqueueWrite(write: Write): void;
   /** Runs the pending write without its retry delay. Resolves to whether nothing is left unsaved. */
   flushWrites(): Promise<boolean>;
+  /** Drops the pending write and every later one. */
+  closeQueue(): void;
 }
 
 /** Runs one write at a time, and retries a failed one with exponential backoff until it succeeds. */
@@ -18,10 +20,11 @@ export function createWriteQueue(onStatusChange: (isFailing: boolean) => void): 
   let activeRun: Promise<boolean> | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
+  let isClosed = false;
 
   async function runPendingWrites(): Promise<boolean> {
     try {
-      while (pendingWrite) {
+      while (pendingWrite && !isClosed) {
         const write = pendingWrite;
         await write();
         if (pendingWrite === write) pendingWrite = undefined;
@@ -50,5 +53,8 @@ export function createWriteQueue(onStatusChange: (isFailing: boolean) => void): 
       void flushWrites();
     },
     flushWrites,
+    closeQueue() {
+      isClosed = true;
+    },
   };
 }

@@ -1,33 +1,18 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createAudioController, type AudioController } from '@/audio/createAudioController';
 import { getActiveProfile } from '@/profiles/profileList';
-import { createDocumentStorage, type DocumentStorage } from '@/storage/documentStorage';
 import type { Services } from '@/types/services';
-import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
-import { createParentLockStore, type ParentLockStore } from './parentLockStore';
-import { createProfileStore, type ProfileStore } from './profileStore';
-import { createProgressStore, type ProgressStore } from './progressStore';
+import { createPersistedStores, type PersistedStores } from './createPersistedStores';
 
-export interface Stores {
-  storage: DocumentStorage;
+export interface Stores extends PersistedStores {
   lifecycle: StoreApi<{ isForeground: boolean }>;
-  profiles: ProfileStore;
-  progress: ProgressStore;
-  entitlements: EntitlementStore;
-  parentLock: ParentLockStore;
   audio: AudioController;
 }
 
-/** Resolves to hydrated stores. Rejects if a document cannot be read or has a newer schema. */
+/** Resolves to hydrated stores, connected to each other. */
 export async function createStores(services: Services): Promise<Stores> {
-  const storage = createDocumentStorage(services);
-  const [profiles, entitlements, parentLock] = await Promise.all([
-    createProfileStore(storage, services.clock),
-    createEntitlementStore(storage),
-    createParentLockStore(storage, services),
-  ]);
-  const { activeProfileId } = profiles.getState().profileList;
-  const progress = await createProgressStore(storage, services.clock, activeProfileId);
+  const persistedStores = await createPersistedStores(services);
+  const { storage, profiles, parentLock } = persistedStores;
 
   const audio = createAudioController(services.volumeMonitor);
   audio.setSettings(getActiveProfile(profiles.getState().profileList));
@@ -35,11 +20,11 @@ export async function createStores(services: Services): Promise<Stores> {
 
   const lifecycle = createStore(() => ({ isForeground: true }));
   lifecycle.subscribe(({ isForeground }) => {
-    audio.setForeground(isForeground);
     if (!isForeground) parentLock.getState().endUnlock();
     // The system may end a backgrounded app, and a returning parent may have freed storage.
     void storage.flushWrites();
+    audio.setForeground(isForeground);
   });
 
-  return { storage, lifecycle, profiles, progress, entitlements, parentLock, audio };
+  return { ...persistedStores, lifecycle, audio };
 }
