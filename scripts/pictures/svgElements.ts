@@ -1,0 +1,87 @@
+/** String builders for SVG elements. Colors may carry an alpha channel, as in `#FFFFFF80`. */
+
+export function drawCircle(x: number, y: number, radius: number, fill: string): string {
+  return `<circle cx="${x}" cy="${y}" r="${radius}" fill="${fill}"/>`;
+}
+
+export function drawEllipse(
+  x: number,
+  y: number,
+  radiusX: number,
+  radiusY: number,
+  fill: string,
+): string {
+  return `<ellipse cx="${x}" cy="${y}" rx="${radiusX}" ry="${radiusY}" fill="${fill}"/>`;
+}
+
+export function drawRect(
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+  fill: string,
+  radius = 0,
+): string {
+  return `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${radius}" fill="${fill}"/>`;
+}
+
+export function drawPath(pathData: string, fill: string): string {
+  return `<path d="${pathData}" fill="${fill}"/>`;
+}
+
+export function drawStroke(pathData: string, color: string, width: number, fill = 'none'): string {
+  return `<path d="${pathData}" fill="${fill}" stroke="${color}" stroke-width="${width}" stroke-linecap="round" stroke-linejoin="round"/>`;
+}
+
+/** A filled path, grown by `radius` so that its corners are round. */
+export function drawRoundedPath(pathData: string, fill: string, radius: number): string {
+  return drawStroke(pathData, fill, radius * 2, fill);
+}
+
+export interface Placement {
+  x?: number;
+  y?: number;
+  scale?: number;
+  /** Clockwise, in degrees. */
+  rotation?: number;
+  isMirrored?: boolean;
+  opacity?: number;
+}
+
+/** Mirrors, scales and rotates `elements` about their origin, then moves that origin to `x`, `y`. */
+export function drawGroup(placement: Placement, ...elements: string[]): string {
+  const { x = 0, y = 0, scale = 1, rotation = 0, isMirrored, opacity = 1 } = placement;
+  const transform = `translate(${x} ${y}) rotate(${rotation}) scale(${isMirrored ? -scale : scale} ${scale})`;
+  return `<g transform="${transform}" opacity="${opacity}">${elements.join('')}</g>`;
+}
+
+/** Draws `elements` only inside the shape `clipElement`. */
+export function drawClipped(id: string, clipElement: string, ...elements: string[]): string {
+  return `<clipPath id="${id}">${clipElement}</clipPath><g clip-path="url(#${id})">${elements.join('')}</g>`;
+}
+
+function createStops(stopColors: string[]): string {
+  return stopColors
+    .map((color, index) => {
+      return `<stop offset="${index / (stopColors.length - 1)}" stop-color="${color}"/>`;
+    })
+    .join('');
+}
+
+/** Evenly spaced `stopColors` from top to bottom; fill a shape with `url(#id)`. */
+export function defineVerticalGradient(id: string, ...stopColors: string[]): string {
+  return `<linearGradient id="${id}" x2="0" y2="1">${createStops(stopColors)}</linearGradient>`;
+}
+
+/** Evenly spaced `stopColors` from the center outwards; fill a shape with `url(#id)`. */
+export function defineRadialGradient(id: string, ...stopColors: string[]): string {
+  return `<radialGradient id="${id}">${createStops(stopColors)}</radialGradient>`;
+}
+
+/** A four-pointed glint. */
+export function drawSparkle(x: number, y: number, radius: number, fill: string): string {
+  return drawGroup(
+    { x, y, scale: radius / 10 },
+    drawRoundedPath('M0-10Q1.5-1.5 10 0Q1.5 1.5 0 10Q-1.5 1.5-10 0Q-1.5-1.5 0-10Z', fill, 0.8),
+  );
+}

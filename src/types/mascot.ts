@@ -1,0 +1,2 @@
+/** `point` points to the viewer's right. */
+export type MascotPose = 'idle' | 'wave' | 'point' | 'cheer' | 'think' | 'encourage' | 'sleep';
