@@ -5,6 +5,7 @@ import { useStores } from '@/hooks/useStores';
 import { ChildNameScreen } from '@/screens/parent/ChildNameScreen';
 import { ParentGate } from '@/screens/parent/ParentGate';
 import { ParentLockScreen } from '@/screens/parent/ParentLockScreen';
+import { StorageWarning } from '@/screens/system/StorageWarning';
 import { colors } from '@/theme/tokens';
 import type { ParentRouteParams, RootStackParamList } from '@/types/navigation';
 import { loadDeferredScreens } from './createDeferredScreen';
@@ -18,19 +19,21 @@ const PARENT_ROUTES: Record<keyof ParentRouteParams, true> = { ChildName: true }
 /** Leaves the first screen time to draw its pictures. */
 const PRELOAD_DELAY_MS = 300;
 
-function schedulePreload() {
-  // A screen that needs the module loads it again and reports the failure.
-  setTimeout(() => loadDeferredScreens().catch(() => {}), PRELOAD_DELAY_MS);
-}
-
 export function RootNavigator() {
-  const { parentLock } = useStores();
+  const { parentLock, audio } = useStores();
   const hasName = useActiveProfile().name !== '';
+
+  function finishStartup() {
+    audio.startMusic();
+    // A screen that needs the module loads it again and reports the failure.
+    loadDeferredScreens().catch(() => {});
+  }
+
   return (
     <NavigationContainer
       initialState={{ routes: [{ name: hasName ? 'ChildHome' : 'Welcome' }] }}
       documentTitle={{ enabled: false }}
-      onReady={schedulePreload}
+      onReady={() => setTimeout(finishStartup, PRELOAD_DELAY_MS)}
     >
       <Stack.Navigator
         screenOptions={{
@@ -45,7 +48,14 @@ export function RootNavigator() {
           },
         })}
         screenLayout={({ route, children }) =>
-          route.name in PARENT_ROUTES ? <ParentGate>{children}</ParentGate> : children
+          route.name in PARENT_ROUTES ? (
+            <ParentGate>{children}</ParentGate>
+          ) : (
+            <>
+              {children}
+              {route.name === 'ChildHome' && <StorageWarning />}
+            </>
+          )
         }
       >
         <Stack.Screen name="ParentLock" component={ParentLockScreen} />

@@ -1,12 +1,26 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
+import { Mascot } from '@/components/Mascot';
 import { RoundButton } from '@/components/RoundButton';
 import { colors, spacing } from '@/theme/tokens';
+import type { MascotPose } from '@/types/mascot';
+
+const MASCOT_SIZE = 128;
+/** In a shorter window, the form needs all of the height. */
+const MIN_HEIGHT_WITH_MASCOT = 780;
 
 interface ParentFormPageProps {
   title: string;
+  mascotPose: MascotPose;
   onBack: () => void;
   /** The back button gets `<testID>-back`. */
   testID: string;
@@ -14,7 +28,23 @@ interface ParentFormPageProps {
 }
 
 /** A narrow, keyboard-safe page. Its back button is child-sized, since a child can get here. */
-export function ParentFormPage({ title, onBack, testID, children }: ParentFormPageProps) {
+export function ParentFormPage({
+  title,
+  mascotPose,
+  onBack,
+  testID,
+  children,
+}: ParentFormPageProps) {
+  const hasMascot = useWindowDimensions().height >= MIN_HEIGHT_WITH_MASCOT;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const viewportHeightRef = useRef(0);
+
+  /** The keyboard shrinks the viewport, and the field and its button are at the end. */
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.height < viewportHeightRef.current) scrollViewRef.current?.scrollToEnd();
+    viewportHeightRef.current = layout.height;
+  }
+
   return (
     // Android draws edge to edge and does not resize the window, so it needs the padding too.
     <KeyboardAvoidingView behavior="padding" style={styles.page} testID={testID}>
@@ -30,7 +60,13 @@ export function ParentFormPage({ title, onBack, testID, children }: ParentFormPa
             {title}
           </AppText>
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          ref={scrollViewRef}
+          onLayout={handleLayout}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {hasMascot && <Mascot pose={mascotPose} size={MASCOT_SIZE} style={styles.mascot} />}
           {children}
         </ScrollView>
       </SafeAreaView>
@@ -48,6 +84,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.small,
   },
   title: { flex: 1 },
+  mascot: { alignSelf: 'center' },
   content: {
     flexGrow: 1,
     justifyContent: 'center',

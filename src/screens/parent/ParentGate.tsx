@@ -1,15 +1,18 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { useStores } from '@/hooks/useStores';
+import { useIsParentUnlocked } from '@/hooks/useIsParentUnlocked';
+import { StorageWarning } from '@/screens/system/StorageWarning';
 import { ParentLockForm } from './ParentLockForm';
 
-/** Shows the lock in place of a parent screen, which stays mounted and so keeps its state. */
+/**
+ * Shows the lock in place of a parent screen, which stays mounted and so keeps its state.
+ * A Modal has its own window, so a screen must render it only while `useIsParentUnlocked()`.
+ */
 export function ParentGate({ children }: { children: ReactNode }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const isUnlocked = useStore(useStores().parentLock, (state) => state.isUnlocked);
+  const isUnlocked = useIsParentUnlocked();
 
   useEffect(() => {
     if (!isUnlocked) Keyboard.dismiss();
@@ -18,6 +21,7 @@ export function ParentGate({ children }: { children: ReactNode }) {
   return (
     <>
       <View style={isUnlocked ? styles.visible : styles.hidden}>{children}</View>
+      {isUnlocked && <StorageWarning />}
       {!isUnlocked && isFocused && (
         <ParentLockForm onBack={() => navigation.dispatch(StackActions.popToTop())} />
       )}

@@ -28,10 +28,15 @@ export function ParentLockForm({ onBack, onUnlock }: ParentLockFormProps) {
   }
 
   return (
-    <ParentFormPage title="Khusus orang tua" onBack={onBack} testID="parent-lock">
+    <ParentFormPage
+      title="Khusus orang tua"
+      mascotPose="think"
+      onBack={onBack}
+      testID="parent-lock"
+    >
       <Card>
         <View style={styles.instructionRow}>
-          <Picture pictureKey="gembok" size={44} />
+          <Picture pictureKey="ui_padlock" size={44} />
           <AppText
             variant="body"
             aria-live="polite"

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { Mascot } from '@/components/Mascot';
 import { colors, spacing } from '@/theme/tokens';
 
 interface NoticePageProps {
@@ -14,9 +15,11 @@ interface NoticePageProps {
 }
 
 export function NoticePage({ title, parentMessage, testID, children }: NoticePageProps) {
+  const { height } = useWindowDimensions();
   return (
     <SafeAreaView style={styles.page} testID={testID}>
       <ScrollView contentContainerStyle={styles.content}>
+        <Mascot pose="encourage" size={height / 4} />
         <AppText variant="childTitle" accessibilityRole="header" style={styles.title}>
           {title}
         </AppText>
