@@ -1,0 +1,51 @@
+import svgpath from 'svgpath';
+import type { Point } from '@/types/geometry';
+import { createRange } from '@/utils/array';
+import { interpolatePoint, resamplePolyline, type Polyline } from './polyline';
+
+const CURVE_SEGMENT_COUNT = 16;
+
+function flattenCubic(from: Point, control1: Point, control2: Point, to: Point): Point[] {
+  return createRange(0, CURVE_SEGMENT_COUNT).map((index) => {
+    const fraction = index / CURVE_SEGMENT_COUNT;
+    const middle = interpolatePoint(control1, control2, fraction);
+    return interpolatePoint(
+      interpolatePoint(interpolatePoint(from, control1, fraction), middle, fraction),
+      interpolatePoint(middle, interpolatePoint(control2, to, fraction), fraction),
+      fraction,
+    );
+  });
+}
+
+/**
+ * Samples one open subpath of lines, cubic curves and arcs at intervals of at most `maxSpacing`.
+ * The end of every segment is a sample, so corners stay exact.
+ */
+export function samplePath(pathData: string, maxSpacing: number): Point[] {
+  const samples: Point[] = [];
+  const appendSegment = (polyline: Polyline) =>
+    samples.push(...resamplePolyline(polyline, maxSpacing).slice(1));
+
+  svgpath(pathData)
+    .abs()
+    .unshort()
+    .unarc()
+    .iterate((segment, segmentIndex, x, y) => {
+      const from: Point = [x, y];
+      if (segment[0] === 'M' && segmentIndex === 0) samples.push([segment[1], segment[2]]);
+      else if (segment[0] === 'L') appendSegment([from, [segment[1], segment[2]]]);
+      else if (segment[0] === 'H') appendSegment([from, [segment[1], y]]);
+      else if (segment[0] === 'V') appendSegment([from, [x, segment[1]]]);
+      else if (segment[0] === 'C') {
+        const [, x1, y1, x2, y2, endX, endY] = segment;
+        appendSegment(flattenCubic(from, [x1, y1], [x2, y2], [endX, endY]));
+      } else throw new Error(`Unsupported command ${segment[0]} in pathData: ${pathData}`);
+    });
+  if (samples.length < 2) throw new Error(`Invalid pathData: ${pathData}`);
+  return samples;
+}
+
+/** Scales `pathData` about the origin, then translates it by `offset`. */
+export function transformPath(pathData: string, scale: number, offset: Point): string {
+  return svgpath(pathData).scale(scale).translate(offset[0], offset[1]).round(2).toString();
+}
