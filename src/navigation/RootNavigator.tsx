@@ -8,11 +8,11 @@ import { ParentLockScreen } from '@/screens/parent/ParentLockScreen';
 import { StorageWarning } from '@/screens/system/StorageWarning';
 import { colors } from '@/theme/tokens';
 import type { ParentRouteParams, RootStackParamList } from '@/types/navigation';
-import { loadDeferredScreens } from './createDeferredScreen';
+import { createDeferredScreen, loadDeferredScreens } from './createDeferredScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-// Declare a screen of deferredScreens.ts here, as createDeferredScreen((screens) => screens.Name).
+const ActivityScreen = createDeferredScreen((screens) => screens.ActivityScreen);
 
 const PARENT_ROUTES: Record<keyof ParentRouteParams, true> = { ChildName: true };
 
@@ -60,6 +60,7 @@ export function RootNavigator() {
       >
         <Stack.Screen name="ParentLock" component={ParentLockScreen} />
         <Stack.Screen name="ChildName" component={ChildNameScreen} />
+        <Stack.Screen name="Activity" component={ActivityScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,4 +1,4 @@
-import { createElement, useEffect, type ComponentType } from 'react';
+import { createElement, useEffect, type ComponentType, type FunctionComponent } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { createStore, useStore } from 'zustand';
@@ -17,7 +17,7 @@ export async function loadDeferredScreens(): Promise<void> {
 /** Unlike React.lazy, it never suspends: a preloaded screen renders in the first commit. */
 export function createDeferredScreen<Props extends object>(
   selectScreen: (screens: DeferredScreens) => ComponentType<Props>,
-): ComponentType<Props> {
+): FunctionComponent<Props> {
   return function DeferredScreen(props) {
     const screens = useDeferredScreens();
     if (screens) return createElement(selectScreen(screens), props);

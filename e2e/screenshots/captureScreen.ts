@@ -1,0 +1,9 @@
+/** Writes `dist/screenshots/<name>-<width>x<height>.png` once the pictures have loaded. */
+export async function captureScreen(page, name) {
+  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  const { width, height } = page.viewportSize();
+  await page.screenshot({
+    path: `dist/screenshots/${name}-${width}x${height}.png`,
+    animations: 'disabled',
+  });
+}

@@ -1,0 +1,70 @@
+import { accelerateNarration } from '../support/accelerateNarration';
+import { openNameScreen } from '../support/firstRun';
+import { expect, test } from '../support/fixtures';
+import { createProgress, openActivity } from '../support/openActivity';
+import { startWithProfile } from '../support/storage';
+import { captureScreen } from './captureScreen';
+
+test('first run', async ({ page }) => {
+  await page.goto('/');
+  await expect(page.getByTestId('welcome-start')).toBeVisible();
+  await captureScreen(page, 'welcome');
+  await page.getByTestId('welcome-start').tap();
+  await expect(page.getByTestId('parent-lock-prompt')).toBeVisible();
+  await captureScreen(page, 'parent-lock');
+  await openNameScreen(page);
+  await captureScreen(page, 'name');
+});
+
+for (const subjectId of ['baca', 'hitung', 'pola']) {
+  test(`home and the ${subjectId} map`, async ({ page }) => {
+    await startWithProfile(page, {
+      progress: createProgress(['baca.vowels.listen', 'baca.vowels.aiu']),
+    });
+    await captureScreen(page, 'home');
+    await page.getByTestId(`subject-tile-${subjectId}`).tap();
+    await expect(page.getByTestId('subject-map')).toBeVisible();
+    await captureScreen(page, `map-${subjectId}`);
+  });
+}
+
+test('demonstration', async ({ page }) => {
+  await openActivity(page, 'baca.vowels.listen');
+  await captureScreen(page, 'player-slide');
+  await openActivity(page, 'hitung.to-three.carrots');
+  await expect(page.getByTestId('demonstration-hand')).toBeVisible();
+  await page.waitForTimeout(700);
+  await captureScreen(page, 'player-example');
+});
+
+for (const [name, activityId] of Object.entries({
+  choice: 'baca.vowels.aiu',
+  'drag-row': 'baca.msb.build',
+  'drag-groups': 'baca.claps.sort',
+  match: 'pola.same.shadows',
+  count: 'hitung.to-five.five',
+  colour: 'pola.ab.beads',
+})) {
+  test(`player, ${name}`, async ({ page }) => {
+    await accelerateNarration(page);
+    const driver = await openActivity(page, activityId);
+    await driver.solveRound(0);
+    await driver.waitForRound(1);
+    for (const path of driver.getSolutionPaths(1).slice(0, -1))
+      await driver.touchscreen.followPath(path);
+    await page.waitForTimeout(400);
+    await captureScreen(page, `player-${name}`);
+  });
+}
+
+test('muted player and result', async ({ page }) => {
+  await accelerateNarration(page);
+  await (await openActivity(page, 'pola.same.odd')).finishActivity();
+  await captureScreen(page, 'result');
+
+  await page.goto('/?controls');
+  await page.getByTestId('dev-mute').tap();
+  const driver = await openActivity(page, 'pola.same.detail');
+  await page.getByTestId(`choice-option-${(driver.rounds[0].state.answerIndex + 1) % 4}`).tap();
+  await captureScreen(page, 'player-muted');
+});

@@ -1,0 +1,22 @@
+/** Makes clips, slides and feedback end at once. The idle timeout keeps its length. */
+export async function accelerateNarration(page) {
+  await page.addInitScript(() => {
+    const MAX_SHORTENED_DELAY_MS = 2000;
+    const originalSetTimeout = window.setTimeout;
+    window.setTimeout = (handler, delayMs = 0, ...handlerArguments) =>
+      originalSetTimeout(
+        handler,
+        delayMs <= MAX_SHORTENED_DELAY_MS ? delayMs / 25 : delayMs,
+        ...handlerArguments,
+      );
+
+    HTMLMediaElement.prototype.play = async function () {
+      if (this.loop) return;
+      originalSetTimeout(() => {
+        Object.defineProperty(this, 'ended', { value: true, configurable: true });
+        this.dispatchEvent(new Event('pause'));
+        delete this.ended;
+      });
+    };
+  });
+}

@@ -1,0 +1,43 @@
+import { expect } from '@playwright/test';
+import { getUnitOfActivity } from '@/curriculum/catalog';
+import { applyAttempt } from '@/progress/applyAttempt';
+import { EMPTY_PROGRESS } from '@/progress/progressDocument';
+import { createActivityDriver } from './activityDriver';
+import { startWithProfile } from './storage';
+
+/** Progress in which each of `activityIds` was completed at `time` without an error. */
+export function createProgress(activityIds, time = Date.now()) {
+  const result = {
+    startedAt: time,
+    activeMs: 60_000,
+    correct: 5,
+    wrong: 0,
+    completed: true,
+    confusions: [],
+  };
+  return activityIds.reduce(
+    (progress, activityId) =>
+      applyAttempt(progress, { ...result, activityId }, getUnitOfActivity(activityId), time)
+        .progress,
+    EMPTY_PROGRESS,
+  );
+}
+
+/** From Child Home, taps the subject's tile and then the unit. */
+export async function openUnit(page, { subjectId, order }) {
+  await page.getByTestId(`subject-tile-${subjectId}`).tap();
+  await expect(page.getByTestId('subject-map')).toBeVisible();
+  await page.getByTestId(`unit-${subjectId}-${order}`).tap();
+}
+
+/** Launches as a child whose next activity in its unit is `activityId`, and opens it. */
+export async function openActivity(page, activityId, profileOptions = {}) {
+  const unit = getUnitOfActivity(activityId);
+  await startWithProfile(page, {
+    progress: createProgress(unit.activityIds.slice(0, unit.activityIds.indexOf(activityId))),
+    productIds: unit.tier === 'free' ? [] : ['full', 'kelas1'],
+    ...profileOptions,
+  });
+  await openUnit(page, unit);
+  return createActivityDriver(page, activityId);
+}

@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+import baseConfig from '../playwright.config';
+import { SCREEN_SIZES } from '../scripts/screenSizes';
+
+/** Browser runs that are not part of `npm test`. */
+export default defineConfig({
+  ...baseConfig,
+  testDir: '.',
+  outputDir: '../test-results',
+  webServer: [baseConfig.webServer ?? []].flat().map((server) => ({ ...server, cwd: '..' })),
+  projects: [
+    {
+      name: 'activities',
+      testMatch: 'activities/*.play.ts',
+      use: { viewport: { width: 360, height: 640 }, contextOptions: { reducedMotion: 'reduce' } },
+    },
+    { name: 'benchmark', testMatch: 'benchmark/*.benchmark.ts', timeout: 600_000 },
+    ...SCREEN_SIZES.map((viewport) => ({
+      name: `screenshots-${viewport.width}x${viewport.height}`,
+      testMatch: 'screenshots/*.capture.ts',
+      use: { viewport, deviceScaleFactor: viewport.width < 600 ? 2 : 1 },
+    })),
+  ],
+});

@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+import { VisualView } from '@/components/visuals/VisualView';
+import { getCaption } from '@/data/narration/caption';
+import { colors, DISABLED_OPACITY, palettes } from '@/theme/tokens';
+import type { Card } from '@/types/items/item';
+import { CARD_BORDER_WIDTH, getCardContentSize, getCardDepth, getCardRadius } from './cardMetrics';
+import { TargetView, type TargetViewProps } from './TargetView';
+
+const APPEARANCE_COLORS = {
+  idle: { backgroundColor: colors.card, borderColor: colors.borderStrong },
+  selected: { backgroundColor: palettes.highlight.tint, borderColor: palettes.highlight.edge },
+  accepted: { backgroundColor: palettes.success.tint, borderColor: palettes.success.base },
+  rejected: { backgroundColor: palettes.neutral.tint, borderColor: colors.borderStrong },
+};
+
+export type CardAppearance = keyof typeof APPEARANCE_COLORS;
+
+export interface CardViewProps extends Pick<TargetViewProps, 'targetId' | 'rect' | 'status'> {
+  card: Card;
+  appearance: CardAppearance;
+  fontSize?: number;
+}
+
+export function CardView({ card, appearance, fontSize, ...targetProps }: CardViewProps) {
+  const { rect, status } = targetProps;
+  const { width, height } = getCardContentSize(rect);
+  return (
+    <TargetView
+      {...targetProps}
+      accessibilityLabel={getCaption(card.speech)}
+      style={{
+        ...APPEARANCE_COLORS[appearance],
+        ...(appearance === 'idle' && { borderColor: status.palette.base }),
+        borderRadius: getCardRadius(rect),
+        borderWidth: CARD_BORDER_WIDTH,
+        borderBottomWidth: getCardDepth(rect),
+      }}
+    >
+      <View style={{ opacity: appearance === 'rejected' ? DISABLED_OPACITY : 1 }}>
+        <VisualView visual={card.visual} width={width} height={height} maxFontSize={fontSize} />
+      </View>
+    </TargetView>
+  );
+}

@@ -1,0 +1,62 @@
+import { layOutGrid } from '@/geometry/grid';
+import { getPolygonBounds } from '@/geometry/polygon';
+import { fitRect, insetRect, splitTopBottom } from '@/geometry/rect';
+import type { Point, Rect, Size } from '@/types/geometry';
+import type { ColourItem } from '@/types/items/colour';
+import type { StageLayout, Target } from '../activityDefinition';
+import { getStageScale, splitStage } from '../board/stageRegions';
+
+export interface ColourLayout extends StageLayout {
+  panelRect: Rect;
+  pictureRect: Rect;
+  /** Each region's outline in stage pixels. */
+  regionPolygons: readonly (readonly Point[])[];
+  regionTargets: readonly Target[];
+  paletteTargets: readonly Target[];
+}
+
+export function getRegionId(regionIndex: number): string {
+  return `colour-region-${regionIndex}`;
+}
+
+export function getSwatchId(paletteIndex: number): string {
+  return `colour-swatch-${paletteIndex}`;
+}
+
+export function layOutColourStage(item: ColourItem, stageSize: Size): ColourLayout {
+  const scale = getStageScale(stageSize);
+  const { stimulusRect, boardRect } = splitStage(item, stageSize, 0.24);
+  const [panelRect, paletteRect] = splitTopBottom(boardRect, boardRect.height * 0.7, 14 * scale);
+  const pictureRect = fitRect(item.backdrop, insetRect(panelRect, 8 * scale));
+  const pictureScale = pictureRect.width / item.backdrop.width;
+
+  const regionPolygons = item.regions.map(({ polygon }) =>
+    polygon.map(([x, y]): Point => [
+      pictureRect.x + x * pictureScale,
+      pictureRect.y + y * pictureScale,
+    ]),
+  );
+  const regionTargets = regionPolygons.map((polygon, index): Target => ({
+    id: getRegionId(index),
+    rect: getPolygonBounds(polygon),
+    role: 'destination',
+  }));
+  const paletteTargets = layOutGrid(item.palette.length, paletteRect, {
+    gap: 10 * scale,
+    maxCellHeight: 96 * scale,
+  }).map((rect, index): Target => ({ id: getSwatchId(index), rect, role: 'draggable' }));
+
+  const targets = [
+    ...regionTargets.filter((_, index) => !item.regions[index]?.givenColorId),
+    ...paletteTargets,
+  ];
+  return {
+    stimulusRect,
+    panelRect,
+    pictureRect,
+    regionPolygons,
+    regionTargets,
+    paletteTargets,
+    targets,
+  };
+}

@@ -1,0 +1,22 @@
+import { CONTENT_COLORS, type ColorId } from '@/data/colors';
+import { createWordClip } from '@/data/narration/clips';
+import type { Card } from '@/types/items/item';
+
+export function createCrayonCard(colorId: ColorId): Card {
+  const { name, fill, edge } = CONTENT_COLORS[colorId];
+  return {
+    value: colorId,
+    speech: [createWordClip(name)],
+    visual: {
+      kind: 'drawing',
+      width: 100,
+      height: 100,
+      paths: [
+        { d: 'M19 59L6 88Q5 95 12 94L41 81Z', fill, stroke: edge },
+        { d: 'M15 53L61 7Q65 3 69 7L93 31Q97 35 93 39L47 85Z', fill, stroke: edge },
+        { d: 'M24 44L56 76M53 15L85 47', stroke: edge, strokeWidth: 4 },
+        { d: 'M38 41L51 28', stroke: 'rgba(255, 255, 255, 0.6)', strokeWidth: 5 },
+      ],
+    },
+  };
+}

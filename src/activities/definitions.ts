@@ -1,0 +1,27 @@
+import type { ActivityType } from '@/types/activity';
+import type { ActivityDefinition } from './activityDefinition';
+import { choiceDefinition, type ChoiceModel } from './choice/choiceDefinition';
+import { colourDefinition, type ColourModel } from './colour/colourDefinition';
+import { countDefinition, type CountModel } from './count/countDefinition';
+import { dragDefinition, type DragModel } from './drag/dragDefinition';
+import { matchDefinition, type MatchModel } from './match/matchDefinition';
+
+export interface ModelByType {
+  choice: ChoiceModel;
+  colour: ColourModel;
+  count: CountModel;
+  drag: DragModel;
+  match: MatchModel;
+}
+
+const DEFINITIONS: { [Type in ActivityType]: ActivityDefinition<ModelByType[Type]> } = {
+  choice: choiceDefinition,
+  colour: colourDefinition,
+  count: countDefinition,
+  drag: dragDefinition,
+  match: matchDefinition,
+};
+
+export function getDefinition(type: ActivityType): ActivityDefinition {
+  return DEFINITIONS[type];
+}

@@ -1,0 +1,56 @@
+import { layOutGrid } from '@/geometry/grid';
+import { splitTopBottom } from '@/geometry/rect';
+import type { Rect, Size } from '@/types/geometry';
+import type { DragItem } from '@/types/items/drag';
+import { getElement } from '@/utils/array';
+import type { StageLayout, Target } from '../activityDefinition';
+import { getMaxAspectRatio, getStageScale, splitStage } from '../board/stageRegions';
+import { getSlotId, getTileId, isTilePlaced, type DragState } from './dragState';
+import { layOutGroupSlots, layOutRowSlots, type SlotArrangement } from './slotLayout';
+
+/** Square tiles that fit on one row of the tray. */
+const TRAY_ROW_CAPACITY = 4.5;
+
+export interface DragLayout extends StageLayout, SlotArrangement {
+  /** Where each tile is now: in the tray or in its slot. */
+  tileRects: readonly Rect[];
+}
+
+export function layOutDragStage(item: DragItem, state: DragState, stageSize: Size): DragLayout {
+  const scale = getStageScale(stageSize);
+  const aspectRatio = getMaxAspectRatio(state.tiles);
+  const hasOneTrayRow = state.tiles.length * aspectRatio <= TRAY_ROW_CAPACITY;
+  const { stimulusRect, boardRect } = splitStage(item, stageSize, hasOneTrayRow ? 0.38 : 0.28);
+
+  const slotFraction = (item.variant === 'groups' ? 0.64 : 0.5) - (hasOneTrayRow ? 0 : 0.08);
+  const [slotsRect, trayRect] = splitTopBottom(
+    boardRect,
+    boardRect.height * slotFraction,
+    14 * scale,
+  );
+  const arrangement =
+    item.variant === 'row'
+      ? layOutRowSlots(item, slotsRect, scale)
+      : layOutGroupSlots(item, slotsRect, scale);
+
+  const tileRects = layOutGrid(state.tiles.length, trayRect, {
+    gap: 10 * scale,
+    aspectRatio,
+    maxCellHeight: 104 * scale,
+    maxStretch: 1.4,
+  });
+  const targets = tileRects
+    .map((rect, index): Target => ({ id: getTileId(index), rect, role: 'draggable' }))
+    .filter((_, index) => !isTilePlaced(state, index));
+
+  arrangement.slots.forEach((slot, slotIndex) => {
+    const tileIndexes = getElement(state.slots, slotIndex);
+    tileIndexes.forEach((tileIndex, position) => {
+      tileRects[tileIndex] = getElement(slot.tileRects, position);
+    });
+    if (item.variant === 'groups' || tileIndexes.length === 0) {
+      targets.push({ id: getSlotId(slotIndex), rect: slot.rect, role: 'destination' });
+    }
+  });
+  return { ...arrangement, stimulusRect, tileRects, targets };
+}

@@ -1,0 +1,78 @@
+import { fitGrid, layOutCells, layOutGrid } from '@/geometry/grid';
+import { insetRect, splitTopBottom } from '@/geometry/rect';
+import { getAspectRatio } from '@/geometry/visualSize';
+import type { Rect } from '@/types/geometry';
+import type { GroupsDragItem, RowDragItem } from '@/types/items/drag';
+import type { Visual } from '@/types/visual';
+import { getElement } from '@/utils/array';
+import { getMaxAspectRatio } from '../board/stageRegions';
+
+/** A row wraps only when one line would make its cells lower than this. */
+const MIN_CELL_HEIGHT = 36;
+
+export interface SlotArrangement {
+  panelRects: readonly Rect[];
+  /** The given cells of a row, or the labels of groups. */
+  fixedVisuals: readonly { visual: Visual; rect: Rect }[];
+  /** `rect` accepts drops; `tileRects` is where the slot's tiles come to rest, in order. */
+  slots: readonly { rect: Rect; tileRects: readonly Rect[] }[];
+}
+
+export function layOutRowSlots(item: RowDragItem, bounds: Rect, scale: number): SlotArrangement {
+  const cellCount = item.cells.length;
+  const visuals = [...item.cells, ...item.tiles.map((tile) => tile.visual)];
+  const aspectRatio = Math.max(...visuals.map((visual) => (visual ? getAspectRatio(visual) : 1)));
+  const innerRect = insetRect(bounds, 10 * scale);
+  const gap = (item.hasSkewer ? 2 : 6) * scale;
+  const maxCellHeight = Math.min(innerRect.height, 110 * scale);
+
+  const oneLineHeight = (innerRect.width - gap * (cellCount - 1)) / cellCount / aspectRatio;
+  const height = Math.min(oneLineHeight, maxCellHeight);
+  const grid =
+    oneLineHeight >= MIN_CELL_HEIGHT
+      ? { columnCount: cellCount, cellSize: { width: height * aspectRatio, height }, gap }
+      : fitGrid(cellCount, innerRect, { gap, aspectRatio, maxCellHeight });
+  const cellRects = layOutCells(cellCount, grid, innerRect);
+
+  return {
+    panelRects: [bounds],
+    fixedVisuals: item.cells.flatMap((visual, index) =>
+      visual ? [{ visual, rect: getElement(cellRects, index) }] : [],
+    ),
+    slots: cellRects
+      .filter((_, index) => !item.cells[index])
+      .map((rect) => ({ rect, tileRects: [rect] })),
+  };
+}
+
+export function layOutGroupSlots(
+  item: GroupsDragItem,
+  bounds: Rect,
+  scale: number,
+): SlotArrangement {
+  // Equal capacity keeps a group's size from revealing how many tiles belong in it.
+  const capacity = Math.max(...item.groups.map((group) => group.expectedValues.length));
+  const panelRects = layOutGrid(item.groups.length, bounds, {
+    gap: 10 * scale,
+    aspectRatio: 0.55,
+    maxStretch: capacity === 1 ? 1.25 : 2,
+  });
+  const panels = panelRects.map((rect) => {
+    const innerRect = insetRect(rect, 8 * scale);
+    const labelHeight = innerRect.height * (capacity === 1 ? 0.56 : 0.38);
+    const [labelRect, contentRect] = splitTopBottom(innerRect, labelHeight, 6 * scale);
+    const tileRects = layOutGrid(capacity, contentRect, {
+      gap: 4 * scale,
+      aspectRatio: getMaxAspectRatio(item.tiles),
+    });
+    return { rect, labelRect, tileRects };
+  });
+  return {
+    panelRects,
+    fixedVisuals: item.groups.map(({ label }, index) => ({
+      visual: label.visual,
+      rect: getElement(panels, index).labelRect,
+    })),
+    slots: panels,
+  };
+}

@@ -1,0 +1,156 @@
+import { useEffect, useReducer, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Mascot } from '@/components/Mascot';
+import { getRectStyle } from '@/components/rectStyle';
+import { RoundButton } from '@/components/RoundButton';
+import { getCaption } from '@/data/narration/caption';
+import { createRect, fitRect } from '@/geometry/rect';
+import { getAspectRatio } from '@/geometry/visualSize';
+import { palettes, spacing, type Palette } from '@/theme/tokens';
+import type { Activity } from '@/types/activity';
+import type { Narrator } from '@/types/narration';
+import { getElement } from '@/utils/array';
+import { createRandom } from '@/utils/random';
+import { createRounds } from './createRounds';
+import { layOutPlayer } from './playerLayout';
+import { createPlayerState, reducePlayer, type PlayerEvent } from './playerReducer';
+import {
+  getItemCount,
+  getPromptCues,
+  getRound,
+  isAcceptingInput,
+  type PlayerState,
+} from './playerState';
+import { ProgressDots } from './ProgressDots';
+import { RoundStage } from './RoundStage';
+import { useAttemptReport, type AttemptReportOptions } from './useAttemptReport';
+import { useStepPlayback } from './useStepPlayback';
+import { VisualPanel } from './VisualPanel';
+
+const MAX_SLIDE_ASPECT_RATIO = 1.3;
+
+interface ActivityPlayerProps extends AttemptReportOptions {
+  activity: Activity;
+  seed: number;
+  hasDemonstration: boolean;
+  palette: Palette;
+  narrator: Narrator;
+  /** Draws the speech bubble beside the mascot. */
+  renderCaption: (instruction: string) => ReactNode;
+  /** Called after the last item's feedback. */
+  onFinish: () => void;
+  onExit: () => void;
+}
+
+function getMascotPose(state: PlayerState) {
+  if (state.feedback?.outcome === 'solved') return 'cheer';
+  if (state.feedback?.outcome === 'wrong') return 'encourage';
+  if (state.isIdlePromptPlaying) return 'think';
+  return state.phase === 'slides' || getRound(state).isExample ? 'point' : 'idle';
+}
+
+export function ActivityPlayer(props: ActivityPlayerProps) {
+  const { activity, seed, hasDemonstration, palette, narrator, isForeground, onFinish } = props;
+  const [state, dispatch] = useReducer(reducePlayer, seed, () =>
+    createPlayerState(activity.type, createRounds(activity, createRandom(seed), hasDemonstration)),
+  );
+  const recordInteraction = useAttemptReport(activity.id, state, props);
+  const namedTargetId = useStepPlayback(isForeground ? state.step : null, narrator, dispatch);
+  const { headerRect, stageRect, footerRect } = layOutPlayer(
+    useWindowDimensions(),
+    useSafeAreaInsets(),
+  );
+
+  useEffect(() => {
+    if (state.phase === 'finished') onFinish();
+  }, [state.phase, onFinish]);
+
+  function handleInput(event: PlayerEvent) {
+    recordInteraction();
+    dispatch(event);
+  }
+
+  const { roundIndex, slideIndex } = state;
+  const round = getRound(state);
+  const slide = state.phase === 'slides' ? round.slides[slideIndex] : undefined;
+  const instruction = getCaption(getElement(getPromptCues(state), 0).speech);
+
+  return (
+    <View testID="activity-player" style={styles.player}>
+      <View style={[styles.bar, getRectStyle(headerRect)]}>
+        <RoundButton
+          testID="activity-exit"
+          icon="back"
+          accessibilityLabel="Kembali"
+          onPress={props.onExit}
+        />
+        <ProgressDots
+          itemCount={getItemCount(state)}
+          solvedCount={state.correctCount}
+          dotSize={headerRect.height * 0.32}
+          palette={palette}
+        />
+        <RoundButton
+          testID="replay-button"
+          icon="speaker"
+          palette={palette}
+          accessibilityLabel="Dengarkan lagi"
+          onPress={() => handleInput({ type: 'replayRequested' })}
+        />
+      </View>
+
+      <View style={[styles.bar, getRectStyle(footerRect)]}>
+        <Mascot pose={getMascotPose(state)} size={footerRect.height} />
+        <View style={styles.caption}>{props.renderCaption(instruction)}</View>
+        {(slide || round.isExample) && (
+          <RoundButton
+            testID="skip-button"
+            icon="next"
+            palette={palettes.highlight}
+            accessibilityLabel="Lanjut"
+            onPress={() => handleInput({ type: 'skipRequested' })}
+          />
+        )}
+      </View>
+
+      <View
+        testID={slide || round.isExample ? 'activity-demonstration' : 'activity-stage'}
+        aria-busy={!isAcceptingInput(state)}
+        style={getRectStyle(stageRect)}
+      >
+        {slide ? (
+          <VisualPanel
+            key={`${roundIndex}-${slideIndex}`}
+            visual={slide.visual}
+            rect={fitRect(
+              { width: Math.min(getAspectRatio(slide.visual), MAX_SLIDE_ASPECT_RATIO), height: 1 },
+              createRect(stageRect),
+            )}
+          />
+        ) : (
+          <RoundStage
+            key={roundIndex}
+            playerState={state}
+            stageSize={stageRect}
+            palette={palette}
+            namedTargetId={namedTargetId}
+            onAction={(action) => handleInput({ type: 'acted', roundIndex, action })}
+            onTouch={(speech) => handleInput({ type: 'touched', speech })}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  player: { flex: 1, overflow: 'hidden' },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.small,
+  },
+  caption: { flex: 1 },
+});

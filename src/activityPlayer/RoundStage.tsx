@@ -1,0 +1,68 @@
+import { useSharedValue } from 'react-native-reanimated';
+import { ActivityView } from '@/activities/ActivityView';
+import type { ActivityViewProps, PointerDrag } from '@/activities/activityViewProps';
+import { getStageScale } from '@/activities/board/stageRegions';
+import { getDefinition } from '@/activities/definitions';
+import type { Palette } from '@/theme/tokens';
+import type { Size } from '@/types/geometry';
+import { Hand } from './Hand';
+import { getRound, isHandVisible, type PlayerState } from './playerState';
+import { TargetRing } from './TargetRing';
+import { VisualPanel } from './VisualPanel';
+
+interface RoundStageProps extends Pick<ActivityViewProps, 'onAction' | 'onTouch'> {
+  playerState: PlayerState;
+  stageSize: Size;
+  palette: Palette;
+  namedTargetId?: string;
+}
+
+/** One item: its stimulus, its type's view, and the hints that the player draws over them. */
+export function RoundStage(props: RoundStageProps) {
+  const { playerState, stageSize, palette, namedTargetId, onAction, onTouch } = props;
+  const { type, phase, feedback, isIdlePromptPlaying, replayCount } = playerState;
+  const { item, state, isExample } = getRound(playerState);
+  const definition = getDefinition(type);
+  const layout = definition.layOutStage(item, state, stageSize);
+  const handDrag = useSharedValue<PointerDrag | null>(null);
+
+  const solvedStimulus = feedback?.outcome === 'solved' ? item.solvedStimulus : undefined;
+  const stimulus = solvedStimulus ?? item.stimulus;
+  const handPath = isHandVisible(playerState)
+    ? definition.getPointerPath(layout, definition.getNextAction(item, state))
+    : null;
+
+  return (
+    <>
+      {stimulus && layout.stimulusRect && (
+        <VisualPanel
+          key={solvedStimulus ? phase : replayCount}
+          visual={stimulus}
+          rect={layout.stimulusRect}
+        />
+      )}
+      <ActivityView
+        type={type}
+        item={item}
+        state={state}
+        layout={layout}
+        status={{ palette, feedback, isExample, handDrag }}
+        onAction={onAction}
+        onTouch={onTouch}
+      />
+      {layout.targets
+        .filter(({ id }) => (namedTargetId ? id === namedTargetId : isIdlePromptPlaying))
+        .map(({ id, rect }) => (
+          <TargetRing key={id} rect={rect} isPulsing={!namedTargetId} />
+        ))}
+      {handPath && (
+        <Hand
+          key={handPath.join()}
+          path={handPath}
+          size={84 * getStageScale(stageSize)}
+          handDrag={isExample ? handDrag : undefined}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import type { Cue, Grade } from '@/activities/activityDefinition';
+import { getDefinition } from '@/activities/definitions';
+import type { ActivityType } from '@/types/activity';
+import type { Confusion } from '@/types/attempt';
+import type { SoundEffectId } from '@/types/narration';
+import { getElement } from '@/utils/array';
+import type { Round } from './createRounds';
+
+/** What to play next. It ends when both its cues and `minDurationMs` have. */
+export interface Step {
+  cues: readonly Cue[];
+  minDurationMs: number;
+  effectId?: SoundEffectId;
+}
+
+export interface PlayerState {
+  type: ActivityType;
+  rounds: readonly Round[];
+  roundIndex: number;
+  /** Answers are accepted during `prompt` and `awaitingInput`. */
+  phase: 'slides' | 'prompt' | 'awaitingInput' | 'feedback' | 'finished';
+  slideIndex: number;
+  step: Step | null;
+  feedback: Pick<Grade, 'outcome' | 'targetId'> | null;
+  /** Errors since the last right step. */
+  errorCount: number;
+  /** Right steps in this round. */
+  stepCount: number;
+  idlePromptCount: number;
+  isIdlePromptPlaying: boolean;
+  /** Restarts the stimulus's transitions when it changes. */
+  replayCount: number;
+  correctCount: number;
+  wrongCount: number;
+  confusions: readonly Confusion[];
+}
+
+const ERRORS_BEFORE_ANSWER = 2;
+
+export function getRound(state: PlayerState): Round {
+  return getElement(state.rounds, state.roundIndex);
+}
+
+export function getPromptCues(state: PlayerState): Cue[] {
+  const round = getRound(state);
+  const cues = getDefinition(state.type).getPromptCues?.(round.item, round.state);
+  return cues ?? [{ speech: round.item.prompt }];
+}
+
+export function getItemCount(state: PlayerState): number {
+  return state.rounds.filter((round) => !round.isExample).length;
+}
+
+export function isCompleted(state: PlayerState): boolean {
+  return state.correctCount === getItemCount(state);
+}
+
+export function isAcceptingInput({ phase }: PlayerState): boolean {
+  return phase === 'prompt' || phase === 'awaitingInput';
+}
+
+export function isAnswerRevealed(state: PlayerState): boolean {
+  return state.errorCount >= ERRORS_BEFORE_ANSWER;
+}
+
+export function isHandVisible(state: PlayerState): boolean {
+  return getRound(state).isExample
+    ? state.phase === 'awaitingInput'
+    : isAcceptingInput(state) && isAnswerRevealed(state);
+}

@@ -1,0 +1,70 @@
+import type { ActivityContent } from '@/types/activity';
+import { createRange } from '@/utils/array';
+import type { Random } from '@/utils/random';
+import { createQuantityCard, getWordPicture } from '../../shared/cards';
+import { createPicture } from '../../shared/visuals';
+import type { UnitDefinition } from '../../unitDefinition';
+import {
+  createCountItem,
+  createNumeralSlide,
+  createTotalClip,
+  createTotalQuestion,
+  type Countable,
+} from '../builders/counting';
+import {
+  buildFingerChoice,
+  buildQuantityMatch,
+  buildSpokenNumeralChoice,
+} from '../builders/numerals';
+
+const COUNTS = [1, 2, 3, 4, 5];
+const FRUITS = ['apel', 'jeruk', 'mangga'];
+
+function createFruit(noun: string): Countable {
+  return { noun, classifier: 'buah', visual: getWordPicture(noun), backgroundKey: 'field_mat' };
+}
+
+/** Introduces `newNumerals`, then counts up to the largest of them. */
+function buildFruitCount(noun: string, newNumerals: number[], random: Random): ActivityContent {
+  const maxCount = Math.max(...newNumerals);
+  return {
+    type: 'count',
+    thumbnail: createQuantityCard(getWordPicture(noun), maxCount, maxCount).visual,
+    introduction: newNumerals.map((count) => createNumeralSlide(createFruit(noun), count)),
+    items: FRUITS.flatMap((fruit) =>
+      createRange(maxCount - 3, maxCount).map((count) => ({
+        ...createCountItem(createFruit(fruit), count, fruit === noun ? 'rows' : 'scattered'),
+        question: createTotalQuestion(count, maxCount, random),
+      })),
+    ),
+  };
+}
+
+export const UP_TO_FIVE: UnitDefinition = {
+  slug: 'to-five',
+  titleId: 'Sampai Lima',
+  tier: 'free',
+  skillIds: ['cardinality', 'numeral-recognition'],
+  thumbnail: createPicture('fingers_5'),
+  homeIdea:
+    'Letakkan satu sampai lima buah di meja. Minta anak menghitungnya, lalu menunjukkan jumlah yang sama dengan jari.',
+  activities: {
+    four: (random) => buildFruitCount('apel', [1, 2, 3, 4], random),
+    five: (random) => buildFruitCount('jeruk', [4, 5], random),
+    fingers: buildFingerChoice,
+    numerals: (random) => buildSpokenNumeralChoice(COUNTS, random),
+    match: (random) => buildQuantityMatch(COUNTS, FRUITS.map(getWordPicture), random),
+    review: (random) => ({
+      type: 'choice',
+      thumbnail: createQuantityCard(getWordPicture('mangga'), 3, 3).visual,
+      items: FRUITS.map(createFruit).flatMap((fruit) =>
+        COUNTS.map((count) => ({
+          ...createTotalQuestion(count, 5, random),
+          topic: String(count),
+          stimulus: createQuantityCard(fruit.visual, count, 5).visual,
+          explanation: [createTotalClip(fruit, count)],
+        })),
+      ),
+    }),
+  },
+};

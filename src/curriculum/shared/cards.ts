@@ -1,0 +1,35 @@
+import { createNumberClip, createWordClip } from '@/data/narration/clips';
+import { PICTURE_KEYS } from '@/data/pictureKeys.generated';
+import type { Card } from '@/types/items/item';
+import type { PictureVisual, Visual } from '@/types/visual';
+import { createPicture, createText } from './visuals';
+
+export function getWordPicture(text: string): PictureVisual {
+  const pictureKey = PICTURE_KEYS.find((key) => key === text.replace(/[ -]/g, '_'));
+  if (!pictureKey) throw new Error(`Word "${text}" has no pictureKey`);
+  return createPicture(pictureKey);
+}
+
+/** A card that stands for `name` and speaks it. */
+export function createNamedCard(name: string, visual: Visual): Card {
+  return { value: name, visual, speech: [createWordClip(name)] };
+}
+
+export function createPictureCard(word: string): Card {
+  return createNamedCard(word, getWordPicture(word));
+}
+
+/** A word that the child must read. */
+export function createPrintedWordCard(word: string): Card {
+  return { ...createNamedCard(word, createText(word)), isSilent: true };
+}
+
+/** Shows the numeral unless `visual` represents the number in another way. */
+export function createNumberCard(value: number, visual: Visual = createText(String(value))): Card {
+  return { value: String(value), visual, speech: [createNumberClip(value)] };
+}
+
+/** A group that the child must count. */
+export function createQuantityCard(member: Visual, count: number, capacity: number): Card {
+  return { ...createNumberCard(count, { kind: 'group', member, count, capacity }), isSilent: true };
+}

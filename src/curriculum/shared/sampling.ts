@@ -1,0 +1,17 @@
+import { shuffleElements, type Random } from '@/utils/random';
+
+/** Up to `count` of `candidates`, none of them `answer`. */
+export function pickDistractors<T>(
+  candidates: readonly T[],
+  answer: T,
+  count: number,
+  random: Random,
+): T[] {
+  const others = candidates.filter((candidate) => candidate !== answer);
+  return shuffleElements(others, random).slice(0, count);
+}
+
+/** One window of `size` per element, wrapping around, so that all elements occur equally often. */
+export function createWindows<T>(elements: readonly T[], size: number): T[][] {
+  return elements.map((_, index) => [...elements, ...elements].slice(index, index + size));
+}

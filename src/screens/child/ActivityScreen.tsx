@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import type { Attempt } from '@/progress/progressDocument';
+import type { ScreenProps } from '@/types/navigation';
+import { ActivityAttempt } from './activity/ActivityAttempt';
+import { ActivityResult } from './activity/ActivityResult';
+
+export function ActivityScreen({ route }: ScreenProps<'Activity'>) {
+  const navigation = useNavigation();
+  const [finishedAttempt, setFinishedAttempt] = useState<Attempt | null>(null);
+
+  return finishedAttempt ? (
+    <ActivityResult
+      attempt={finishedAttempt}
+      onContinue={navigation.goBack}
+      onRepeat={() => setFinishedAttempt(null)}
+    />
+  ) : (
+    <ActivityAttempt
+      activityId={route.params.activityId}
+      onFinish={setFinishedAttempt}
+      onExit={navigation.goBack}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { ActivityPlayer } from '@/activityPlayer/ActivityPlayer';
+import { getActivity, getUnit } from '@/curriculum/catalog';
+import { useIsForeground } from '@/hooks/useIsForeground';
+import { useNarrator } from '@/hooks/useNarrator';
+import { useServices } from '@/hooks/useServices';
+import { useStores } from '@/hooks/useStores';
+import type { Attempt } from '@/progress/progressDocument';
+import { getActivityStars } from '@/progress/stars';
+import { subjectPalettes } from '@/theme/tokens';
+import { ActivityBackground } from './ActivityBackground';
+import { FallbackCaption } from './FallbackCaption';
+
+/** A child who has earned this many stars in an activity no longer needs its demonstration. */
+const STARS_TO_SKIP_DEMONSTRATION = 2;
+
+interface ActivityAttemptProps {
+  activityId: string;
+  onFinish: (attempt: Attempt) => void;
+  onExit: () => void;
+}
+
+/** Connects one run of the player to the stores. */
+export function ActivityAttempt({ activityId, onFinish, onExit }: ActivityAttemptProps) {
+  const { clock, seedSource } = useServices();
+  const progressStore = useStores().progress;
+  const [activity] = useState(() => getActivity(activityId));
+  const [seed] = useState(() => seedSource.createSeed());
+  const [bestStars] = useState(() =>
+    getActivityStars(progressStore.getState().progress, activityId),
+  );
+  const [attempt, setAttempt] = useState<Attempt>();
+  const unit = getUnit(activity.unitId);
+
+  return (
+    <ActivityBackground subjectId={unit.subjectId}>
+      <ActivityPlayer
+        activity={activity}
+        seed={seed}
+        hasDemonstration={bestStars < STARS_TO_SKIP_DEMONSTRATION}
+        palette={subjectPalettes[unit.subjectId]}
+        narrator={useNarrator()}
+        clock={clock}
+        isForeground={useIsForeground()}
+        renderCaption={(instruction) => <FallbackCaption instruction={instruction} />}
+        onAttemptEnd={(result) => setAttempt(progressStore.getState().recordAttempt(result, unit))}
+        onFinish={() => attempt && onFinish(attempt)}
+        onExit={onExit}
+      />
+    </ActivityBackground>
+  );
+}

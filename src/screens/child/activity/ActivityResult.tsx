@@ -1,0 +1,76 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { AppText } from '@/components/AppText';
+import { Mascot } from '@/components/Mascot';
+import { Picture } from '@/components/Picture';
+import { RoundButton } from '@/components/RoundButton';
+import { getUnitOfActivity } from '@/curriculum/catalog';
+import { RESULT_LINES } from '@/data/narration/lines/player';
+import { useNarrationOnFocus } from '@/hooks/useNarrationOnFocus';
+import type { Attempt } from '@/progress/progressDocument';
+import { palettes, spacing, subjectPalettes } from '@/theme/tokens';
+import { getElement } from '@/utils/array';
+import { ActivityBackground } from './ActivityBackground';
+import { FallbackCaption } from './FallbackCaption';
+import { ResultStars } from './ResultStars';
+
+interface ActivityResultProps {
+  attempt: Attempt;
+  onContinue: () => void;
+  onRepeat: () => void;
+}
+
+export function ActivityResult({ attempt, onContinue, onRepeat }: ActivityResultProps) {
+  const { subjectId } = getUnitOfActivity(attempt.activityId);
+  const { title, speech } = getElement(RESULT_LINES, attempt.stars - 1);
+  useNarrationOnFocus(speech);
+  const { width, height } = useWindowDimensions();
+  const starSize = Math.min(width * 0.28, height * 0.15);
+  const fontSize = starSize * 0.34;
+
+  return (
+    <ActivityBackground subjectId={subjectId}>
+      <SafeAreaView testID="activity-result" style={styles.page}>
+        <ResultStars starCount={attempt.stars} size={starSize} />
+        <View style={styles.center}>
+          <Picture pictureKey="result_rays" size={starSize * 5} style={styles.rays} />
+          <Mascot pose="cheer" size={starSize * 1.9} />
+        </View>
+        <View style={styles.center}>
+          <AppText
+            variant="display"
+            role="heading"
+            style={{ color: subjectPalettes[subjectId].edge, fontSize, lineHeight: fontSize * 1.3 }}
+          >
+            {title}
+          </AppText>
+          <AppText variant="childTitle">{attempt.stars} bintang</AppText>
+        </View>
+        <FallbackCaption />
+        <View style={styles.buttons}>
+          <RoundButton
+            testID="result-repeat"
+            icon="replay"
+            accessibilityLabel="Main lagi"
+            onPress={onRepeat}
+          />
+          <RoundButton
+            testID="result-continue"
+            icon="next"
+            palette={palettes.highlight}
+            scale={1.5}
+            accessibilityLabel="Lanjut"
+            onPress={onContinue}
+          />
+        </View>
+      </SafeAreaView>
+    </ActivityBackground>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, alignItems: 'center', justifyContent: 'space-evenly', padding: spacing.inner },
+  center: { alignItems: 'center', justifyContent: 'center' },
+  rays: { position: 'absolute' },
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.large },
+});

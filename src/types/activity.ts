@@ -1,0 +1,44 @@
+import type { ChoiceItem } from './items/choice';
+import type { ColourItem } from './items/colour';
+import type { CountItem } from './items/count';
+import type { DragItem } from './items/drag';
+import type { Item, Slide } from './items/item';
+import type { MatchItem } from './items/match';
+import type { Visual } from './visual';
+
+export interface ItemByType {
+  choice: ChoiceItem;
+  colour: ColourItem;
+  count: CountItem;
+  drag: DragItem;
+  match: MatchItem;
+}
+
+export type ActivityType = keyof ItemByType;
+
+export interface ItemPool<PoolItem extends Item = Item> {
+  items: readonly PoolItem[];
+  /** Items per attempt; five by default. */
+  itemCount?: number;
+  /** Plays every item, in the authored order, instead of a sample. */
+  isOrdered?: boolean;
+  /** Omits the worked example, for items that it would give away. */
+  skipsExample?: boolean;
+  /** New material, shown and spoken before it is asked. */
+  introduction?: readonly Slide[];
+}
+
+/** What a builder returns. */
+export type ActivityContent<Type extends ActivityType = ActivityType> = {
+  [T in Type]: { type: T; thumbnail: Visual } & ItemPool<ItemByType[T]>;
+}[Type];
+
+export type Activity<Type extends ActivityType = ActivityType> = {
+  [T in Type]: {
+    id: string;
+    unitId: string;
+    type: T;
+    contentJson: ItemPool<ItemByType[T]>;
+    thumbnail: Visual;
+  };
+}[Type];
