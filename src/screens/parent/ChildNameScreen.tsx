@@ -46,6 +46,7 @@ export function ChildNameScreen() {
     <ParentFormPage
       title="Nama anak"
       mascotPose="wave"
+      reservedHeight={480}
       onBack={() => navigation.goBack()}
       testID="name-screen"
     >

@@ -7,20 +7,21 @@ import {
   View,
   type LayoutChangeEvent,
 } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { Mascot } from '@/components/Mascot';
 import { RoundButton } from '@/components/RoundButton';
 import { colors, spacing } from '@/theme/tokens';
 import type { MascotPose } from '@/types/mascot';
 
-const MASCOT_SIZE = 128;
-/** In a shorter window, the form needs all of the height. */
-const MIN_HEIGHT_WITH_MASCOT = 780;
+const MIN_MASCOT_SIZE = 80;
+const MAX_MASCOT_SIZE = 176;
 
 interface ParentFormPageProps {
   title: string;
   mascotPose: MascotPose;
+  /** The height that the header and the form need. The mascot gets the remainder, if any. */
+  reservedHeight: number;
   onBack: () => void;
   /** The back button gets `<testID>-back`. */
   testID: string;
@@ -31,11 +32,13 @@ interface ParentFormPageProps {
 export function ParentFormPage({
   title,
   mascotPose,
+  reservedHeight,
   onBack,
   testID,
   children,
 }: ParentFormPageProps) {
-  const hasMascot = useWindowDimensions().height >= MIN_HEIGHT_WITH_MASCOT;
+  const { top, bottom } = useSafeAreaInsets();
+  const freeHeight = useWindowDimensions().height - top - bottom - reservedHeight;
   const scrollViewRef = useRef<ScrollView>(null);
   const viewportHeightRef = useRef(0);
 
@@ -66,7 +69,13 @@ export function ParentFormPage({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          {hasMascot && <Mascot pose={mascotPose} size={MASCOT_SIZE} style={styles.mascot} />}
+          {freeHeight >= MIN_MASCOT_SIZE && (
+            <Mascot
+              pose={mascotPose}
+              size={Math.min(freeHeight, MAX_MASCOT_SIZE)}
+              style={styles.mascot}
+            />
+          )}
           {children}
         </ScrollView>
       </SafeAreaView>

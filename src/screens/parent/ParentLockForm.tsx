@@ -31,6 +31,7 @@ export function ParentLockForm({ onBack, onUnlock }: ParentLockFormProps) {
     <ParentFormPage
       title="Khusus orang tua"
       mascotPose="think"
+      reservedHeight={670}
       onBack={onBack}
       testID="parent-lock"
     >
@@ -82,7 +83,7 @@ export function ParentLockForm({ onBack, onUnlock }: ParentLockFormProps) {
 }
 
 function getInstruction(failureCount: number): string {
-  if (failureCount === 0) return 'Ayah atau Bunda, ketik hasil perkalian ini.';
+  if (failureCount === 0) return 'Ayah atau Bunda, ketik hasil perkalian ini untuk masuk.';
   if (failureCount >= MAX_FAILURE_COUNT) return 'Tiga jawaban belum tepat. Tunggu sebentar, ya.';
   return `Belum tepat. Coba soal baru ini (sisa ${MAX_FAILURE_COUNT - failureCount} kesempatan).`;
 }
