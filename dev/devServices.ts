@@ -6,7 +6,7 @@ import { randomSeedSource } from '@/services/randomSeedSource';
 import { systemClock } from '@/services/systemClock';
 import type { Services } from '@/types/services';
 import { devSettings } from './devSettings';
-import { browserFileStorage } from './fileStorage.browser';
+import { browserFileStorage } from './browserFileStorage';
 import { fakeVolumeMonitor } from './volumeMonitor.fake';
 
 declare global {

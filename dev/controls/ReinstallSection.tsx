@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { TextButton } from '@/components/TextButton';
 import { getRootDirectory } from '@/services/nativeFileStorage';
 import { KEY_PREFIX } from '@/storage/documentLocation';
-import { FILE_KEY_PREFIX } from '../fileStorage.browser';
+import { FILE_KEY_PREFIX } from '../browserFileStorage';
 import { ControlSection } from './ControlSection';
 
 async function deleteAppData() {
