@@ -1,9 +1,11 @@
 import type { SubjectId } from '@/types/catalog';
+import { BACA } from './baca';
 import { HITUNG } from './hitung';
 import { POLA } from './pola';
 import type { SubjectDefinition } from './unitDefinition';
 
 export const SUBJECT_DEFINITIONS: readonly [SubjectId, SubjectDefinition][] = [
+  ['baca', BACA],
   ['hitung', HITUNG],
   ['pola', POLA],
 ];

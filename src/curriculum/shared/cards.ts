@@ -1,13 +1,11 @@
 import { createNumberClip, createWordClip } from '@/data/narration/clips';
-import { PICTURE_KEYS } from '@/data/pictureKeys.generated';
+import { getPicturedWord } from '@/data/words';
 import type { Card } from '@/types/items/item';
 import type { PictureVisual, Visual } from '@/types/visual';
 import { createPicture, createText } from './visuals';
 
 export function getWordPicture(text: string): PictureVisual {
-  const pictureKey = PICTURE_KEYS.find((key) => key === text.replace(/[ -]/g, '_'));
-  if (!pictureKey) throw new Error(`Word "${text}" has no pictureKey`);
-  return createPicture(pictureKey);
+  return createPicture(getPicturedWord(text).pictureKey);
 }
 
 /** A card that stands for `name` and speaks it. */
