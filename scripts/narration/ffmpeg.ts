@@ -1,13 +1,8 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
+import type { Signal } from './signal';
 
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
-
-/** Mono samples from -1 to 1. */
-export interface Signal {
-  samples: Float32Array;
-  sampleRate: number;
-}
 
 function getRawFormat(sampleRate: number): string[] {
   return ['-f', 'f32le', '-ar', String(sampleRate), '-ac', '1'];
@@ -37,4 +32,14 @@ export async function encodeAudioFile(
     [...getRawFormat(sampleRate), '-i', '-', ...codecArguments, ...bitExactFlags, filePath],
     samples,
   );
+}
+
+function parseRawSamples(bytes: Buffer): Float32Array {
+  return new Float32Array(new Uint8Array(bytes).buffer);
+}
+
+export async function filterSignal(signal: Signal, filterGraph: string): Promise<Signal> {
+  const rawFormat = getRawFormat(signal.sampleRate);
+  const ffmpegArguments = [...rawFormat, '-i', '-', '-af', filterGraph, ...rawFormat, '-'];
+  return { ...signal, samples: parseRawSamples(await runFfmpeg(ffmpegArguments, signal.samples)) };
 }

@@ -1,5 +1,5 @@
 import { getElement } from '@/utils/array';
-import type { Signal } from '../narration/ffmpeg';
+import { getPeak, type Signal } from '../narration/signal';
 import type { Instrument } from './instruments';
 
 const SAMPLE_RATE = 24_000;
@@ -55,7 +55,7 @@ export function renderScore({ notes, durationSeconds, peak, isLoop }: Score): Si
       mix[index] = (mix[index] ?? 0) + gain * instrument(frequency, offset / SAMPLE_RATE);
     }
   }
-  const scale = peak / mix.reduce((maximum, value) => Math.max(maximum, Math.abs(value)), 0);
+  const scale = peak / getPeak(mix);
   const samples = mix.map((value, index) => {
     const fade = isLoop ? 1 : Math.min(1, (1 - index / mix.length) / FADE_OUT_FRACTION);
     return value * scale * fade ** 2;

@@ -1,0 +1,20 @@
+import { getElement } from '@/utils/array';
+
+/** Mono samples from -1 to 1. */
+export interface Signal {
+  samples: Float32Array;
+  sampleRate: number;
+}
+
+export function getRms(samples: Float32Array): number {
+  return Math.sqrt(samples.reduce((sum, value) => sum + value * value, 0) / samples.length);
+}
+
+export function getPeak(samples: Float32Array): number {
+  return samples.reduce((peak, value) => Math.max(peak, Math.abs(value)), 0);
+}
+
+export function getMedian(values: number[]): number {
+  const sortedValues = values.toSorted((first, second) => first - second);
+  return getElement(sortedValues, Math.floor(values.length / 2));
+}
