@@ -68,6 +68,11 @@ module.exports = defineConfig([
               from: ['./dev', './functions/dev', './scripts', './test', './e2e'],
               message: 'Production code must not import development or test code.',
             },
+            {
+              target: './functions/src',
+              from: ['./src', './functions/test'],
+              message: 'functions/src is deployed without the rest of the repository.',
+            },
           ],
         },
       ],

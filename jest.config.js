@@ -21,6 +21,12 @@ module.exports = {
       testMatch: ['**/*.test.ts'],
       moduleNameMapper,
     },
+    {
+      displayName: 'functions',
+      roots: ['<rootDir>/functions/src'],
+      testMatch: ['**/*.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/functions/test/logCapture.ts'],
+    },
     createPlatformProject('android'),
     createPlatformProject('ios'),
   ],

@@ -1,0 +1,4 @@
+// Lets the emulator run the TypeScript sources without a build step.
+require('tsx/cjs');
+
+module.exports = require('./index.ts');
