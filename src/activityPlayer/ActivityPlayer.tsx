@@ -100,7 +100,7 @@ export function ActivityPlayer(props: ActivityPlayerProps) {
         />
       </View>
 
-      <View style={[styles.bar, getRectStyle(footerRect)]}>
+      <View style={[styles.bar, styles.footer, getRectStyle(footerRect)]}>
         <Mascot pose={getMascotPose(state)} size={footerRect.height} />
         <View style={styles.caption}>{props.renderCaption(instruction)}</View>
         {(slide || round.isExample) && (
@@ -152,5 +152,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.small,
   },
-  caption: { flex: 1 },
+  // A long caption grows upwards over the stage, which must still receive the touches.
+  footer: { zIndex: 1, alignItems: 'flex-end', pointerEvents: 'box-none' },
+  caption: { flex: 1, pointerEvents: 'none' },
 });

@@ -16,6 +16,9 @@ export interface GridOptions {
   maxStretch?: number;
 }
 
+/** A grid with a short last row wins only if its cells are clearly larger. */
+const UNEVEN_GRID_WEIGHT = 0.85;
+
 /** The grid that gives `cellCount` cells the largest content size within `bounds`. */
 export function fitGrid(cellCount: number, bounds: Size, options: GridOptions): Grid {
   const { gap, aspectRatio = 1, maxCellHeight = Infinity, maxStretch = 1 } = options;
@@ -24,10 +27,11 @@ export function fitGrid(cellCount: number, bounds: Size, options: GridOptions): 
     const width = (bounds.width - gap * (columnCount - 1)) / columnCount;
     const height = (bounds.height - gap * (rowCount - 1)) / rowCount;
     const contentHeight = Math.min(width / aspectRatio, height, maxCellHeight);
-    return { columnCount, width, height, contentHeight };
+    const score = contentHeight * (cellCount % columnCount === 0 ? 1 : UNEVEN_GRID_WEIGHT);
+    return { columnCount, width, height, contentHeight, score };
   });
   const { columnCount, width, height, contentHeight } = candidates.reduce((best, candidate) =>
-    candidate.contentHeight > best.contentHeight ? candidate : best,
+    candidate.score > best.score ? candidate : best,
   );
   const cellSize = {
     width: Math.min(width, contentHeight * aspectRatio * maxStretch),

@@ -6,8 +6,11 @@ import type { Card } from '@/types/items/item';
 import { CARD_BORDER_WIDTH, getCardContentSize, getCardDepth, getCardRadius } from './cardMetrics';
 import { TargetView, type TargetViewProps } from './TargetView';
 
+/** Pale, so that a red or green subject color is not read as wrong or right. */
+const IDLE_BORDER_ALPHA = '61';
+
 const APPEARANCE_COLORS = {
-  idle: { backgroundColor: colors.card, borderColor: colors.borderStrong },
+  idle: { backgroundColor: colors.card },
   selected: { backgroundColor: palettes.highlight.tint, borderColor: palettes.highlight.edge },
   accepted: { backgroundColor: palettes.success.tint, borderColor: palettes.success.base },
   rejected: { backgroundColor: palettes.neutral.tint, borderColor: colors.borderStrong },
@@ -30,7 +33,7 @@ export function CardView({ card, appearance, fontSize, ...targetProps }: CardVie
       accessibilityLabel={getCaption(card.speech)}
       style={{
         ...APPEARANCE_COLORS[appearance],
-        ...(appearance === 'idle' && { borderColor: status.palette.base }),
+        ...(appearance === 'idle' && { borderColor: status.palette.base + IDLE_BORDER_ALPHA }),
         borderRadius: getCardRadius(rect),
         borderWidth: CARD_BORDER_WIDTH,
         borderBottomWidth: getCardDepth(rect),

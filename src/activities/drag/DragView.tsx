@@ -38,8 +38,8 @@ export function DragView(props: ActivityViewProps<DragModel>) {
       onAction({ tileIndex: getTargetIndex(tileId), slotIndex: getTargetIndex(slotId) }),
   });
 
-  const gapRects = layout.slots.flatMap(({ tileRects }, slotIndex) =>
-    tileRects.length === 1 && state.slots[slotIndex]?.length === 0 ? tileRects : [],
+  const gapRects = layout.slots.flatMap(({ outlineRect, tileRects }, slotIndex) =>
+    tileRects.length > 1 || state.slots[slotIndex]?.length === 0 ? [outlineRect] : [],
   );
 
   return (

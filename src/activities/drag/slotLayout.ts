@@ -14,8 +14,8 @@ export interface SlotArrangement {
   panelRects: readonly Rect[];
   /** The given cells of a row, or the labels of groups. */
   fixedVisuals: readonly { visual: Visual; rect: Rect }[];
-  /** `rect` accepts drops; `tileRects` is where the slot's tiles come to rest, in order. */
-  slots: readonly { rect: Rect; tileRects: readonly Rect[] }[];
+  /** `rect` accepts drops; the tiles come to rest at `tileRects`, inside `outlineRect`. */
+  slots: readonly { rect: Rect; outlineRect: Rect; tileRects: readonly Rect[] }[];
 }
 
 export function layOutRowSlots(item: RowDragItem, bounds: Rect, scale: number): SlotArrangement {
@@ -41,7 +41,7 @@ export function layOutRowSlots(item: RowDragItem, bounds: Rect, scale: number): 
     ),
     slots: cellRects
       .filter((_, index) => !item.cells[index])
-      .map((rect) => ({ rect, tileRects: [rect] })),
+      .map((rect) => ({ rect, outlineRect: rect, tileRects: [rect] })),
   };
 }
 
@@ -61,11 +61,12 @@ export function layOutGroupSlots(
     const innerRect = insetRect(rect, 8 * scale);
     const labelHeight = innerRect.height * (capacity === 1 ? 0.56 : 0.38);
     const [labelRect, contentRect] = splitTopBottom(innerRect, labelHeight, 6 * scale);
-    const tileRects = layOutGrid(capacity, contentRect, {
+    const tileRects = layOutGrid(capacity, insetRect(contentRect, capacity === 1 ? 0 : 7 * scale), {
       gap: 4 * scale,
       aspectRatio: getMaxAspectRatio(item.tiles),
     });
-    return { rect, labelRect, tileRects };
+    const outlineRect = capacity === 1 ? getElement(tileRects, 0) : contentRect;
+    return { rect, labelRect, outlineRect, tileRects };
   });
   return {
     panelRects,
