@@ -1,7 +1,7 @@
 import type { Confusion } from '@/types/attempt';
 import type { Point, Rect, Size } from '@/types/geometry';
 import type { Item } from '@/types/items/item';
-import type { Utterance } from '@/types/narration';
+import type { Clip, Utterance } from '@/types/narration';
 import type { Random } from '@/utils/random';
 
 /** An area that reacts to touch. `id` is also its testID. */
@@ -33,6 +33,17 @@ export interface Grade<State = unknown> {
   /** The card that bounces or shakes. */
   targetId?: string;
   confusion?: Confusion;
+  /** A `wrong` outcome that brings the answer closer but costs no star. */
+  isUnscored?: boolean;
+}
+
+/** When and how the player helps a child who keeps failing. */
+export interface HintPolicy<State = unknown> {
+  errorsBeforeAnswer: number;
+  /** Spoken when the answer is revealed. */
+  helpLine: Clip;
+  /** Replaces the animated hand with a state that the type's own view presents. */
+  revealAnswer?(state: State): State;
 }
 
 export interface ActivityModel {
@@ -56,9 +67,21 @@ export interface ActivityDefinition<Model extends ActivityModel = ActivityModel>
   getNextAction(item: Model['item'], state: Model['state']): Model['action'];
   /** Replaces the default, which is the item's prompt. */
   getPromptCues?(item: Model['item'], state: Model['state']): Cue[];
-  layOutStage(item: Model['item'], state: Model['state'], stageSize: Size): Model['layout'];
+  layOutStage(
+    item: Model['item'],
+    state: Model['state'],
+    stageSize: Size,
+    isLeftHanded?: boolean,
+  ): Model['layout'];
   /** The pointer path that performs `action`: one point for a tap, more for a drag. */
   getPointerPath(layout: Model['layout'], action: Model['action']): Point[];
   /** Describes each fault in authored content. */
   validateItem(item: Model['item']): string[];
+}
+
+export interface HintedActivityDefinition<
+  Model extends ActivityModel = ActivityModel,
+> extends ActivityDefinition<Model> {
+  /** Overrides parts of the default, in which the hand shows the answer after two errors. */
+  getHintPolicy?(item: Model['item']): Partial<HintPolicy<Model['state']>>;
 }

@@ -34,6 +34,8 @@ interface ActivityPlayerProps extends AttemptReportOptions {
   activity: Activity;
   seed: number;
   hasDemonstration: boolean;
+  /** Moves the tracing guides out from under the child's left hand. */
+  isLeftHanded?: boolean;
   palette: Palette;
   narrator: Narrator;
   /** Draws the speech bubble beside the mascot. */
@@ -135,6 +137,7 @@ export function ActivityPlayer(props: ActivityPlayerProps) {
             stageSize={stageRect}
             palette={palette}
             namedTargetId={namedTargetId}
+            isLeftHanded={props.isLeftHanded}
             onAction={(action) => handleInput({ type: 'acted', roundIndex, action })}
             onTouch={(speech) => handleInput({ type: 'touched', speech })}
           />

@@ -15,6 +15,7 @@ interface RoundStageProps extends Pick<ActivityViewProps, 'onAction' | 'onTouch'
   stageSize: Size;
   palette: Palette;
   namedTargetId?: string;
+  isLeftHanded?: boolean;
 }
 
 /** One item: its stimulus, its type's view, and the hints that the player draws over them. */
@@ -23,7 +24,7 @@ export function RoundStage(props: RoundStageProps) {
   const { type, phase, feedback, isIdlePromptPlaying, replayCount } = playerState;
   const { item, state, isExample } = getRound(playerState);
   const definition = getDefinition(type);
-  const layout = definition.layOutStage(item, state, stageSize);
+  const layout = definition.layOutStage(item, state, stageSize, props.isLeftHanded);
   const handDrag = useSharedValue<PointerDrag | null>(null);
 
   const solvedStimulus = feedback?.outcome === 'solved' ? item.solvedStimulus : undefined;

@@ -5,6 +5,7 @@ import type { ActivityType } from '@/types/activity';
 import type { SoundEffectId, Utterance } from '@/types/narration';
 import type { Round } from './createRounds';
 import {
+  getHintPolicy,
   getPromptCues,
   getRound,
   isAcceptingInput,
@@ -90,16 +91,28 @@ function startFeedback(state: PlayerState, grade: Grade): PlayerState {
   };
 }
 
-function applyError(previousState: PlayerState, { speech, confusion }: Grade): PlayerState {
+function setRoundState(state: PlayerState, roundState: unknown): PlayerState {
+  const rounds = state.rounds.map((round, index) =>
+    index === state.roundIndex ? { ...round, state: roundState } : round,
+  );
+  return { ...state, rounds };
+}
+
+function applyError(previousState: PlayerState, grade: Grade): PlayerState {
+  const { speech, confusion, isUnscored } = grade;
   const { errorCount, wrongCount, confusions } = previousState;
   const state = {
     ...previousState,
     errorCount: errorCount + 1,
-    wrongCount: wrongCount + 1,
+    wrongCount: wrongCount + (isUnscored ? 0 : 1),
     confusions: confusion ? [...confusions, confusion] : confusions,
   };
-  const helpLine = isAnswerRevealed(state) ? PLAYER_LINES.followHand : PLAYER_LINES.tryAgain;
-  return startPrompt(state, [{ speech: [...speech, helpLine] }, ...getPromptCues(state)], 'retry');
+  const hint = isAnswerRevealed(state) ? getHintPolicy(state) : undefined;
+  return startPrompt(
+    hint?.revealAnswer ? setRoundState(state, hint.revealAnswer(grade.state)) : state,
+    [{ speech: [...speech, hint?.helpLine ?? PLAYER_LINES.tryAgain] }, ...getPromptCues(state)],
+    'retry',
+  );
 }
 
 function applyAction(previousState: PlayerState, action: unknown): PlayerState {
@@ -109,10 +122,7 @@ function applyAction(previousState: PlayerState, action: unknown): PlayerState {
   if (!grade || (round.isExample && grade.outcome === 'wrong')) return previousState;
 
   const state = {
-    ...previousState,
-    rounds: previousState.rounds.map((other) =>
-      other === round ? { ...round, state: grade.state } : other,
-    ),
+    ...setRoundState(previousState, grade.state),
     feedback: { outcome: grade.outcome, targetId: grade.targetId },
   };
   if (grade.outcome === 'neutral') return startPrompt(state, [{ speech: grade.speech }], 'tap');

@@ -1,5 +1,11 @@
-import type { Cue, Grade } from '@/activities/activityDefinition';
+import type {
+  Cue,
+  Grade,
+  HintedActivityDefinition,
+  HintPolicy,
+} from '@/activities/activityDefinition';
 import { getDefinition } from '@/activities/definitions';
+import { PLAYER_LINES } from '@/data/narration/lines/player';
 import type { ActivityType } from '@/types/activity';
 import type { Confusion } from '@/types/attempt';
 import type { SoundEffectId } from '@/types/narration';
@@ -35,7 +41,10 @@ export interface PlayerState {
   confusions: readonly Confusion[];
 }
 
-const ERRORS_BEFORE_ANSWER = 2;
+const DEFAULT_HINT_POLICY: HintPolicy = {
+  errorsBeforeAnswer: 2,
+  helpLine: PLAYER_LINES.followHand,
+};
 
 export function getRound(state: PlayerState): Round {
   return getElement(state.rounds, state.roundIndex);
@@ -45,6 +54,11 @@ export function getPromptCues(state: PlayerState): Cue[] {
   const round = getRound(state);
   const cues = getDefinition(state.type).getPromptCues?.(round.item, round.state);
   return cues ?? [{ speech: round.item.prompt }];
+}
+
+export function getHintPolicy(state: PlayerState): HintPolicy {
+  const definition: HintedActivityDefinition = getDefinition(state.type);
+  return { ...DEFAULT_HINT_POLICY, ...definition.getHintPolicy?.(getRound(state).item) };
 }
 
 export function getItemCount(state: PlayerState): number {
@@ -60,11 +74,11 @@ export function isAcceptingInput({ phase }: PlayerState): boolean {
 }
 
 export function isAnswerRevealed(state: PlayerState): boolean {
-  return state.errorCount >= ERRORS_BEFORE_ANSWER;
+  return state.errorCount >= getHintPolicy(state).errorsBeforeAnswer;
 }
 
 export function isHandVisible(state: PlayerState): boolean {
   return getRound(state).isExample
     ? state.phase === 'awaitingInput'
-    : isAcceptingInput(state) && isAnswerRevealed(state);
+    : isAcceptingInput(state) && isAnswerRevealed(state) && !getHintPolicy(state).revealAnswer;
 }
