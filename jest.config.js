@@ -19,6 +19,10 @@ module.exports = {
       displayName: 'node',
       roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts', '<rootDir>/test'],
       testMatch: ['**/*.test.ts'],
+      // The MP3 decoder ships only as ES modules.
+      transformIgnorePatterns: [
+        '/node_modules/(?!mpg123-decoder|@wasm-audio-decoders|simple-yenc)',
+      ],
       moduleNameMapper,
     },
     {

@@ -17,6 +17,9 @@ const audioMock = {
     interruptedPlayers.forEach((player) => player.pause());
     return () => interruptedPlayers.forEach((player) => player.play());
   },
+  async setAudioMode(audioMode) {
+    audioMock.audioMode = audioMode;
+  },
   reset() {
     audioMock.getLivePlayers().forEach((player) => player.pause());
     Object.assign(audioMock, DEFAULT_STATE, { players: [] });
@@ -101,7 +104,5 @@ module.exports = {
     audioMock.players.push(player);
     return player;
   },
-  async setAudioModeAsync(audioMode) {
-    audioMock.audioMode = audioMode;
-  },
+  setAudioModeAsync: (audioMode) => audioMock.setAudioMode(audioMode),
 };

@@ -4,6 +4,8 @@ import { getAllActivities, getAllUnits } from '@/curriculum/catalog';
 import { getAudioKey, normalizeClip } from '@/data/narration/audioKey';
 import { createLineClip } from '@/data/narration/clips';
 import type { Clip } from '@/types/narration';
+import { loadLexicon } from './lexicon';
+import { pronounceClips, type PronouncedClip } from './pronunciation';
 
 const LINES_DIRECTORY = path.join(__dirname, '../../src/data/narration/lines');
 
@@ -44,8 +46,9 @@ async function loadLineExports(): Promise<unknown[]> {
     .map((value) => (typeof value === 'function' && value.length === 0 ? value() : value));
 }
 
-/** Every clip that the app can play, by audio key. */
-export async function collectClips(): Promise<Map<string, Clip>> {
+/** Every clip that the app can play. */
+export async function collectClips(): Promise<PronouncedClip[]> {
   const titleClips = getAllUnits().map((unit) => createLineClip(unit.titleId));
-  return findClips([await loadLineExports(), getAllActivities(), titleClips]);
+  const clipsByKey = findClips([await loadLineExports(), getAllActivities(), titleClips]);
+  return pronounceClips(clipsByKey, loadLexicon());
 }

@@ -43,3 +43,20 @@ export async function filterSignal(signal: Signal, filterGraph: string): Promise
   const ffmpegArguments = [...rawFormat, '-i', '-', '-af', filterGraph, ...rawFormat, '-'];
   return { ...signal, samples: parseRawSamples(await runFfmpeg(ffmpegArguments, signal.samples)) };
 }
+
+/** Decodes at most `maxSeconds` of an audio file in any format, mixed down to mono. */
+export async function decodeAudioFile(
+  filePath: string,
+  sampleRate: number,
+  maxSeconds: number,
+): Promise<Signal> {
+  const inputArguments = ['-t', String(maxSeconds), '-i', `file:${filePath}`];
+  const bytes = await runFfmpeg([...inputArguments, ...getRawFormat(sampleRate), '-']);
+  return { samples: parseRawSamples(bytes), sampleRate };
+}
+
+export async function assertFfmpegInstalled(): Promise<void> {
+  await runFfmpeg(['-version']).catch(() => {
+    throw new Error('ffmpeg is not on PATH');
+  });
+}

@@ -1,6 +1,6 @@
 import type { Clip } from '@/types/narration';
 import { encodeAudioFile, filterSignal } from './ffmpeg';
-import { getRms, type Signal } from './signal';
+import { getMedian, getRms, type Signal } from './signal';
 
 const SPEECH_LUFS = -16;
 /** A hiss or a burst is harsh at the loudness of a vowel. */
@@ -11,17 +11,34 @@ const CUTOFF_RATIO = 0.45;
 const BLOCK_SECONDS = 0.01;
 /** A block is silent below this fraction of the loudest block's level: -40 dB. */
 const SILENCE_RATIO = 0.01;
+const MAX_NOISE_RATIO = 0.08;
+const MIN_NOISE_BLOCK_COUNT = 40;
 const LEADING_BLOCK_COUNT = 3;
 const TRAILING_BLOCK_COUNT = 5;
 const FADE_IN_SECONDS = 0.01;
 const FADE_OUT_SECONDS = 0.03;
 
-function trimSilence({ samples, sampleRate }: Signal): Signal {
+interface MasteringOptions {
+  bitRate: string;
+  /** Raises the silence threshold above the room noise of a recording. */
+  hasNoiseFloor?: boolean;
+}
+
+function getSilenceThreshold(levels: number[], hasNoiseFloor: boolean): number {
+  const maxLevel = Math.max(...levels);
+  const maxThreshold = maxLevel * MAX_NOISE_RATIO;
+  const quietLevels = levels.filter((level) => level < maxThreshold);
+  const noiseLevel =
+    hasNoiseFloor && quietLevels.length >= MIN_NOISE_BLOCK_COUNT ? getMedian(quietLevels) : 0;
+  return Math.min(maxThreshold, Math.max(maxLevel * SILENCE_RATIO, 2 * noiseLevel));
+}
+
+function trimSilence({ samples, sampleRate }: Signal, hasNoiseFloor: boolean): Signal {
   const blockLength = Math.round(BLOCK_SECONDS * sampleRate);
   const levels = Array.from({ length: Math.ceil(samples.length / blockLength) }, (_, index) =>
     getRms(samples.subarray(index * blockLength, (index + 1) * blockLength)),
   );
-  const threshold = Math.max(...levels) * SILENCE_RATIO;
+  const threshold = getSilenceThreshold(levels, hasNoiseFloor);
   const startBlock = levels.findIndex((level) => level > threshold) - LEADING_BLOCK_COUNT;
   const endBlock = levels.findLastIndex((level) => level > threshold) + 1 + TRAILING_BLOCK_COUNT;
   const trimmedSamples = samples
@@ -53,9 +70,9 @@ export async function writeMasteredClip(
   { clipKind, text }: Clip,
   signal: Signal,
   filePath: string,
-  bitRate: string,
+  { bitRate, hasNoiseFloor = false }: MasteringOptions,
 ): Promise<void> {
-  const trimmedSignal = trimSilence(await filterSignal(signal, HIGH_PASS_FILTER));
+  const trimmedSignal = trimSilence(await filterSignal(signal, HIGH_PASS_FILTER), hasNoiseFloor);
   const isVoiceless = clipKind === 'letterSound' && /^([ptkqcsfvhx]|sy|kh)$/.test(text);
   const gain = (isVoiceless ? VOICELESS_SOUND_LUFS : SPEECH_LUFS) - measureLoudness(trimmedSignal);
   const filterGraph = `volume=${gain.toFixed(2)}dB,${LIMITER_FILTER}`;

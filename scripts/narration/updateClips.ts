@@ -16,10 +16,8 @@ import { writeMasteredClip } from './mastering';
 import type { PronouncedClip } from './pronunciation';
 import { synthesizeClip } from './synthesis/synthesizeClip';
 
-const SYNTHETIC_BIT_RATE = '22k';
-
 async function writeSyntheticClip(clip: PronouncedClip, filePath: string): Promise<void> {
-  await writeMasteredClip(clip, await synthesizeClip(clip), filePath, SYNTHETIC_BIT_RATE);
+  await writeMasteredClip(clip, await synthesizeClip(clip), filePath, { bitRate: '22k' });
 }
 
 /**
