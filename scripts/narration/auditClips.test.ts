@@ -2,7 +2,13 @@ import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { auditClips } from './auditClips';
-import { formatClipPath, INDEX_PATH, MANIFEST_PATH, RECORDING_DIRECTORY } from './clipLibrary';
+import {
+  formatClipPath,
+  getClipPath,
+  INDEX_PATH,
+  MANIFEST_PATH,
+  RECORDING_DIRECTORY,
+} from './clipLibrary';
 import { collectClips } from './collectClips';
 import { updateClips } from './updateClips';
 
@@ -24,7 +30,7 @@ describe('bundled assets', () => {
 });
 
 describe('a generated clip directory', () => {
-  const audibleMp3 = fs.readFileSync('assets/sounds/music.mp3').subarray(0, 4000);
+  const audibleMp3 = fs.readFileSync(getClipPath('number_1'));
   // MPEG-2 layer III frames (24 kb/s, 16 kHz, mono) without spectral data.
   const silentFrame = Buffer.concat([Buffer.from('fff338c4', 'hex'), Buffer.alloc(104)]);
   const silentMp3 = Buffer.concat(Array(30).fill(silentFrame));
@@ -70,8 +76,9 @@ describe('a generated clip directory', () => {
     ['silent: assets/narration/word_diam.mp3', 'diam', silentMp3],
     ['invalid name: assets/narration/word_Ma-in.mp3', 'Ma-in', audibleMp3],
   ])('reports "%s"', async (expectedFault, text, bytes) => {
-    await generateClips([createClip(text)], bytes);
-    expect(await auditClips([createClip(text)], rootDirectory)).toEqual([expectedFault]);
+    const clips = [apel, createClip(text), bola];
+    await generateClips(clips, bytes);
+    expect(await auditClips(clips, rootDirectory)).toEqual([expectedFault]);
   });
 
   it('reports an exceeded budget', async () => {
@@ -93,7 +100,7 @@ describe('a generated clip directory', () => {
   });
 
   it('prefers a recording, and never overwrites or deletes it', async () => {
-    const recording = audibleMp3.subarray(0, 3000);
+    const recording = fs.readFileSync(getClipPath('number_2'));
     fs.mkdirSync(resolvePath(RECORDING_DIRECTORY));
     fs.writeFileSync(resolvePath(recordingPath), recording);
     fs.rmSync(resolvePath(MANIFEST_PATH));

@@ -6,23 +6,11 @@ import {
   inspectClipFiles,
   readOptionalFile,
 } from './clipLibrary';
-import { decodeMp3 } from './mp3';
+import { createSilenceDetector } from './mp3';
 import type { PronouncedClip } from './pronunciation';
-import { getPeak } from './signal';
 
 const MAX_CLIP_COUNT = 2500;
 const MAX_TOTAL_BYTES = 15_000_000;
-/** About half a second, which usually proves a trimmed clip audible without a full decode. */
-const PROBE_BYTE_COUNT = 2400;
-const MIN_PEAK = 0.03;
-
-async function isSilent(bytes: Buffer): Promise<boolean> {
-  for (const byteCount of [PROBE_BYTE_COUNT, bytes.length]) {
-    const { samples } = await decodeMp3(bytes.subarray(0, byteCount));
-    if (getPeak(samples) >= MIN_PEAK) return false;
-  }
-  return true;
-}
 
 function auditIndex(expectedIndex: string, rootDirectory: string): string[] {
   const expectedLines = new Set(expectedIndex.split('\n'));
@@ -39,6 +27,7 @@ export async function auditClips(
 ): Promise<string[]> {
   const files = inspectClipFiles(clips, rootDirectory);
   const faults = findOrphanPaths(files, rootDirectory).map((filePath) => `orphaned: ${filePath}`);
+  const isSilent = await createSilenceDetector();
   let totalBytes = 0;
   for (const { filePath, entry } of files) {
     const bytes = readOptionalFile(rootDirectory, filePath);
@@ -46,7 +35,7 @@ export async function auditClips(
     if (!/^[a-z0-9_]+$/.test(path.parse(filePath).name)) faults.push(`invalid name: ${filePath}`);
     if (!bytes) faults.push(`missing: ${filePath}`);
     else if (!entry) faults.push(`stale: ${filePath}`);
-    else if (await isSilent(bytes)) faults.push(`silent: ${filePath}`);
+    else if (isSilent(bytes)) faults.push(`silent: ${filePath}`);
   }
   const entries = files.flatMap(({ entry }) => entry ?? []);
   faults.push(...auditIndex(formatIndex(entries), rootDirectory));
