@@ -62,6 +62,8 @@ export interface Word {
   pictureKey?: PictureKey;
   /** Another name that children give the picture. Model-labelled. */
   competingName?: string;
+  /** The picture shows several objects, so counting items cannot use it. */
+  hasPluralPicture: boolean;
   /** Many children cannot name the picture. Model-labelled. */
   isUnfamiliar: boolean;
   /** Dictionaries hyphenate it unlike `syllables` (zeb-ra), so it gets no syllable tiles. */

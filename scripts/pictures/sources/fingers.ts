@@ -1,10 +1,5 @@
-import {
-  applyTransform,
-  createDrawnSources,
-  drawPath,
-  drawRect,
-  drawStroke,
-} from '../words/svgElements';
+import { createDrawnSources } from '../objectDrawing';
+import { drawGroup, drawPath, drawRect, drawStroke } from '../svgElements';
 
 const SKIN = '#CF9C72';
 const SKIN_LIGHT = '#DDAF88';
@@ -22,9 +17,7 @@ const FINGERS = [
 type Finger = (typeof FINGERS)[number];
 
 function drawRaisedFinger({ x, y, length, degrees }: Finger, color: string, width: number): string {
-  return applyTransform(`translate(${x} ${y}) rotate(${degrees})`, [
-    drawStroke(`M0 4V${8 - length}`, color, width),
-  ]);
+  return drawGroup({ x, y, rotation: degrees }, drawStroke(`M0 4V${8 - length}`, color, width));
 }
 
 function drawFoldedFinger({ x, y }: Finger): string {
@@ -55,10 +48,10 @@ function drawHand(raisedCount: number): string[] {
           drawStroke(foldedThumb, SKIN_SHADE, 17),
           drawStroke(foldedThumb, SKIN, 13),
           drawStroke('M78 94Q77 102 70 105', SKIN, 13),
-          drawRect(54, 87, 9, 7.5, 3.5, NAIL),
+          drawRect(54, 87, 9, 7.5, NAIL, 3.5),
         ]),
-    drawRect(38, 113, 43, 13, 5, '#29A5E8'),
-    drawRect(38, 113, 43, 5, 2.5, '#7FD0F7'),
+    drawRect(38, 113, 43, 13, '#29A5E8', 5),
+    drawRect(38, 113, 43, 5, '#7FD0F7', 2.5),
   ];
 }
 

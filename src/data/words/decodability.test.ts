@@ -1,4 +1,4 @@
-import { getDecodableUnitOrder, getWord } from '.';
+import { getAllWords, getDecodableUnitOrder, getWord, hasPicture } from '.';
 
 test.each([
   [2, 'mama, susu, ibu, ubi, bumi'],
@@ -26,3 +26,12 @@ test.each([
     expect([text, getDecodableUnitOrder(getWord(text))]).toEqual([text, expectedOrder]);
   }
 });
+
+test.each([2, 4, 6, 7, 8, 13, 14, 17, 18, 19, 21, 22, 23, 24, 25, 26, 27])(
+  'unit %d adds at least ten words, three of them pictured',
+  (unitOrder) => {
+    const words = getAllWords().filter((word) => getDecodableUnitOrder(word) === unitOrder);
+    expect(words.length).toBeGreaterThanOrEqual(10);
+    expect(words.filter(hasPicture).length).toBeGreaterThanOrEqual(3);
+  },
+);

@@ -1,7 +1,7 @@
 import type { Word } from '@/types/word';
 import { splitGraphemes, transcribeGraphemes } from './phonology';
 
-const ENTRY_PATTERN = /^([A-ZÉa-zé ~-]+)(?:=([a-zé-]+))?(\+)?(\*)?(?:(\?)|\/([a-z -]+))?$/;
+const ENTRY_PATTERN = /^([A-ZÉa-zé ~-]+)(?:=([a-zé-]+))?(\+)?(\*)?(#)?(?:(\?)|\/([a-z -]+))?$/;
 
 function removeDiacritics(spelling: string): string {
   return spelling.replace(/é/g, 'e').replace(/É/g, 'E');
@@ -9,7 +9,7 @@ function removeDiacritics(spelling: string): string {
 
 /** The printed form of `entry`, without the cost of a full parse. */
 export function getEntryText(entry: string): string {
-  return removeDiacritics(entry.replace(/-|[=+*?/].*/g, '')).replace('~', '-');
+  return removeDiacritics(entry.replace(/-|[=+*#?/].*/g, '')).replace('~', '-');
 }
 
 /**
@@ -19,13 +19,22 @@ export function getEntryText(entry: string): string {
  * - `=ba-jai`: the pronunciation of an irregular spelling
  * - `+`: affixed
  * - `*`: dictionaries hyphenate it differently
+ * - `#`: the picture shows several objects
  * - `?` for an unfamiliar picture, or `/kodok` for the picture's competing name
  */
 export function parseWordEntry(
   entry: string,
 ): Omit<Word, 'category' | 'classifier' | 'pictureKey'> {
-  const [, spelling, respelling, affixMark, hyphenationMark, unfamiliarMark, competingName] =
-    ENTRY_PATTERN.exec(entry) ?? [];
+  const [
+    ,
+    spelling,
+    respelling,
+    affixMark,
+    hyphenationMark,
+    pluralMark,
+    unfamiliarMark,
+    competingName,
+  ] = ENTRY_PATTERN.exec(entry) ?? [];
   if (spelling === undefined) throw new Error(`Malformed word entry: "${entry}"`);
 
   const syllables = removeDiacritics(spelling).split(/[ ~-]/);
@@ -42,6 +51,7 @@ export function parseWordEntry(
     phonemes: soundsByPart.flatMap(transcribeGraphemes),
     soundSpellings: soundsByPart.flat(),
     competingName,
+    hasPluralPicture: pluralMark !== undefined,
     isUnfamiliar: unfamiliarMark !== undefined,
     hasDifferentHyphenation: hyphenationMark !== undefined,
     hasIrregularSpelling: respelling !== undefined,

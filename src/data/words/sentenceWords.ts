@@ -28,9 +28,10 @@ export const SENTENCE_WORD_GROUPS: readonly WordGroup[] = [
       bu-at, bu-ka, ca-ri, co-ba, cu-ci, da-pat, da-tang, de-ngar, du-duk, hi-lang, hi-tung,
       i-kut, i-ngin, i-si, ja-di, ja-ga, ja-tuh, ju-al, ke-jar, ke-lu-ar, la-ri, lém-par, li-hat,
       lom-pat, lu-pa, ma-in, ma-ju, ma-kan, man-di, ma-sak, ma-suk, mau, min-ta, mi-num, na-ik,
-      nya-la, nya-nyi, pa-kai, pang-gil, pe-gang, pe-luk, per-gi, pe-tik, pu-lang, pu-nya, sa-pa,
-      sa-yang, se-nyum, si-ram, su-ka, ta-nam, tang-kap, ta-nya, ta-ri, ta-ta, ten-dang, ter-bang,
-      ti-ba, ti-dur, ting-gal, ti-up, to-long, tu-lis, tum-buh, tung-gu, tu-run, tu-tup`,
+      nya-la, nya-nyi/menyanyi, pa-kai, pang-gil, pe-gang, pe-luk, per-gi, pe-tik, pu-lang,
+      pu-nya, sa-pa, sa-yang, se-nyum/senang, si-ram, su-ka, ta-nam, tang-kap, ta-nya, ta-ri,
+      ta-ta, ten-dang, ter-bang, ti-ba, ti-dur, ting-gal, ti-up, to-long, tu-lis, tum-buh,
+      tung-gu, tu-run, tu-tup`,
   },
   {
     category: 'verb',

@@ -2,6 +2,7 @@ import {
   getAllWords,
   getPicturedWord,
   getWord,
+  hasPicture,
   hasRegularFinalSound,
   hasUnambiguousPicture,
 } from '.';
@@ -61,6 +62,7 @@ test.each([
   ['kura-kura', { pictureKey: 'kura_kura' }],
   ['sikat gigi', { pictureKey: 'sikat_gigi' }],
   ['penyu', { competingName: 'kura-kura' }],
+  ['ceri', { text: 'ceri', hasPluralPicture: true, isUnfamiliar: true }],
   ['zebra', { hasDifferentHyphenation: true }],
   ['makanan', { hasDifferentHyphenation: true, isAffixed: true }],
   ['dan', { classifier: undefined, pictureKey: undefined }],
@@ -102,4 +104,11 @@ test('no syllable boundary splits a digraph or leaves a consonant before a vowel
   );
   // Jum-at has an unwritten glottal onset.
   expect(exceptions.map(({ text }) => text)).toEqual(['Jumat']);
+});
+
+test('only pictured words have picture marks', () => {
+  const markedWords = getAllWords().filter(
+    (word) => word.competingName || word.isUnfamiliar || word.hasPluralPicture,
+  );
+  expect(markedWords.filter((word) => !hasPicture(word)).map(({ text }) => text)).toEqual([]);
 });
