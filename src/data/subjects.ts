@@ -8,3 +8,6 @@ export const SUBJECTS: Record<SubjectId, Subject> = {
   permainan: { id: 'permainan', titleId: 'Permainan', order: 5 },
   kelas1: { id: 'kelas1', titleId: 'Kelas 1', order: 6 },
 };
+
+/** The subjects that have a tile on Child Home, in display order. */
+export const HOME_SUBJECT_IDS: readonly SubjectId[] = ['baca', 'hitung', 'pola'];

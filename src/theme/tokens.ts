@@ -49,6 +49,8 @@ export const spacing = { tiny: 4, small: 8, inner: 12, gutter: 16, large: 24, bo
 
 export const shadows = {
   card: '0 6px 14px rgba(15, 23, 42, 0.08)',
+  /** For white surfaces on scenery. It has no blur, which is cheap to draw. */
+  scenery: '0 3px 0 rgba(16, 42, 67, 0.14)',
   tile: '0 3px 6px rgba(17, 24, 39, 0.08)',
 } as const;
 

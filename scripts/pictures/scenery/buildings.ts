@@ -98,7 +98,9 @@ export function drawSchool(x: number, y: number, scale = 1): string {
     drawRect(-70, -44, 140, 44, '#FFF7E6'),
     drawRect(-70, -12, 140, 12, '#E2644A'),
     drawRoundedPath('M-76-44L-62-68H62L76-44Z', '#D4553D', 3),
-    ...[-56, -33, 33, 56].map((windowX) => drawWindow(windowX, -34, '#2F7FD8')),
+    ...[-57, -36, 36, 57].map((windowX) =>
+      drawStroke(`M${windowX - 7}-34h14v15h-14Zm7 0v15`, '#2F7FD8', 2, '#CFEAFF'),
+    ),
     drawPath('M-20 0V-64L0-82L20-64V0Z', '#FFFFFF'),
     drawStroke('M-25-62L0-85L25-62', '#B5432F', 7),
     drawCircle(0, -55, 9, '#BFE0FF'),

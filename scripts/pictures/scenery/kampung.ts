@@ -12,7 +12,7 @@ import {
   FOLIAGE,
 } from './plants';
 import { drawFence } from './props';
-import { drawCloud, drawFigure, drawPond, drawVolcano } from './terrain';
+import { drawFigure, drawPond, drawVolcano } from './terrain';
 
 const TERRACE_COLORS = ['#CDEB86', '#A9E2DF', '#B7E171', '#DDEE8C', '#A9E2DF'];
 
@@ -47,7 +47,6 @@ export function drawKampung(groundDepth: number): string {
     drawVolcano(560, -110, 0.8, '#B1CDEE'),
     drawVolcano(-90, -110, 0.82, '#A9C6EC'),
     drawVolcano(80, -100, 1.12, '#8CAEE3'),
-    drawCloud(168, -206, 0.62),
     drawPath(
       'M-800-150Q-660-200-500-140T-200-140Q-60-110 60-134T400-140T800-160V0H-800Z',
       '#8CCFA0',
@@ -59,7 +58,7 @@ export function drawKampung(groundDepth: number): string {
     drawTerraces(-600, -140, 1.05),
     drawTerraces(200, -128, 0.95),
     drawTerraces(-200, -150, 1.1),
-    drawHut(-204, -150, 0.42),
+    drawHut(-112, -104, 0.4),
     drawHut(566, -146, 0.42),
     drawPath(`M-800-64Q-600-90-400-62T0-56T400-66T800-70V${groundDepth}H-800Z`, sceneColors.meadow),
     drawPalm(224, -48, 1.35, true),

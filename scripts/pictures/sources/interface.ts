@@ -1,11 +1,13 @@
 import { createNotoSources, wrapSvg } from '../pictureSource';
 import {
+  defineRadialGradient,
   defineVerticalGradient,
   drawCircle,
   drawGroup,
   drawPath,
   drawRect,
   drawRoundedPath,
+  drawSparkle,
   drawStroke,
 } from '../svgElements';
 
@@ -41,9 +43,38 @@ const HAND = [
   ),
 ].join('');
 
+const GLOW = [
+  defineRadialGradient(
+    'glow',
+    '#FFFFFF',
+    '#FFFFFF',
+    '#FFFFFF',
+    '#FFF6C4',
+    '#FFD84DCC',
+    '#FFD84D00',
+  ),
+  drawCircle(64, 64, 64, 'url(#glow)'),
+  drawSparkle(21, 28, 6, '#FFFFFF'),
+  drawSparkle(110, 38, 4.5, '#FFFFFF'),
+  drawSparkle(104, 101, 5.5, '#FFFFFF'),
+  drawSparkle(17, 89, 3.5, '#FFFFFF'),
+].join('');
+
+const PADLOCK = [
+  drawStroke('M39 60V40a25 25 0 0 1 50 0V60', '#5B6F8F', 17),
+  drawStroke('M39 60V40a25 25 0 0 1 50 0V60', '#B9C7DC', 9),
+  drawRect(17, 52, 94, 72, '#C9700F', 20),
+  drawRect(21, 56, 86, 60, '#F9A72B', 16),
+  drawStroke('M30 78q0-13 13-13', '#FFFFFF99', 5),
+  drawCircle(64, 80, 10, '#6B3D12'),
+  drawStroke('M64 82V100', '#6B3D12', 9),
+].join('');
+
 export default [
+  { key: 'ui_glow', svg: wrapSvg(GLOW) },
+  { key: 'ui_padlock', svg: wrapSvg(PADLOCK) },
   { key: 'ui_star', svg: wrapSvg(FILLED_STAR) },
   { key: 'ui_star_empty', svg: wrapSvg(drawStar('#EDF0F5', '#B4BFCC')) },
   { key: 'ui_hand', svg: wrapSvg(HAND) },
-  ...createNotoSources({ ui_flame: 'fire', ui_padlock: 'locked' }),
+  ...createNotoSources({ ui_flame: 'fire' }),
 ];

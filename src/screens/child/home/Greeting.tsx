@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { getTextSize } from '@/theme/textSize';
+import { colors, radii, shadows, spacing } from '@/theme/tokens';
+
+/** A generous mean advance of a Lexend Bold letter, in em. A still wider word wraps. */
+const LETTER_WIDTH = 0.68;
+const MIN_FONT_SIZE = 13;
+const TAIL_SIZE = 14;
+
+interface GreetingProps {
+  name: string;
+  maxWidth: number;
+  maxFontSize: number;
+}
+
+/** The mascot's speech bubble, with its tail on the left. */
+export function Greeting({ name, maxWidth, maxFontSize }: GreetingProps) {
+  const text = `Halo, ${name}!`;
+  // The text takes two lines at most, and its longest word must fit on one.
+  const lineLength = Math.max(text.length * 0.62, ...text.split(' ').map((word) => word.length));
+  const fittingFontSize = (maxWidth - 2 * spacing.inner) / (lineLength * LETTER_WIDTH);
+  const fontSize = Math.max(MIN_FONT_SIZE, Math.min(maxFontSize, Math.floor(fittingFontSize)));
+  return (
+    <View
+      style={[
+        styles.bubble,
+        { maxWidth, paddingHorizontal: fontSize * 0.6, paddingVertical: fontSize * 0.45 },
+      ]}
+    >
+      <View style={styles.tail} />
+      <AppText
+        variant="childTitle"
+        role="heading"
+        style={[styles.text, getTextSize(fontSize)]}
+        testID="greeting"
+      >
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    justifyContent: 'center',
+    borderRadius: radii.panel,
+    backgroundColor: colors.card,
+    boxShadow: shadows.scenery,
+  },
+  tail: {
+    position: 'absolute',
+    left: 2 - TAIL_SIZE / 2,
+    width: TAIL_SIZE,
+    height: TAIL_SIZE,
+    borderRadius: 3,
+    backgroundColor: colors.card,
+    transform: [{ rotate: '45deg' }],
+  },
+  text: { textAlign: 'center' },
+});
