@@ -2,6 +2,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
 import { useStores } from '@/hooks/useStores';
+import { ChildHomeScreen } from '@/screens/child/ChildHomeScreen';
+import { WelcomeScreen } from '@/screens/child/WelcomeScreen';
 import { ChildNameScreen } from '@/screens/parent/ChildNameScreen';
 import { ParentGate } from '@/screens/parent/ParentGate';
 import { ParentLockScreen } from '@/screens/parent/ParentLockScreen';
@@ -58,6 +60,8 @@ export function RootNavigator() {
           )
         }
       >
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="ChildHome" component={ChildHomeScreen} />
         <Stack.Screen name="ParentLock" component={ParentLockScreen} />
         <Stack.Screen name="ChildName" component={ChildNameScreen} />
         <Stack.Screen name="Activity" component={ActivityScreen} />

@@ -8,7 +8,7 @@ import { drawBirds, drawCloud, drawIcon, drawSun } from '../scenery/terrain';
 import { defineVerticalGradient, drawGroup, drawPath, drawRect } from '../svgElements';
 
 const HOME_HEIGHT = 400;
-const WELCOME_SIZE = 1100;
+const WELCOME_HEIGHT = 1100;
 
 function drawSky(width: number, height: number): string {
   return (
@@ -59,17 +59,19 @@ function drawForeground(): string {
   ].join('');
 }
 
-function drawWelcomeScene(): string {
-  const grassTufts = createRange(-6, 6).map((index) =>
+function drawWelcomeScene(width: number): string {
+  const grassTufts = createRange(-9, 9).map((index) =>
     drawGrass(index * 84 + 20, 50 + (Math.abs(index * 5) % 3) * 44, '#7AC45F', 1.3),
   );
   const scene = drawGroup(
-    { x: WELCOME_SIZE / 2, y: 850 },
+    { x: width / 2, y: 850 },
     ...createRange(-4, 4).map((index) =>
       drawGroup({ y: -240, rotation: index * 22 }, drawPath('M0 0L-80-900H80Z', '#FFFFFF24')),
     ),
-    drawSun(0, -330, 118),
-    drawCloud(-200, -770, 1.2),
+    drawSun(0, -340, 150),
+    drawCloud(-170, -796, 1),
+    drawCloud(-660, -660, 1.3),
+    drawCloud(680, -480, 1.2),
     drawCloud(210, -800, 0.8),
     drawCloud(230, -470, 1),
     drawCloud(-230, -420, 0.8),
@@ -79,11 +81,11 @@ function drawWelcomeScene(): string {
     drawIcon('kite', 400, -400, 84),
     drawKampung(250),
     ...grassTufts,
-    drawIcon('butterfly', -160, 70, 44, -20),
-    drawIcon('snail', 170, 110, 44),
+    drawIcon('butterfly', -196, 60, 44, -20),
+    drawIcon('snail', 200, 96, 44),
     drawGroup({ y: 250 }, drawForeground()),
   );
-  return wrapSvg(drawSky(WELCOME_SIZE, 740) + scene, WELCOME_SIZE);
+  return wrapSvg(drawSky(width, 740) + scene, width, WELCOME_HEIGHT);
 }
 
 export default [
@@ -94,7 +96,8 @@ export default [
     svg: wrapSvg(drawGroup({ x: 800, y: 110 }, drawForeground()), 1600, 110),
     width: 2400,
   },
-  { key: 'welcome_scene', svg: drawWelcomeScene(), width: 1870 },
+  { key: 'welcome_scene', svg: drawWelcomeScene(830), width: 1328 },
+  { key: 'welcome_scene_wide', svg: drawWelcomeScene(1600), width: 2080 },
   {
     key: 'welcome_wordmark',
     svg: wrapSvg(drawGroup({ x: 244, y: 84 }, drawWordmark()), 480, 180),

@@ -24,8 +24,9 @@ export function WelcomeScreen() {
   const { isMuted, isAudioMissing } = useNarrationStatus();
   const { width, height } = useWindowDimensions();
   const buttonSize = useChildTargetSize() * START_BUTTON_SCALE;
+  const isLandscape = width > height;
   const hasCaption = isMuted || isAudioMissing;
-  const wordmarkWidth = Math.min(width * 0.86, height * (width > height ? 0.54 : 0.44));
+  const wordmarkWidth = Math.min(width * 0.86, height * (isLandscape ? 0.54 : 0.44));
 
   function startWelcome() {
     // Unlike a screen's narrator, the controller goes on speaking over the Parent Lock.
@@ -36,7 +37,7 @@ export function WelcomeScreen() {
   return (
     <View style={styles.page} testID="welcome">
       <Picture
-        pictureKey="welcome_scene"
+        pictureKey={isLandscape ? 'welcome_scene_wide' : 'welcome_scene'}
         contentFit="cover"
         contentPosition="bottom"
         style={StyleSheet.absoluteFill}
