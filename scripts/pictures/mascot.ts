@@ -26,6 +26,16 @@ const GRADIENTS = [
   defineVerticalGradient('face', '#FFF3DF', '#FFDDB5'),
 ].join('');
 
+const HEAD_PATH =
+  'M136 46C178 46 205 74 205 110C205 146 176 165 136 165S67 146 67 110C67 74 94 46 136 46Z';
+const FACE_PATH =
+  'M136 86C150 66 194 74 194 116C194 143 168 157 136 157S78 143 78 116C78 74 122 66 136 86Z';
+const SMILE_PATH = 'M125 132q11 11 22 0';
+const WING_PATH = 'M0 0C18-26 72-30 74 0C72 28 18 22 0 0Z';
+const TAIL_PATH = 'M40 0C40 20 20 33-2 33C-26 33-42 16-44-2C-40-20-24-33-2-33C20-33 40-20 40 0Z';
+const TAIL_RINGS_PATH = 'M4-29Q-12 0 4 29M-18-25Q-30 0-18 25';
+const LEGS_PATH = 'M128 212q-2 14-6 20h6M150 210q3 12 1 20h6';
+const TAIL_PLACEMENT = { x: 90, y: 203, rotation: -18 };
 const EYE_CENTERS_X = [110, 162];
 
 function drawOpenEye(x: number, gazeX: number, gazeY: number): string {
@@ -71,7 +81,7 @@ function drawAntenna(stemPathData: string, tipX: number, tipY: number): string {
 function drawWing(x: number, rotation: number, scale: number): string {
   return drawGroup(
     { x, y: 172, rotation, scale },
-    drawStroke('M0 0C18-26 72-30 74 0C72 28 18 22 0 0Z', '#9AD8F5', 3.5, '#DDF4FFEB'),
+    drawStroke(WING_PATH, '#9AD8F5', 3.5, '#DDF4FFEB'),
     drawStroke('M44-12Q58-13 64-4', '#FFFFFF', 4.5),
   );
 }
@@ -95,7 +105,7 @@ function drawFinger(pathData: string): string {
   return drawStroke(pathData, '#F3C391', 9.5) + drawStroke(pathData, SKIN, 7.5);
 }
 
-const SMILE = drawStroke('M125 132q11 11 22 0', '#7A2540', 4.5);
+const SMILE = drawStroke(SMILE_PATH, '#7A2540', 4.5);
 const RESTING_LEFT_ARM = drawArm(-1, 100, 192, 116, 200);
 const RESTING_RIGHT_ARM = drawArm(1, 176, 186, 177, 201);
 
@@ -145,7 +155,7 @@ const POSES: Record<MascotPose, PoseParts> = {
   },
   think: {
     headTilt: 8,
-    face: drawOpenEyes(2, -3) + drawStroke('M129 136q8-3 15-1', '#7A2540', 4.5),
+    face: drawOpenEyes(2, -3) + drawStroke('M129 136q9 4 16-3', '#7A2540', 4.5),
     foreground:
       RESTING_LEFT_ARM +
       drawArm(1, 184, 190, 160, 160) +
@@ -180,15 +190,9 @@ function drawHead({ headTilt, face }: PoseParts): string {
   return `<g transform="rotate(${headTilt} 136 160)">${[
     drawAntenna('M116 56Q114 30', 96, 22),
     drawAntenna('M156 56Q158 30', 176, 22),
-    drawPath(
-      'M136 46C178 46 205 74 205 110C205 146 176 165 136 165S67 146 67 110C67 74 94 46 136 46Z',
-      'url(#shell)',
-    ),
+    drawPath(HEAD_PATH, 'url(#shell)'),
     drawStroke('M92 70Q102 58 118 55', '#FFFFFF66', 5.5),
-    drawPath(
-      'M136 86C150 66 194 74 194 116C194 143 168 157 136 157S78 143 78 116C78 74 122 66 136 86Z',
-      'url(#face)',
-    ),
+    drawPath(FACE_PATH, 'url(#face)'),
     drawEllipse(97, 133, 10, 6.5, '#FF9C8F99'),
     drawEllipse(175, 133, 10, 6.5, '#FF9C8F99'),
     face,
@@ -202,17 +206,14 @@ function drawBody(): string {
     drawWing(164, -28, 1.05),
     drawWing(160, 16, 0.72),
     drawGroup(
-      { x: 90, y: 203, rotation: -18 },
-      drawPath(
-        'M40 0C40 20 20 33-2 33C-26 33-42 16-44-2C-40-20-24-33-2-33C20-33 40-20 40 0Z',
-        'url(#lamp)',
-      ),
-      drawStroke('M4-29Q-12 0 4 29M-18-25Q-30 0-18 25', '#F5A81C66', 3.5),
+      TAIL_PLACEMENT,
+      drawPath(TAIL_PATH, 'url(#lamp)'),
+      drawStroke(TAIL_RINGS_PATH, '#FFFFFF8C', 3.5),
+      drawStroke('M-54-8l-11-2M-51 13l-10 5M-39 30l-7 8', '#FFC42E', 4.5),
     ),
-    drawStroke('M128 212q-2 14-6 20h6M150 210q3 12 1 20h6', LIMB, 12),
+    drawStroke(LEGS_PATH, LIMB, 12),
     drawEllipse(136, 187, 33, 33, 'url(#shell)'),
     drawEllipse(141, 195, 19, 20, '#A9B4FF'),
-    drawStroke('M126 196q15 6 30 0M130 206q11 4 22 0', '#8592F5', 2.5),
     drawStroke('M110 164Q136 178 162 164', '#F0553F', 12),
     drawRoundedPath('M138 173l-10 13l9 1ZM140 173l11 12l-9 2Z', '#FFFFFF', 2),
     drawCircle(139, 173, 6, '#D4422E'),
@@ -222,4 +223,29 @@ function drawBody(): string {
 /** The firefly, in a `MASCOT_SIZE` square. */
 export function drawMascot(pose: MascotPose): string {
   return GRADIENTS + drawBody() + drawHead(POSES[pose]) + POSES[pose].foreground;
+}
+
+/** The firefly in one color, with its face and the gaps between its parts cut out. */
+export function drawMascotStencil(): string {
+  const [solid, gap] = ['#FFFFFF', '#000000'];
+  const drawPart = (pathData: string) =>
+    drawRoundedPath(pathData, gap, 5) + drawPath(pathData, solid);
+  const parts = [
+    drawGroup({ x: 108, y: 172, rotation: -152 }, drawPart(WING_PATH)),
+    drawGroup({ x: 164, y: 172, rotation: -28 }, drawPart(WING_PATH)),
+    drawGroup(TAIL_PLACEMENT, drawPart(TAIL_PATH), drawStroke(TAIL_RINGS_PATH, gap, 4)),
+    drawCircle(136, 187, 38, gap),
+    drawCircle(136, 187, 33, solid),
+    drawStroke(LEGS_PATH, solid, 12),
+    drawPart(HEAD_PATH),
+    drawStroke('M116 56Q114 30 96 22M156 56Q158 30 176 22', solid, 7),
+    drawCircle(96, 22, 11, solid),
+    drawCircle(176, 22, 11, solid),
+    drawPath(FACE_PATH, gap),
+    ...EYE_CENTERS_X.map(
+      (x) => drawEllipse(x, 110, 12, 14, solid) + drawCircle(x - 4, 104, 4.5, gap),
+    ),
+    drawStroke(SMILE_PATH, solid, 6),
+  ];
+  return `<mask id="stencil">${parts.join('')}</mask><rect width="${MASCOT_SIZE}" height="${MASCOT_SIZE}" mask="url(#stencil)"/>`;
 }

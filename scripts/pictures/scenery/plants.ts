@@ -1,5 +1,5 @@
 import { createRange } from '@/utils/array';
-import { drawCircle, drawEllipse, drawGroup, drawPath, drawStroke } from '../svgElements';
+import { drawCircle, drawGroup, drawPath, drawStroke } from '../svgElements';
 import { drawShadow } from './terrain';
 
 // Every plant stands on the ground at `x`, `y`.
