@@ -1,11 +1,12 @@
-import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import Animated, { css } from 'react-native-reanimated';
 import { Picture } from './Picture';
+import { useAmbientMotion } from './useAmbientMotion';
 
 /** The firefly's pulsing light. Put it before the control it marks, in a parent that centers both. */
 export function Glow({ size }: { size: number }) {
-  const isMotionReduced = useReducedMotion();
+  const isAnimated = useAmbientMotion();
   return (
-    <Animated.View style={[styles.glow, !isMotionReduced && styles.pulse]}>
+    <Animated.View style={[styles.glow, isAnimated && styles.pulse]}>
       <Picture pictureKey="ui_glow" size={size} />
     </Animated.View>
   );

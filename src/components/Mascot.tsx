@@ -1,7 +1,8 @@
 import type { StyleProp, ViewStyle } from 'react-native';
-import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import Animated, { css } from 'react-native-reanimated';
 import type { MascotPose } from '@/types/mascot';
 import { Picture } from './Picture';
+import { useAmbientMotion } from './useAmbientMotion';
 
 interface MascotProps {
   pose: MascotPose;
@@ -11,15 +12,10 @@ interface MascotProps {
 
 /** Kunang the firefly, hovering. It is decorative and takes no touches. */
 export function Mascot({ pose, size, style }: MascotProps) {
-  const isMotionReduced = useReducedMotion();
+  const isAnimated = useAmbientMotion();
   return (
     <Animated.View
-      style={[
-        styles.mascot,
-        { width: size, height: size },
-        !isMotionReduced && styles.hover,
-        style,
-      ]}
+      style={[styles.mascot, { width: size, height: size }, isAnimated && styles.hover, style]}
     >
       <Picture pictureKey={`mascot_${pose}`} size={size} />
     </Animated.View>

@@ -19,7 +19,7 @@ export const colors = {
   scrim: 'rgba(16, 42, 67, 0.55)',
 } as const;
 
-/** Colors of a raised surface. `text` meets WCAG AA on `base`, and `edge` on `tint`. */
+/** Colors of a raised surface. `text` meets WCAG AA on `base`, and a subject's `edge` on its `tint`. */
 export interface Palette {
   base: string;
   edge: string;
@@ -32,6 +32,7 @@ export const palettes = {
   neutral: { base: colors.card, edge: colors.borderStrong, tint: '#F3F4F6', text: colors.text },
   success: { base: '#2C8540', edge: '#1D602D', tint: '#E3F6E5', text: colors.textOnAction },
   highlight: { base: colors.star, edge: colors.starEdge, tint: '#FFF6D1', text: colors.text },
+  locked: { base: '#B4BFCC', edge: '#8593A6', tint: '#EDF0F5', text: colors.text },
 } as const satisfies Record<string, Palette>;
 
 export const subjectPalettes: Record<SubjectId, Palette> = {

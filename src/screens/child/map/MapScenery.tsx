@@ -1,0 +1,105 @@
+import { StyleSheet, View } from 'react-native';
+import { Picture } from '@/components/Picture';
+import { mapColors, mapGeometry } from '@/theme/scenery';
+import type { SubjectId } from '@/types/catalog';
+import { getElement } from '@/utils/array';
+import { getRowSide, getSquareStyle, type MapLayout } from './mapLayout';
+
+const LANDMARK_INDEXES = [0, 1, 2, 3, 4, 5] as const;
+
+/** Centers in map units, for an even row. A spot without `landmarkShift` holds a grove. */
+const SCENERY_SPOTS: { x: number; y: number; landmarkShift?: number }[] = [
+  { x: 118, y: 90, landmarkShift: 0 },
+  { x: -272, y: 84 },
+  { x: 272, y: 110 },
+  { x: -404, y: 108, landmarkShift: 3 },
+  { x: 420, y: 84 },
+];
+
+/** A spot is drawn when its center is less than this far outside the window. */
+const SPOT_MARGIN = 56;
+
+interface SceneryProps {
+  subjectId: SubjectId;
+  layout: MapLayout;
+}
+
+/** One pixel taller than `height`, which hides rounding at fractional screen densities. */
+function getStripStyle(layout: MapLayout, unitWidth: number, height: number, isMirrored: boolean) {
+  const width = unitWidth * layout.scale;
+  return [
+    { position: 'absolute', left: (layout.width - width) / 2, width, height: height + 1 } as const,
+    isMirrored && styles.mirrored,
+  ];
+}
+
+export function MapStart({ subjectId, layout }: SceneryProps) {
+  return (
+    <View style={{ height: layout.startHeight }}>
+      <Picture
+        pictureKey={`map_${subjectId}_start`}
+        contentFit="fill"
+        style={getStripStyle(layout, mapGeometry.fullWidth, layout.startHeight, false)}
+      />
+    </View>
+  );
+}
+
+export function RowScenery({ subjectId, layout, rowIndex }: SceneryProps & { rowIndex: number }) {
+  const side = getRowSide(rowIndex);
+  const maxDistance = layout.width / layout.scale / 2 + SPOT_MARGIN;
+  const getLandmarkIndex = (shift: number) =>
+    getElement(LANDMARK_INDEXES, (rowIndex + shift) % LANDMARK_INDEXES.length);
+  return (
+    <>
+      <Picture
+        pictureKey={`map_${subjectId}_road`}
+        contentFit="fill"
+        style={getStripStyle(layout, mapGeometry.roadWidth, layout.rowHeight, side > 0)}
+      />
+      {SCENERY_SPOTS.filter(({ x }) => Math.abs(x) < maxDistance).map(({ x, y, landmarkShift }) => (
+        <Picture
+          key={x}
+          pictureKey={
+            landmarkShift === undefined
+              ? `map_${subjectId}_grove`
+              : `map_${subjectId}_landmark_${getLandmarkIndex(landmarkShift)}`
+          }
+          style={[
+            getSquareStyle(layout, -side * x, y, mapGeometry.landmarkSize * layout.scale),
+            side * x > 0 && styles.mirrored,
+          ]}
+        />
+      ))}
+    </>
+  );
+}
+
+/** Grows to fill the window below a short map. */
+export function MapFinish({ subjectId, layout, rowCount }: SceneryProps & { rowCount: number }) {
+  return (
+    <View style={[styles.growing, { minHeight: layout.finishHeight + 1 }]} testID="map-finish">
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          { top: layout.finishHeight - 1, backgroundColor: mapColors[subjectId].border },
+        ]}
+      />
+      <Picture
+        pictureKey={`map_${subjectId}_finish`}
+        contentFit="fill"
+        style={getStripStyle(
+          layout,
+          mapGeometry.fullWidth,
+          layout.finishHeight,
+          getRowSide(rowCount) > 0,
+        )}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  growing: { flexGrow: 1 },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

@@ -1,0 +1,117 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Glow } from '@/components/Glow';
+import { Mascot } from '@/components/Mascot';
+import { RoundButton } from '@/components/RoundButton';
+import { useChildTargetSize } from '@/components/useChildTargetSize';
+import { mapGeometry } from '@/theme/scenery';
+import { getTextSize } from '@/theme/textSize';
+import { colors, palettes, radii, shadows, spacing } from '@/theme/tokens';
+import type { Unit } from '@/types/catalog';
+import { getRowSide, getSquareStyle, type MapLayout } from './mapLayout';
+import { RowScenery } from './MapScenery';
+import { UnitButton, type UnitState } from './UnitButton';
+
+// In map units.
+const BUTTON_SIZE = 116;
+const MASCOT_SIZE = 96;
+const TITLE_WIDTH = 200;
+const TITLE_TOP = 146;
+
+interface UnitRowProps extends UnitState {
+  unit: Unit;
+  rowIndex: number;
+  layout: MapLayout;
+  onPress: (unit: Unit) => void;
+  onOpenActivities: (unit: Unit) => void;
+}
+
+export function UnitRow({
+  unit,
+  rowIndex,
+  layout,
+  onPress,
+  onOpenActivities,
+  ...state
+}: UnitRowProps) {
+  const targetSize = useChildTargetSize();
+  const { scale } = layout;
+  const { unitOffsetX, unitCenterY } = mapGeometry;
+  const side = getRowSide(rowIndex);
+  const unitX = side * unitOffsetX;
+  const { left: titleLeft, width: titleWidth } = getSquareStyle(
+    layout,
+    unitX,
+    0,
+    TITLE_WIDTH * scale,
+  );
+
+  return (
+    <View style={{ height: layout.rowHeight }}>
+      <RowScenery subjectId={unit.subjectId} layout={layout} rowIndex={rowIndex} />
+      <View
+        style={[styles.centered, getSquareStyle(layout, unitX, unitCenterY, BUTTON_SIZE * scale)]}
+      >
+        {state.isNext && <Glow size={BUTTON_SIZE * scale * 1.7} />}
+        <UnitButton
+          unit={unit}
+          size={BUTTON_SIZE * scale}
+          onPress={() => onPress(unit)}
+          {...state}
+        />
+      </View>
+      {/* The button's label includes the title. */}
+      <View
+        aria-hidden
+        style={[styles.titleBox, { left: titleLeft, width: titleWidth, top: TITLE_TOP * scale }]}
+      >
+        <View style={[styles.titlePill, state.isLocked && styles.lockedTitlePill]}>
+          <AppText
+            variant="childTitle"
+            numberOfLines={2}
+            style={[styles.title, getTextSize(15 * scale), state.isLocked && styles.lockedTitle]}
+          >
+            {unit.titleId}
+          </AppText>
+        </View>
+      </View>
+      {state.isNext && (
+        <View
+          style={[
+            styles.mascot,
+            getSquareStyle(layout, -side * 34, unitCenterY - 22, MASCOT_SIZE * scale),
+            { transform: [{ scaleX: side }] },
+          ]}
+        >
+          <Mascot pose="point" size={MASCOT_SIZE * scale} />
+        </View>
+      )}
+      {!state.isLocked && state.completedCount > 0 && (
+        <View style={getSquareStyle(layout, side * 160, unitCenterY + 28, targetSize)}>
+          <RoundButton
+            icon="grid"
+            accessibilityLabel={`Pilih kegiatan ${unit.titleId}`}
+            onPress={() => onOpenActivities(unit)}
+            testID={`unit-${unit.subjectId}-${unit.order}-activities`}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  mascot: { pointerEvents: 'none' },
+  titleBox: { position: 'absolute', alignItems: 'center', pointerEvents: 'none' },
+  titlePill: {
+    paddingHorizontal: spacing.inner,
+    paddingVertical: 3,
+    borderRadius: radii.button,
+    backgroundColor: colors.card,
+    boxShadow: shadows.scenery,
+  },
+  lockedTitlePill: { backgroundColor: palettes.locked.tint },
+  title: { textAlign: 'center' },
+  lockedTitle: { color: colors.textSecondary },
+});
