@@ -15,6 +15,7 @@ import { createDeferredScreen, loadDeferredScreens } from './createDeferredScree
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 const ActivityScreen = createDeferredScreen((screens) => screens.ActivityScreen);
+const SubjectMapScreen = createDeferredScreen((screens) => screens.SubjectMapScreen);
 
 const PARENT_ROUTES: Record<keyof ParentRouteParams, true> = { ChildName: true };
 
@@ -64,6 +65,7 @@ export function RootNavigator() {
         <Stack.Screen name="ChildHome" component={ChildHomeScreen} />
         <Stack.Screen name="ParentLock" component={ParentLockScreen} />
         <Stack.Screen name="ChildName" component={ChildNameScreen} />
+        <Stack.Screen name="SubjectMap" component={SubjectMapScreen} />
         <Stack.Screen name="Activity" component={ActivityScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,3 +1,4 @@
 // The only module that navigation loads with import(). Expo moves code that several async chunks
 // share into the start-up bundle, so every screen after Child Home is re-exported here.
 export { ActivityScreen } from '@/screens/child/ActivityScreen';
+export { SubjectMapScreen } from '@/screens/child/SubjectMapScreen';

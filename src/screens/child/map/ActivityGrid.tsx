@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { RaisedButton } from '@/components/RaisedButton';
 import { RoundButton } from '@/components/RoundButton';
 import { StarRow } from '@/components/StarRow';
-import { VisualView } from '@/components/visual/VisualView';
+import { VisualView } from '@/components/visuals/VisualView';
 import { getActivity } from '@/curriculum/catalog';
 import { useProgress } from '@/hooks/useProgress';
 import { getActivityStars } from '@/progress/stars';

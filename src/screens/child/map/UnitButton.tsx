@@ -3,7 +3,7 @@ import { ChildIcon } from '@/components/ChildIcon';
 import { Picture } from '@/components/Picture';
 import { RaisedButton } from '@/components/RaisedButton';
 import { StarRow } from '@/components/StarRow';
-import { VisualView } from '@/components/visual/VisualView';
+import { VisualView } from '@/components/visuals/VisualView';
 import type { UnitProgress } from '@/progress/unitProgress';
 import { colors, palettes, radii, shadows, subjectPalettes } from '@/theme/tokens';
 import type { Unit } from '@/types/catalog';
