@@ -1,7 +1,7 @@
 import type { Confusion } from '@/types/attempt';
 import type { Point, Rect, Size } from '@/types/geometry';
 import type { Item } from '@/types/items/item';
-import type { Clip, Utterance } from '@/types/narration';
+import type { Clip, SoundEffectId, Utterance } from '@/types/narration';
 import type { Random } from '@/utils/random';
 
 /** An area that reacts to touch. `id` is also its testID. */
@@ -24,6 +24,14 @@ export interface Cue {
   targetId?: string;
 }
 
+/** A state that is displayed until both `speech` and `minDurationMs` have ended. */
+export interface GradeFrame<State = unknown> {
+  state: State;
+  speech: Utterance;
+  minDurationMs: number;
+  effectId?: SoundEffectId;
+}
+
 export interface Grade<State = unknown> {
   /** `neutral` is not an answer; `correct` is a right step that leaves more to do. */
   outcome: 'neutral' | 'correct' | 'wrong' | 'solved';
@@ -35,6 +43,8 @@ export interface Grade<State = unknown> {
   confusion?: Confusion;
   /** A `wrong` outcome that brings the answer closer but costs no star. */
   isUnscored?: boolean;
+  /** Played in order, with input ignored, before the outcome takes effect. */
+  frames?: readonly GradeFrame[];
 }
 
 /** When and how the player helps a child who keeps failing. */

@@ -31,6 +31,7 @@ export type PlayerEvent =
 
 const ROUND_START = {
   feedback: null,
+  pendingGrade: null,
   errorCount: 0,
   stepCount: 0,
   idlePromptCount: 0,
@@ -120,9 +121,28 @@ function applyAction(previousState: PlayerState, action: unknown): PlayerState {
   const grade = getDefinition(previousState.type).gradeAction(round.item, round.state, action);
   // A child may join in with the example, but cannot get it wrong.
   if (!grade || (round.isExample && grade.outcome === 'wrong')) return previousState;
+  return applyGrade(previousState, grade);
+}
 
+/** Starts the first of `grade.frames`, or applies the outcome when none is left. */
+function applyGrade(previousState: PlayerState, grade: Grade): PlayerState {
+  const [frame, ...frames] = grade.frames ?? [];
+  if (frame) {
+    const { speech, minDurationMs, effectId } = frame;
+    return {
+      ...setRoundState(previousState, frame.state),
+      phase: 'frames',
+      step: { cues: [{ speech }], minDurationMs, effectId },
+      feedback: null,
+      pendingGrade: { ...grade, frames },
+      isIdlePromptPlaying: false,
+    };
+  }
+
+  const round = getRound(previousState);
   const state = {
     ...setRoundState(previousState, grade.state),
+    pendingGrade: null,
     feedback: { outcome: grade.outcome, targetId: grade.targetId },
   };
   if (grade.outcome === 'neutral') return startPrompt(state, [{ speech: grade.speech }], 'tap');
@@ -151,6 +171,8 @@ function endStep(state: PlayerState): PlayerState {
         idlePromptCount: state.idlePromptCount + 1,
         isIdlePromptPlaying: true,
       };
+    case 'frames':
+      return state.pendingGrade ? applyGrade(state, state.pendingGrade) : state;
     case 'feedback':
     case 'finished':
       return startNextRound(state);

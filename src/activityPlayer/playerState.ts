@@ -24,10 +24,12 @@ export interface PlayerState {
   rounds: readonly Round[];
   roundIndex: number;
   /** Answers are accepted during `prompt` and `awaitingInput`. */
-  phase: 'slides' | 'prompt' | 'awaitingInput' | 'feedback' | 'finished';
+  phase: 'slides' | 'prompt' | 'awaitingInput' | 'frames' | 'feedback' | 'finished';
   slideIndex: number;
   step: Step | null;
   feedback: Pick<Grade, 'outcome' | 'targetId'> | null;
+  /** During `frames`: the grade to apply, with the frames that have not started. */
+  pendingGrade: Grade | null;
   /** Errors since the last right step. */
   errorCount: number;
   /** Right steps in this round. */
