@@ -22,7 +22,8 @@ export function layOutDragStage(item: DragItem, state: DragState, stageSize: Siz
   const hasOneTrayRow = state.tiles.length * aspectRatio <= TRAY_ROW_CAPACITY;
   const { stimulusRect, boardRect } = splitStage(item, stageSize, hasOneTrayRow ? 0.38 : 0.28);
 
-  const slotFraction = (item.variant === 'groups' ? 0.64 : 0.5) - (hasOneTrayRow ? 0 : 0.08);
+  const isLine = item.variant === 'row' && !item.diagram;
+  const slotFraction = (isLine ? 0.5 : 0.64) - (hasOneTrayRow ? 0 : 0.08);
   const [slotsRect, trayRect] = splitTopBottom(
     boardRect,
     boardRect.height * slotFraction,
@@ -33,13 +34,24 @@ export function layOutDragStage(item: DragItem, state: DragState, stageSize: Siz
       ? layOutRowSlots(item, slotsRect, scale)
       : layOutGroupSlots(item, slotsRect, scale);
 
-  const tileRects = layOutGrid(state.tiles.length, trayRect, {
+  const trayRects = layOutGrid(state.tiles.length, trayRect, {
     gap: 10 * scale,
     aspectRatio,
     maxCellHeight: 104 * scale,
     maxStretch: 1.4,
   });
-  const targets = tileRects
+  return { ...layOutTiles(item, state, arrangement, trayRects), stimulusRect };
+}
+
+/** Puts each tile at its index in `trayRects`, or in the slot that holds it. */
+export function layOutTiles(
+  item: DragItem,
+  state: DragState,
+  arrangement: SlotArrangement,
+  trayRects: readonly Rect[],
+): DragLayout {
+  const tileRects = [...trayRects];
+  const targets = trayRects
     .map((rect, index): Target => ({ id: getTileId(index), rect, role: 'draggable' }))
     .filter((_, index) => !isTilePlaced(state, index));
 
@@ -52,5 +64,5 @@ export function layOutDragStage(item: DragItem, state: DragState, stageSize: Siz
       targets.push({ id: getSlotId(slotIndex), rect: slot.rect, role: 'destination' });
     }
   });
-  return { ...arrangement, stimulusRect, tileRects, targets };
+  return { ...arrangement, tileRects, targets };
 }

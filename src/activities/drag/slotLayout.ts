@@ -1,8 +1,8 @@
 import { fitGrid, layOutCells, layOutGrid } from '@/geometry/grid';
-import { insetRect, splitTopBottom } from '@/geometry/rect';
+import { fitRect, insetRect, splitTopBottom } from '@/geometry/rect';
 import { getAspectRatio } from '@/geometry/visualSize';
 import type { Rect } from '@/types/geometry';
-import type { GroupsDragItem, RowDragItem } from '@/types/items/drag';
+import type { CellDiagram, GroupsDragItem, RowDragItem } from '@/types/items/drag';
 import type { Visual } from '@/types/visual';
 import { getElement } from '@/utils/array';
 import { getMaxAspectRatio } from '../board/stageRegions';
@@ -18,11 +18,10 @@ export interface SlotArrangement {
   slots: readonly { rect: Rect; outlineRect: Rect; tileRects: readonly Rect[] }[];
 }
 
-export function layOutRowSlots(item: RowDragItem, bounds: Rect, scale: number): SlotArrangement {
+function layOutLineCells(item: RowDragItem, innerRect: Rect, scale: number): Rect[] {
   const cellCount = item.cells.length;
   const visuals = [...item.cells, ...item.tiles.map((tile) => tile.visual)];
   const aspectRatio = Math.max(...visuals.map((visual) => (visual ? getAspectRatio(visual) : 1)));
-  const innerRect = insetRect(bounds, 10 * scale);
   const gap = (item.hasSkewer ? 2 : 6) * scale;
   const maxCellHeight = Math.min(innerRect.height, 110 * scale);
 
@@ -32,13 +31,35 @@ export function layOutRowSlots(item: RowDragItem, bounds: Rect, scale: number): 
     oneLineHeight >= MIN_CELL_HEIGHT
       ? { columnCount: cellCount, cellSize: { width: height * aspectRatio, height }, gap }
       : fitGrid(cellCount, innerRect, { gap, aspectRatio, maxCellHeight });
-  const cellRects = layOutCells(cellCount, grid, innerRect);
+  return layOutCells(cellCount, grid, innerRect);
+}
+
+function layOutDiagramCells({ backdrop, cellRects }: CellDiagram, innerRect: Rect): Rect[] {
+  const frame = fitRect(backdrop, innerRect);
+  const unit = frame.width / backdrop.width;
+  return cellRects.map(({ x, y, width, height }) => ({
+    x: frame.x + x * unit,
+    y: frame.y + y * unit,
+    width: width * unit,
+    height: height * unit,
+  }));
+}
+
+export function layOutRowSlots(item: RowDragItem, bounds: Rect, scale: number): SlotArrangement {
+  const { diagram } = item;
+  const innerRect = insetRect(bounds, 10 * scale);
+  const cellRects = diagram
+    ? layOutDiagramCells(diagram, innerRect)
+    : layOutLineCells(item, innerRect, scale);
+  const givenCells = item.cells.flatMap((visual, index) =>
+    visual ? [{ visual, rect: getElement(cellRects, index) }] : [],
+  );
 
   return {
     panelRects: [bounds],
-    fixedVisuals: item.cells.flatMap((visual, index) =>
-      visual ? [{ visual, rect: getElement(cellRects, index) }] : [],
-    ),
+    fixedVisuals: diagram
+      ? [{ visual: diagram.backdrop, rect: innerRect }, ...givenCells]
+      : givenCells,
     slots: cellRects
       .filter((_, index) => !item.cells[index])
       .map((rect) => ({ rect, outlineRect: rect, tileRects: [rect] })),

@@ -1,5 +1,13 @@
-import type { Visual } from '../visual';
+import type { Rect } from '../geometry';
+import type { CompositionVisual, Visual } from '../visual';
 import type { Card, Item } from './item';
+
+/** A picture on which cells have fixed positions, such as a winding line or a table. */
+export interface CellDiagram {
+  backdrop: CompositionVisual;
+  /** One rect per cell, in the coordinates of `backdrop`. */
+  cellRects: readonly Rect[];
+}
 
 /** Arrange tiles or fill gaps. */
 export interface RowDragItem extends Item {
@@ -10,6 +18,8 @@ export interface RowDragItem extends Item {
   /** Every accepted filling, as one tile value per gap. */
   solutions: readonly (readonly string[])[];
   hasSkewer?: boolean;
+  /** Replaces the straight line of cells. */
+  diagram?: CellDiagram;
 }
 
 export interface DragGroup {
