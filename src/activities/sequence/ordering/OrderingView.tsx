@@ -1,0 +1,71 @@
+import { View } from 'react-native';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+import { getRectStyle } from '@/components/rectStyle';
+import { centerRect, getCenter } from '@/geometry/rect';
+import { colors, radii } from '@/theme/tokens';
+import type { ActivityViewProps } from '../../activityViewProps';
+import { Panel } from '../../board/Panel';
+import { DragView } from '../../drag/DragView';
+import type { OrderingModel } from './orderingDefinition';
+import { createRowItem } from './rowItem';
+
+type OrderingViewProps = ActivityViewProps<OrderingModel>;
+
+function DirectionArrow({ layout: { arrow, trackRect }, status }: OrderingViewProps) {
+  const { start, end, thickness } = arrow;
+  const { x, y, width, height } = trackRect;
+  const length = Math.hypot(end[0] - start[0], end[1] - start[1]);
+  const headSize = thickness * 1.6;
+  return (
+    <Svg width={width} height={height} viewBox={`${x} ${y} ${width} ${height}`}>
+      <G transform={`translate(${start.join(' ')}) rotate(${start[0] === end[0] ? 90 : 0})`}>
+        <Path
+          d={`M0 0H${length}m${-headSize} ${-headSize}L${length} 0l${-headSize} ${headSize}`}
+          fill="none"
+          stroke={status.palette.base}
+          strokeWidth={thickness}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+        <Circle r={headSize} fill={colors.star} stroke={colors.starEdge} strokeWidth={2} />
+      </G>
+    </Svg>
+  );
+}
+
+/** A mark in each empty slot, whose size follows `item.sizeTrend`. */
+function TrendMarks({ item, state, layout }: OrderingViewProps) {
+  return layout.slots.map(({ rect }, index) => {
+    if (state.slots[index]?.length) return null;
+    const rank = item.sizeTrend === 'increasing' ? index + 1 : layout.slots.length - index;
+    const length = (Math.max(rect.width, rect.height) * 0.66 * rank) / layout.slots.length;
+    const size = {
+      width: rect.height > rect.width * 1.3 ? rect.width * 0.2 : length,
+      height: rect.width > rect.height * 1.3 ? rect.height * 0.2 : length,
+    };
+    return (
+      <View
+        key={index}
+        style={{
+          ...getRectStyle(centerRect(getCenter(rect), size)),
+          borderRadius: radii.full,
+          backgroundColor: colors.starEdge,
+          opacity: 0.3,
+          pointerEvents: 'none',
+        }}
+      />
+    );
+  });
+}
+
+export function OrderingView(props: OrderingViewProps) {
+  return (
+    <>
+      <Panel rect={props.layout.trackRect}>
+        <DirectionArrow {...props} />
+      </Panel>
+      <DragView {...props} item={createRowItem(props.item.cards)} />
+      {props.item.sizeTrend && <TrendMarks {...props} />}
+    </>
+  );
+}
