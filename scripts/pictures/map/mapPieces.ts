@@ -27,7 +27,22 @@ const LANDMARK_GROUND_Y = 140;
 
 /** The road's offset from the middle, at `y` below the top of an even row. */
 function getRoadX(y: number): number {
-  return -(unitOffsetX + 6) * Math.sin((Math.PI * y) / rowHeight);
+  // The arctangent flattens the sine's peaks into wide bends.
+  return -unitOffsetX * Math.atan(3 * Math.sin((Math.PI * y) / rowHeight));
+}
+
+/** The `y` of each mark in a row, evenly spaced along the road. */
+function getMarkOffsets(): number[] {
+  let length = 0;
+  const samples = createRange(1, rowHeight * 4).map((index) => {
+    const y = index / 4;
+    length += Math.hypot(getRoadX(y) - getRoadX(y - 0.25), 0.25);
+    return { y, length };
+  });
+  return createRange(0, MARKS_PER_ROW - 1).flatMap(
+    (index) =>
+      samples.find((sample) => sample.length >= ((index + 0.5) * length) / MARKS_PER_ROW)?.y ?? [],
+  );
 }
 
 function drawRoad(
@@ -40,11 +55,11 @@ function drawRoad(
     const y = startY + ((endY - startY) * index) / 80;
     return `${getRoadX(y)} ${y}`;
   });
-  const marks = createRange(-MARKS_PER_ROW, MARKS_PER_ROW).map((index) => {
-    const y = ((index + 0.5) * rowHeight) / MARKS_PER_ROW;
+  const markOffsets = getMarkOffsets();
+  const marks = [...markOffsets.map((y) => y - rowHeight), ...markOffsets].map((y, index) => {
     const rotation = (-Math.atan(getRoadX(y + 0.5) - getRoadX(y - 0.5)) * 180) / Math.PI;
     return y > startY && y < endY
-      ? drawGroup({ x: getRoadX(y), y, rotation }, road.drawMark(index + MARKS_PER_ROW))
+      ? drawGroup({ x: getRoadX(y), y, rotation }, road.drawMark(index))
       : '';
   });
   const drawSurface = (color: string, margin: number) =>
@@ -91,7 +106,7 @@ export function drawStartPiece(landscape: Landscape): string {
       ),
     ),
     drawGate(gateX, startHeight + roadStartY + 4, 124, 62),
-    ...[-420, -300, -160, 184, 310, 430].map((x, index) =>
+    ...[-420, -300, -160, 196, 310, 430].map((x, index) =>
       landscape.drawPlant(x, 208 - (index % 2) * 14, 0.72, index),
     ),
     ...[-360, -112, 250].map((x) => drawShrub(landscape, x, 212, 0.6)),
@@ -117,7 +132,7 @@ export function drawRoadPiece(landscape: Landscape): string {
       [-176, 122],
       [-120, 188],
       [-172, 170],
-      [66, 18],
+      [92, 20],
       [110, 190],
       [170, 184],
     ]),
@@ -125,10 +140,8 @@ export function drawRoadPiece(landscape: Landscape): string {
 }
 
 /** Plants that fill the space beside the road on a tablet. */
-export function drawGrovePiece(landscape: Landscape): string {
-  return wrapPiece(
-    landmarkSize,
-    landmarkSize,
+export function drawGrovePieces(landscape: Landscape): string[] {
+  const denseGrove = [
     landscape.drawPlant(26, 112, 0.78, 1),
     landscape.drawPlant(-22, 150, 0.95, 0),
     drawShrub(landscape, 40, 156, 0.7),
@@ -136,7 +149,17 @@ export function drawGrovePiece(landscape: Landscape): string {
       [-66, 160],
       [70, 122],
     ]),
-  );
+  ];
+  const openGrove = [
+    drawShrub(landscape, -36, 52, 0.8),
+    landscape.drawPlant(14, 138, 1.1, 1),
+    drawRock(-32, 154, 0.9),
+    drawGroundCover(landscape, [
+      [-60, 110],
+      [52, 156],
+    ]),
+  ];
+  return [denseGrove, openGrove].map((grove) => wrapPiece(landmarkSize, landmarkSize, ...grove));
 }
 
 export function drawLandmarkPiece(elements: string[]): string {
@@ -147,7 +170,7 @@ export function drawLandmarkPiece(elements: string[]): string {
 export function drawFinishPiece(landscape: Landscape, borderColor: string): string {
   const { hedge } = landscape;
   const plazaY = 122;
-  const plazaX = -36;
+  const plazaX = -60;
   const borderY = finishHeight - 34;
   const borderLine = `M-480 ${borderY}${'q20-12 40 0t40 0'.repeat(fullWidth / 80)}`;
   return wrapPiece(
@@ -166,13 +189,13 @@ export function drawFinishPiece(landscape: Landscape, borderColor: string): stri
       drawSparkle(52, -46, 10, '#FFFFFF'),
       drawFigure('wrapped-gift', 62, 20, 32),
     ),
-    ...[-430, -330, -226, 144, 256, 380].map((x, index) =>
+    ...[-440, -340, -236, 126, 250, 380].map((x, index) =>
       landscape.drawPlant(x, 160 - (index % 3) * 14, 1, index),
     ),
     drawGroundCover(landscape, [
       [-170, 60],
-      [80, 30],
-      [-160, 176],
+      [96, 24],
+      [-180, 176],
       [84, 176],
       [310, 60],
       [-280, 180],

@@ -3,7 +3,7 @@ import type { SubjectId } from '@/types/catalog';
 import { LANDSCAPES } from '../map/landscapes';
 import {
   drawFinishPiece,
-  drawGrovePiece,
+  drawGrovePieces,
   drawLandmarkPiece,
   drawRoadPiece,
   drawStartPiece,
@@ -24,7 +24,7 @@ export default (Object.keys(LANDSCAPES) as SubjectId[]).flatMap((subjectId): Pic
       svg: drawFinishPiece(landscape, mapColors[subjectId].border),
       width: fullWidth * PIXELS_PER_UNIT,
     },
-    { key: `${prefix}_grove`, svg: drawGrovePiece(landscape) },
+    ...drawGrovePieces(landscape).map((svg, index) => ({ key: `${prefix}_grove_${index}`, svg })),
     ...landscape.landmarks.map((elements, index) => ({
       key: `${prefix}_landmark_${index}`,
       svg: drawLandmarkPiece(elements),

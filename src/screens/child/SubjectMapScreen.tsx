@@ -91,7 +91,11 @@ export function SubjectMapScreen({ route }: ScreenProps<'SubjectMap'>) {
           <AppText
             variant="childTitle"
             role="heading"
-            style={[styles.title, getTextSize(targetSize * 0.37), { color: palette.edge }]}
+            style={[
+              styles.title,
+              getTextSize(Math.min(targetSize * 0.4, width / 18)),
+              { color: palette.edge },
+            ]}
           >
             {SUBJECTS[subjectId].titleId}
           </AppText>

@@ -1,15 +1,15 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { palettes } from '@/theme/tokens';
 
 interface CompletionRingProps {
   /** From 0 to 1, drawn clockwise from the top. */
   fraction: number;
   size: number;
   thickness: number;
+  color: string;
 }
 
-export function CompletionRing({ fraction, size, thickness }: CompletionRingProps) {
+export function CompletionRing({ fraction, size, thickness, color }: CompletionRingProps) {
   const center = size / 2;
   const radius = center - thickness / 2;
   const circumference = 2 * Math.PI * radius;
@@ -20,7 +20,7 @@ export function CompletionRing({ fraction, size, thickness }: CompletionRingProp
         cy={center}
         r={radius}
         fill="none"
-        stroke={palettes.success.base}
+        stroke={color}
         strokeWidth={thickness}
         strokeLinecap="round"
         strokeDasharray={[circumference * fraction, circumference]}

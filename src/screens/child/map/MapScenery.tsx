@@ -5,15 +5,16 @@ import type { SubjectId } from '@/types/catalog';
 import { getElement } from '@/utils/array';
 import { getRowSide, getSquareStyle, type MapLayout } from './mapLayout';
 
-const LANDMARK_INDEXES = [0, 1, 2, 3, 4, 5] as const;
+const LANDMARK_NAMES = ([0, 1, 2, 3, 4, 5] as const).map((index) => `landmark_${index}` as const);
+const GROVE_NAMES = ['grove_0', 'grove_1', 'grove_0'] as const;
 
-/** Centers in map units, for an even row. A spot without `landmarkShift` holds a grove. */
-const SCENERY_SPOTS: { x: number; y: number; landmarkShift?: number }[] = [
-  { x: 118, y: 90, landmarkShift: 0 },
-  { x: -272, y: 84 },
-  { x: 272, y: 110 },
-  { x: -404, y: 108, landmarkShift: 3 },
-  { x: 420, y: 84 },
+/** Centers in map units, for an even row. Successive rows cycle through `names` from `shift`. */
+const SCENERY_SPOTS = [
+  { x: 118, y: 90, names: LANDMARK_NAMES, shift: 0 },
+  { x: -272, y: 84, names: GROVE_NAMES, shift: 0 },
+  { x: 272, y: 110, names: GROVE_NAMES, shift: 1 },
+  { x: -404, y: 108, names: LANDMARK_NAMES, shift: 3 },
+  { x: 420, y: 84, names: GROVE_NAMES, shift: 2 },
 ];
 
 /** A spot is drawn when its center is less than this far outside the window. */
@@ -48,8 +49,6 @@ export function MapStart({ subjectId, layout }: SceneryProps) {
 export function RowScenery({ subjectId, layout, rowIndex }: SceneryProps & { rowIndex: number }) {
   const side = getRowSide(rowIndex);
   const maxDistance = layout.width / layout.scale / 2 + SPOT_MARGIN;
-  const getLandmarkIndex = (shift: number) =>
-    getElement(LANDMARK_INDEXES, (rowIndex + shift) % LANDMARK_INDEXES.length);
   return (
     <>
       <Picture
@@ -57,14 +56,10 @@ export function RowScenery({ subjectId, layout, rowIndex }: SceneryProps & { row
         contentFit="fill"
         style={getStripStyle(layout, mapGeometry.roadWidth, layout.rowHeight, side > 0)}
       />
-      {SCENERY_SPOTS.filter(({ x }) => Math.abs(x) < maxDistance).map(({ x, y, landmarkShift }) => (
+      {SCENERY_SPOTS.filter(({ x }) => Math.abs(x) < maxDistance).map(({ x, y, names, shift }) => (
         <Picture
           key={x}
-          pictureKey={
-            landmarkShift === undefined
-              ? `map_${subjectId}_grove`
-              : `map_${subjectId}_landmark_${getLandmarkIndex(landmarkShift)}`
-          }
+          pictureKey={`map_${subjectId}_${getElement(names, (rowIndex + shift) % names.length)}`}
           style={[
             getSquareStyle(layout, -side * x, y, mapGeometry.landmarkSize * layout.scale),
             side * x > 0 && styles.mirrored,

@@ -32,12 +32,15 @@ function getAccessibilityLabel(
 export function UnitButton({ unit, size, onPress, ...state }: UnitButtonProps) {
   const { isLocked, isNext, bestStars, completedCount } = state;
   const testID = `unit-${unit.subjectId}-${unit.order}`;
-  const openPalette = isNext ? palettes.highlight : subjectPalettes[unit.subjectId];
+  const subjectPalette = subjectPalettes[unit.subjectId];
+  const openPalette = isNext
+    ? palettes.highlight
+    : { ...palettes.neutral, edge: subjectPalette.base };
   const completedFraction = completedCount / unit.activityIds.length;
-  const faceSize = size * 0.89;
-  const ringSize = size * 0.84;
-  const ringThickness = Math.round(size * 0.055);
-  const thumbnailSize = size * 0.55;
+  const faceSize = size * 0.86;
+  const ringSize = size * (isNext ? 0.82 : 0.91);
+  const ringThickness = Math.round(size * 0.06);
+  const thumbnailSize = ringSize * 0.65;
   const markSize = size * 0.32;
 
   return (
@@ -55,11 +58,20 @@ export function UnitButton({ unit, size, onPress, ...state }: UnitButtonProps) {
       />
       {!isLocked && (
         <View
-          style={[styles.circle, styles.track, { width: ringSize, borderWidth: ringThickness }]}
+          style={[
+            styles.circle,
+            styles.track,
+            { width: ringSize, borderWidth: ringThickness, borderColor: subjectPalette.base },
+          ]}
         />
       )}
       {!isLocked && completedCount > 0 && (
-        <CompletionRing fraction={completedFraction} size={ringSize} thickness={ringThickness} />
+        <CompletionRing
+          fraction={completedFraction}
+          size={ringSize}
+          thickness={ringThickness}
+          color={subjectPalette.base}
+        />
       )}
       <View style={isLocked && styles.lockedThumbnail}>
         <VisualView visual={unit.thumbnail} width={thumbnailSize} height={thumbnailSize} />
@@ -87,7 +99,7 @@ const styles = StyleSheet.create({
   circle: { position: 'absolute', aspectRatio: 1, borderRadius: radii.full },
   face: { backgroundColor: colors.card },
   lockedFace: { backgroundColor: palettes.locked.tint },
-  track: { borderColor: colors.track },
+  track: { opacity: 0.2 },
   // iOS has no grayscale filter and shows the opacity alone.
   lockedThumbnail: { opacity: 0.55, filter: 'grayscale(1)' },
   starBadge: {

@@ -6,7 +6,7 @@ import { RoundButton } from '@/components/RoundButton';
 import { useChildTargetSize } from '@/components/useChildTargetSize';
 import { mapGeometry } from '@/theme/scenery';
 import { getTextSize } from '@/theme/textSize';
-import { colors, palettes, radii, shadows, spacing } from '@/theme/tokens';
+import { colors, palettes, radii, shadows, spacing, subjectPalettes } from '@/theme/tokens';
 import type { Unit } from '@/types/catalog';
 import { getRowSide, getSquareStyle, type MapLayout } from './mapLayout';
 import { RowScenery } from './MapScenery';
@@ -14,7 +14,7 @@ import { UnitButton, type UnitState } from './UnitButton';
 
 // In map units.
 const BUTTON_SIZE = 116;
-const MASCOT_SIZE = 96;
+const MASCOT_SIZE = 104;
 const TITLE_WIDTH = 200;
 const TITLE_TOP = 146;
 
@@ -79,7 +79,7 @@ export function UnitRow({
         <View
           style={[
             styles.mascot,
-            getSquareStyle(layout, -side * 34, unitCenterY - 22, MASCOT_SIZE * scale),
+            getSquareStyle(layout, -side * 36, unitCenterY - 26, MASCOT_SIZE * scale),
             { transform: [{ scaleX: side }] },
           ]}
         >
@@ -90,6 +90,7 @@ export function UnitRow({
         <View style={getSquareStyle(layout, side * 160, unitCenterY + 28, targetSize)}>
           <RoundButton
             icon="grid"
+            palette={{ ...palettes.neutral, text: subjectPalettes[unit.subjectId].edge }}
             accessibilityLabel={`Pilih kegiatan ${unit.titleId}`}
             onPress={() => onOpenActivities(unit)}
             testID={`unit-${unit.subjectId}-${unit.order}-activities`}

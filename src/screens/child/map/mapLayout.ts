@@ -46,7 +46,9 @@ export function getScrollTarget(
   const { startHeight, rowHeight, finishHeight } = layout;
   const centeredOffset = getRowOffset(layout, rowIndex + 0.5) - viewportHeight / 2;
   const maxOffset = getRowOffset(layout, rowCount) + finishHeight - viewportHeight;
-  const offset = Math.max(0, Math.min(centeredOffset, maxOffset));
+  // The horizon stays in view while the row is well inside the first screenful.
+  const isNearStart = getRowOffset(layout, rowIndex + 1.5) <= viewportHeight;
+  const offset = isNearStart ? 0 : Math.max(0, Math.min(centeredOffset, maxOffset));
   return {
     offset,
     firstRowIndex: Math.max(0, Math.floor((offset - startHeight) / rowHeight)),
