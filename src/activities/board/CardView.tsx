@@ -11,6 +11,7 @@ const IDLE_BORDER_ALPHA = '61';
 
 const APPEARANCE_COLORS = {
   idle: { backgroundColor: colors.card },
+  bare: { backgroundColor: 'transparent', borderColor: 'transparent' },
   selected: { backgroundColor: palettes.highlight.tint, borderColor: palettes.highlight.edge },
   accepted: { backgroundColor: palettes.success.tint, borderColor: palettes.success.base },
   rejected: { backgroundColor: palettes.neutral.tint, borderColor: colors.borderStrong },
@@ -36,7 +37,7 @@ export function CardView({ card, appearance, fontSize, ...targetProps }: CardVie
         ...(appearance === 'idle' && { borderColor: status.palette.base + IDLE_BORDER_ALPHA }),
         borderRadius: getCardRadius(rect),
         borderWidth: CARD_BORDER_WIDTH,
-        borderBottomWidth: getCardDepth(rect),
+        borderBottomWidth: appearance === 'bare' ? CARD_BORDER_WIDTH : getCardDepth(rect),
       }}
     >
       <View style={{ opacity: appearance === 'rejected' ? DISABLED_OPACITY : 1 }}>

@@ -14,6 +14,8 @@ interface MoveInputOptions extends Pick<ActivityViewProps, 'status' | 'onTouch'>
   getCard: (targetId: string) => Card | undefined;
   canMove: (sourceId: string, destination: Target) => boolean;
   onMove: (sourceId: string, destinationId: string) => void;
+  /** Called on touch-down on a target whose role is `button`. */
+  onButtonPress?: (targetId: string) => void;
 }
 
 /** Turns a drag, or a tap followed by a tap, into a move from one target to another. */
@@ -33,6 +35,7 @@ export function useMoveInput(options: MoveInputOptions) {
       const target = targets.find(({ id }) => id === targetId);
       const sourceId = selectedIdRef.current;
       if (!target || (sourceId && canMove(sourceId, target))) return;
+      if (target.role === 'button') options.onButtonPress?.(targetId);
       if (target.role === 'draggable') selectTarget(targetId);
       const card = getCard(targetId);
       if (card) onTouch(card.isSilent ? [] : card.speech);

@@ -1,7 +1,7 @@
 import { layOutGrid } from '@/geometry/grid';
 import { splitTopBottom } from '@/geometry/rect';
 import type { Rect, Size } from '@/types/geometry';
-import type { DragItem } from '@/types/items/drag';
+import type { SlotDragItem } from '@/types/items/drag';
 import { getElement } from '@/utils/array';
 import type { StageLayout, Target } from '../activityDefinition';
 import { getMaxAspectRatio, getStageScale, splitStage } from '../board/stageRegions';
@@ -16,7 +16,7 @@ export interface DragLayout extends StageLayout, SlotArrangement {
   tileRects: readonly Rect[];
 }
 
-export function layOutDragStage(item: DragItem, state: DragState, stageSize: Size): DragLayout {
+export function layOutDragStage(item: SlotDragItem, state: DragState, stageSize: Size): DragLayout {
   const scale = getStageScale(stageSize);
   const aspectRatio = getMaxAspectRatio(state.tiles);
   const hasOneTrayRow = state.tiles.length * aspectRatio <= TRAY_ROW_CAPACITY;
@@ -45,7 +45,7 @@ export function layOutDragStage(item: DragItem, state: DragState, stageSize: Siz
 
 /** Puts each tile at its index in `trayRects`, or in the slot that holds it. */
 export function layOutTiles(
-  item: DragItem,
+  item: SlotDragItem,
   state: DragState,
   arrangement: SlotArrangement,
   trayRects: readonly Rect[],

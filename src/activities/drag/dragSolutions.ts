@@ -1,11 +1,11 @@
-import type { DragItem } from '@/types/items/drag';
+import type { SlotDragItem } from '@/types/items/drag';
 import { getElement } from '@/utils/array';
 import type { DragState } from './dragState';
 
 /** The tile values that each slot holds. */
 type SlotValues = readonly (readonly string[])[];
 
-export function getSolutions(item: DragItem): SlotValues[] {
+export function getSolutions(item: SlotDragItem): SlotValues[] {
   return item.variant === 'row'
     ? item.solutions.map((values) => values.map((value) => [value]))
     : [item.groups.map((group) => group.expectedValues)];
@@ -26,7 +26,7 @@ export function subtractValues(
 }
 
 /** What each slot still lacks, for every solution that agrees with the tiles placed so far. */
-export function getOpenSolutions(item: DragItem, state: DragState): SlotValues[] {
+export function getOpenSolutions(item: SlotDragItem, state: DragState): SlotValues[] {
   const placedValues = state.slots.map((tileIndexes) =>
     tileIndexes.map((tileIndex) => getElement(state.tiles, tileIndex).value),
   );

@@ -1,3 +1,4 @@
+import type { PictureKey } from '@/data/pictureKeys.generated';
 import type { Rect } from '../geometry';
 import type { CompositionVisual, Visual } from '../visual';
 import type { Card, Item } from './item';
@@ -35,4 +36,29 @@ export interface GroupsDragItem extends Item {
   groups: readonly DragGroup[];
 }
 
-export type DragItem = RowDragItem | GroupsDragItem;
+/** A pile of identical tiles. */
+export interface QuantitySupply {
+  tile: Card;
+  /** All tiles, including those that start in the container. */
+  tileCount: number;
+  /** What each tile adds to the total: 10 for a bundle, 1 by default. */
+  increment?: number;
+  /** Tiles that start in the container. */
+  initialCount?: number;
+  /** Draws the initial tiles, which then cannot be taken out. */
+  fixedVisual?: Visual;
+}
+
+/** Move tiles into or out of a container, then press the tick. */
+export interface QuantityDragItem extends Item {
+  variant: 'quantity';
+  /** In descending order of `increment`. */
+  supplies: readonly QuantitySupply[];
+  expectedTotal: number;
+  /** The floor of the container. Without it, the container is a frame with one cell per tile. */
+  backgroundKey?: PictureKey;
+}
+
+export type SlotDragItem = RowDragItem | GroupsDragItem;
+
+export type DragItem = SlotDragItem | QuantityDragItem;

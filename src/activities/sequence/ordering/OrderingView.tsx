@@ -5,7 +5,7 @@ import { centerRect, getCenter } from '@/geometry/rect';
 import { colors, radii } from '@/theme/tokens';
 import type { ActivityViewProps } from '../../activityViewProps';
 import { Panel } from '../../board/Panel';
-import { DragView } from '../../drag/DragView';
+import { SlotDragView } from '../../drag/SlotDragView';
 import type { OrderingModel } from './orderingDefinition';
 import { createRowItem } from './rowItem';
 
@@ -64,7 +64,7 @@ export function OrderingView(props: OrderingViewProps) {
       <Panel rect={props.layout.trackRect}>
         <DirectionArrow {...props} />
       </Panel>
-      <DragView {...props} item={createRowItem(props.item.cards)} />
+      <SlotDragView {...props} item={createRowItem(props.item.cards)} />
       {props.item.sizeTrend && <TrendMarks {...props} />}
     </>
   );

@@ -2,14 +2,14 @@ import type { OrderingItem } from '@/types/items/sequence';
 import { getElement } from '@/utils/array';
 import type { ActivityDefinition } from '../../activityDefinition';
 import { findAllCollisions } from '../../board/validateCards';
-import { dragDefinition, type DragModel } from '../../drag/dragDefinition';
+import { slotDefinition, type SlotModel } from '../../drag/slotDefinition';
 import { layOutOrderingStage, type OrderingLayout } from './orderingLayout';
 import { createRowItem, getOpenCards } from './rowItem';
 
 const MIN_CARD_COUNT = 3;
 const MAX_CARD_COUNT = 5;
 
-export interface OrderingModel extends Pick<DragModel, 'state' | 'action'> {
+export interface OrderingModel extends Pick<SlotModel, 'state' | 'action'> {
   item: OrderingItem;
   layout: OrderingLayout;
 }
@@ -17,7 +17,7 @@ export interface OrderingModel extends Pick<DragModel, 'state' | 'action'> {
 /** A drag row of gaps, in which the given cards start as placed tiles. */
 export const orderingDefinition: ActivityDefinition<OrderingModel> = {
   createState(item, random) {
-    const state = dragDefinition.createState(createRowItem(getOpenCards(item)), random);
+    const state = slotDefinition.createState(createRowItem(getOpenCards(item)), random);
     const givenCards = (item.givenIndexes ?? []).map((index) => getElement(item.cards, index));
     const tiles = [...state.tiles, ...givenCards];
     const slots = item.cards.map((card) =>
@@ -27,13 +27,13 @@ export const orderingDefinition: ActivityDefinition<OrderingModel> = {
   },
 
   gradeAction: (item, state, action) =>
-    dragDefinition.gradeAction(createRowItem(item.cards), state, action),
+    slotDefinition.gradeAction(createRowItem(item.cards), state, action),
 
-  getNextAction: (item, state) => dragDefinition.getNextAction(createRowItem(item.cards), state),
+  getNextAction: (item, state) => slotDefinition.getNextAction(createRowItem(item.cards), state),
 
   layOutStage: layOutOrderingStage,
 
-  getPointerPath: dragDefinition.getPointerPath,
+  getPointerPath: slotDefinition.getPointerPath,
 
   validateItem(item) {
     const { cards, givenIndexes = [] } = item;

@@ -1,0 +1,141 @@
+import {
+  createDrawnSources,
+  createEllipsePath,
+  drawHighlight,
+  drawSequence,
+  drawShadedPath,
+} from '../objectDrawing';
+import { wrapSvg, type PictureSource } from '../pictureSource';
+import {
+  defineVerticalGradient,
+  drawCircle,
+  drawClipped,
+  drawGroup,
+  drawPath,
+  drawRect,
+  drawStroke,
+} from '../svgElements';
+
+function createSource(
+  key: string,
+  [boxWidth, boxHeight]: [number, number],
+  width: number,
+  ...elements: string[]
+): PictureSource {
+  return { key, width, svg: wrapSvg(elements.join(''), boxWidth, boxHeight) };
+}
+
+/** Centered on the origin. */
+function drawStick(width: number): string {
+  return (
+    drawRect(-width / 2, -61, width, 122, '#A9692B', width / 2) +
+    drawRect(1 - width / 2, -60, width - 2.4, 119.6, '#F0BC6B', width / 2) +
+    drawStroke(`M${-width / 8} -53V53`, '#FBDDA4', width / 5)
+  );
+}
+
+/** A ground stays pale and holds nothing that a child could count. */
+function createGround(name: string, rimColor: string, fillColors: string[], ...details: string[]) {
+  return createSource(
+    `math_ground_${name}`,
+    [320, 180],
+    900,
+    defineVerticalGradient('fill', ...fillColors),
+    drawRect(0, 0, 320, 180, rimColor, 24),
+    drawClipped(
+      'inside',
+      drawRect(6, 6, 308, 168, '#FFF', 19),
+      drawRect(0, 0, 320, 180, 'url(#fill)'),
+      ...details,
+    ),
+  );
+}
+
+function drawScattered(element: string): string {
+  return drawSequence(7, (index) =>
+    drawGroup({ x: 18 + ((index * 127) % 270), y: 44 + index * 20 }, element),
+  );
+}
+
+const basketWeave = drawSequence(100, (index) => {
+  const [column, row] = [index % 10, Math.floor(index / 10)];
+  return drawGroup(
+    { x: column * 40 + 20, y: row * 40 + 20, rotation: ((column + row) % 2) * 90 },
+    drawSequence(3, (strip) => drawRect(-19, strip * 13 - 19, 38, 11.5, '#FCEFD2', 4)),
+  );
+});
+
+function drawCounter(baseColor: string, shadeColor: string): string[] {
+  return [
+    drawShadedPath(createEllipsePath(64, 64, 62), baseColor, shadeColor),
+    drawHighlight('M26 50Q32 30 52 24', 9),
+  ];
+}
+
+export default [
+  createSource('math_stick', [24, 128], 72, drawGroup({ x: 12, y: 64 }, drawStick(11))),
+  createSource(
+    'math_bundle',
+    [64, 128],
+    192,
+    drawSequence(10, (index) =>
+      drawGroup({ x: 14.9 + index * 3.8, y: 64, rotation: (index - 4.5) * 2 }, drawStick(9)),
+    ),
+    drawRect(8, 56, 48, 16, '#C62F28', 5),
+    drawRect(8, 56, 48, 11, '#EF4136', 5),
+  ),
+  createSource(
+    'math_curtain',
+    [160, 100],
+    800,
+    drawClipped(
+      'cloth',
+      drawRect(0, 0, 160, 100, '#FFF', 6),
+      drawRect(0, 0, 160, 100, '#6C45BE'),
+      drawSequence(8, (index) => drawRect(index * 20 + 1.5, -8, 17, 104, '#8660D8', 8)),
+      drawSequence(8, (index) => drawRect(index * 20 + 5, -8, 4, 92, '#9F7EE6', 2)),
+      drawRect(0, 90, 160, 10, '#F2A516'),
+      drawStroke(`M0 97${'l4 -4l4 4'.repeat(20)}`, '#FFE3A3', 1.4),
+      drawPath('M48 46Q80 12 112 46Q80 80 48 46Z', '#FFF'),
+      drawCircle(80, 46, 13, '#6B4226'),
+      drawCircle(80, 46, 7, '#2F2A28'),
+      drawCircle(75.5, 41.5, 3.4, '#FFF'),
+    ),
+  ),
+  createGround(
+    'pond',
+    '#9AD3A0',
+    ['#E3F6FF', '#BFE6F8'],
+    drawScattered(drawStroke('M0 0q6 -5 12 0t12 0t12 0', '#FFFFFFA0', 2.5)),
+  ),
+  createGround(
+    'meadow',
+    '#A8D98A',
+    ['#EAF8D3', '#D2EEB2'],
+    drawPath('M0 0H320V26Q250 8 170 26T0 22Z', '#DDF2FD'),
+    drawScattered(drawStroke('M0 0q-1 -6 -6 -9M3 0V-11M6 0q1 -6 6 -8', '#AEDB90', 2.5)),
+  ),
+  createGround(
+    'tray',
+    '#D9A566',
+    ['#FFF9EC', '#FCEFD2'],
+    drawStroke('M0 48H320M0 90H320M0 132H320', '#F3DFB8', 1.5),
+  ),
+  createSource('field_basket', [400, 400], 900, drawRect(0, 0, 400, 400, '#F1DAAB'), basketWeave),
+  ...createDrawnSources({
+    math_counter_red: drawCounter('#EF4136', '#C62F28'),
+    math_counter_blue: drawCounter('#2B87F0', '#1C68C2'),
+    math_strike: [
+      drawStroke('M112 16L16 112', '#FFFFFF', 22),
+      drawStroke('M112 16L16 112', '#17324D', 12),
+    ],
+    math_pin: [
+      drawShadedPath(
+        'M64 126C40 92 24 72 24 46a40 40 0 0 1 80 0C104 72 88 92 64 126Z',
+        '#EF4136',
+        '#C62F28',
+      ),
+      drawCircle(64, 46, 15, '#FFF'),
+    ],
+  }),
+];
