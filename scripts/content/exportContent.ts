@@ -1,0 +1,37 @@
+import { getAllActivities, getAllSkills, getAllUnits, getUnit } from '@/curriculum/catalog';
+import { GLYPH_IDS } from '@/data/glyphs/font';
+import { getStrokeTemplate } from '@/data/glyphs/strokeTemplates';
+import { getAudioKey } from '@/data/narration/audioKey';
+import { getCaption } from '@/data/narration/caption';
+import { getAllWords } from '@/data/words';
+import type { Activity } from '@/types/activity';
+import type { Item } from '@/types/items/item';
+import { getElement } from '@/utils/array';
+import { getClipPath } from '../narration/clipLibrary';
+import { collectClips } from '../narration/collectClips';
+
+/** `audioKey` is the instruction of the first item; every item holds its own clips. */
+function describeActivity({ id, unitId, type, contentJson }: Activity) {
+  const { prompt } = getElement<Item>(contentJson.items, 0);
+  const instruction = prompt.find((clip) => clip.clipKind === 'line') ?? getElement(prompt, 0);
+  const { homeIdea } = getUnit(unitId);
+  return { id, unitId, type, contentJson, audioKey: getAudioKey(instruction), homeIdea };
+}
+
+async function exportContent(): Promise<void> {
+  const content = {
+    units: getAllUnits(),
+    activities: getAllActivities().map(describeActivity),
+    skills: getAllSkills(),
+    strokeTemplates: GLYPH_IDS.map(getStrokeTemplate),
+    words: getAllWords(),
+    clips: (await collectClips()).map((clip) => ({
+      audioKey: clip.audioKey,
+      text: getCaption([clip]),
+      path: getClipPath(clip.audioKey),
+    })),
+  };
+  process.stdout.write(`${JSON.stringify(content)}\n`);
+}
+
+void exportContent();
