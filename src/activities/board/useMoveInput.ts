@@ -1,12 +1,12 @@
 import { useRef, useState } from 'react';
-import { useDerivedValue } from 'react-native-reanimated';
+import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import type { Card } from '@/types/items/item';
 import type { Target } from '../activityDefinition';
-import type { ActivityViewProps } from '../activityViewProps';
+import type { ActivityViewProps, StageStatus } from '../activityViewProps';
 import { findTarget } from './findTarget';
 import { useBoardGesture, type Drag } from './useBoardGesture';
 
-const DROP_TOLERANCE = 28;
+export const DROP_TOLERANCE = 28;
 
 interface MoveInputOptions extends Pick<ActivityViewProps, 'status' | 'onTouch'> {
   targets: readonly Target[];
@@ -54,12 +54,19 @@ export function useMoveInput(options: MoveInputOptions) {
     },
   });
 
-  const { handDrag } = status;
-  const drag = useDerivedValue<Drag | null>(() => {
+  const drag = useVisibleDrag(targets, pointerDrag, status);
+  return { gesture, drag, selectedId };
+}
+
+/** The child's drag, or else the one that the hand is demonstrating. */
+export function useVisibleDrag(
+  targets: readonly Target[],
+  pointerDrag: SharedValue<Drag | null>,
+  { handDrag }: StageStatus,
+) {
+  return useDerivedValue<Drag | null>(() => {
     const demonstratedDrag = handDrag.get();
     const target = demonstratedDrag && findTarget(targets, demonstratedDrag.start, 0);
     return pointerDrag.get() ?? (target ? { targetId: target.id, ...demonstratedDrag } : null);
   });
-
-  return { gesture, drag, selectedId };
 }
