@@ -1,10 +1,11 @@
 import { expect, type Page } from '@playwright/test';
-import { ENTITLEMENT_DOCUMENT, type ProductId } from '@/entitlements/entitlementDocument';
+import { ENTITLEMENT_DOCUMENT } from '@/entitlements/entitlementDocument';
 import { defineProfileDocument } from '@/profiles/profileDocument';
 import { applyProfileChanges, type ProfileChanges } from '@/profiles/profileList';
 import { defineProgressDocument, EMPTY_PROGRESS, type Progress } from '@/progress/progressDocument';
 import { serializeDocument, type DocumentDefinition } from '@/storage/documentFormat';
 import { getDocumentLocation } from '@/storage/documentLocation';
+import type { ProductId } from '@/types/purchases';
 
 const BLANK_PAGE_PATH = '/blank.html';
 const SUBSCRIPTION_EXPIRY = Date.UTC(2100, 0, 1);

@@ -1,15 +1,13 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import type { UnitTier } from '@/types/catalog';
-import type { Entitlement, ProductId } from './entitlementDocument';
-
-export type Tier = UnitTier | 'subscription';
+import type { ProductId, Tier } from '@/types/purchases';
+import type { Entitlement } from './entitlementDocument';
 
 const SUBSCRIPTION_GRACE_MS = 3 * millisecondsInDay;
 
-const TIER_PRODUCT_IDS: Record<Exclude<Tier, 'free'>, ProductId> = {
-  core: 'full',
+export const PRODUCT_TIERS: Record<ProductId, Tier> = {
+  full: 'core',
   kelas1: 'kelas1',
-  subscription: 'worksheets_monthly',
+  worksheets_monthly: 'subscription',
 };
 
 export function canAccessTier(
@@ -21,7 +19,7 @@ export function canAccessTier(
   return entitlements.some(
     ({ productId, active, expiresAt }) =>
       active &&
-      productId === TIER_PRODUCT_IDS[tier] &&
+      PRODUCT_TIERS[productId] === tier &&
       (tier !== 'subscription' || (expiresAt !== null && now <= expiresAt + SUBSCRIPTION_GRACE_MS)),
   );
 }

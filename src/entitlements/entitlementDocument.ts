@@ -1,8 +1,9 @@
 import * as z from 'zod/mini';
 import type { DocumentDefinition } from '@/storage/documentFormat';
+import { PRODUCT_IDS } from '@/types/purchases';
 
 const entitlementSchema = z.object({
-  productId: z.enum(['full', 'kelas1', 'worksheets_monthly']),
+  productId: z.enum(PRODUCT_IDS),
   active: z.boolean(),
   /** Epoch milliseconds; `null` for a one-time purchase. */
   expiresAt: z.nullable(z.number()),
@@ -13,7 +14,6 @@ const entitlementSchema = z.object({
 const entitlementCacheSchema = z.object({ entitlements: z.array(entitlementSchema) });
 
 export type Entitlement = z.infer<typeof entitlementSchema>;
-export type ProductId = Entitlement['productId'];
 
 export const ENTITLEMENT_DOCUMENT: DocumentDefinition<z.infer<typeof entitlementCacheSchema>> = {
   name: 'entitlements',

@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
-import { canAccessTier, type Tier } from '@/entitlements/canAccessTier';
+import { canAccessTier } from '@/entitlements/canAccessTier';
+import type { Tier } from '@/types/purchases';
 import { useCurrentTime } from './useCurrentTime';
 import { useStores } from './useStores';
 

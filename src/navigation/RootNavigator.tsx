@@ -15,9 +15,15 @@ import { createDeferredScreen, loadDeferredScreens } from './createDeferredScree
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 const ActivityScreen = createDeferredScreen((screens) => screens.ActivityScreen);
+const ParentHomeScreen = createDeferredScreen((screens) => screens.ParentHomeScreen);
+const ParentTabNavigator = createDeferredScreen((screens) => screens.ParentTabNavigator);
 const SubjectMapScreen = createDeferredScreen((screens) => screens.SubjectMapScreen);
 
-const PARENT_ROUTES: Record<keyof ParentRouteParams, true> = { ChildName: true };
+const PARENT_ROUTES: Record<keyof ParentRouteParams, true> = {
+  ChildName: true,
+  ParentHome: true,
+  ParentTabs: true,
+};
 
 /** Leaves the first screen time to draw its pictures. */
 const PRELOAD_DELAY_MS = 300;
@@ -65,6 +71,8 @@ export function RootNavigator() {
         <Stack.Screen name="ChildHome" component={ChildHomeScreen} />
         <Stack.Screen name="ParentLock" component={ParentLockScreen} />
         <Stack.Screen name="ChildName" component={ChildNameScreen} />
+        <Stack.Screen name="ParentHome" component={ParentHomeScreen} />
+        <Stack.Screen name="ParentTabs" component={ParentTabNavigator} />
         <Stack.Screen name="SubjectMap" component={SubjectMapScreen} />
         <Stack.Screen name="Activity" component={ActivityScreen} />
       </Stack.Navigator>

@@ -2,3 +2,5 @@
 // share into the start-up bundle, so every screen after Child Home is re-exported here.
 export { ActivityScreen } from '@/screens/child/ActivityScreen';
 export { SubjectMapScreen } from '@/screens/child/SubjectMapScreen';
+export { ParentHomeScreen } from '@/screens/parent/ParentHomeScreen';
+export { ParentTabNavigator } from './ParentTabNavigator';

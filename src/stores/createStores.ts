@@ -20,7 +20,7 @@ export async function createStores(services: Services): Promise<Stores> {
 
   const lifecycle = createStore(() => ({ isForeground: true }));
   lifecycle.subscribe(({ isForeground }) => {
-    if (!isForeground) parentLock.getState().endUnlock();
+    parentLock.getState().setForeground(isForeground);
     // The system may end a backgrounded app, and a returning parent may have freed storage.
     void storage.flushWrites();
     audio.setForeground(isForeground);

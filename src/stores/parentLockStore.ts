@@ -7,6 +7,7 @@ import {
 } from '@/parentLock/cooldown';
 import { INITIAL_LOCK_STATE, LOCK_DOCUMENT, type ParentLockState } from '@/parentLock/lockDocument';
 import { createLockPrompt, getExpectedAnswer, type LockPrompt } from '@/parentLock/lockPrompt';
+import { createSheetExemption, type SheetExemption } from '@/parentLock/sheetExemption';
 import type { DocumentStorage } from '@/storage/documentStorage';
 import type { Services } from '@/types/services';
 import { createRandom } from '@/utils/random';
@@ -23,6 +24,8 @@ interface ParentLockStoreState {
   /** Returns whether `answer` opened the lock. */
   submitAnswer(answer: number): boolean;
   endUnlock(): void;
+  runSystemSheet: SheetExemption['runSystemSheet'];
+  setForeground(isForeground: boolean): void;
 }
 
 export type ParentLockStore = StoreApi<ParentLockStoreState>;
@@ -33,6 +36,7 @@ export async function createParentLockStore(
 ): Promise<ParentLockStore> {
   const lockDocument = await storage.openDocument(LOCK_DOCUMENT);
   const random = createRandom(seedSource.createSeed());
+  const { runSystemSheet, recordTransition } = createSheetExemption(clock);
 
   const store = createStore<ParentLockStoreState>((set, get) => ({
     isUnlocked: false,
@@ -50,6 +54,10 @@ export async function createParentLockStore(
       return isUnlocked;
     },
     endUnlock: () => set({ isUnlocked: false }),
+    runSystemSheet,
+    setForeground(isForeground) {
+      if (!recordTransition(isForeground)) get().endUnlock();
+    },
   }));
 
   /** Each tick lowers `maxRemainingMs`, so the cooldown ends on time whatever the clock does. */

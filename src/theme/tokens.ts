@@ -13,6 +13,7 @@ export const colors = {
   textOnAction: '#FFFFFF',
   accentText: '#CF3F2B',
   danger: '#B42318',
+  dangerTint: '#FEF1F0',
   star: '#FFD84D',
   starEdge: '#E0A100',
   wood: '#C8965A',
@@ -75,6 +76,7 @@ export const typography = {
   childTitle: { fontFamily: fontFamilies.display, fontSize: 22, lineHeight: 28 },
   childBody: { fontFamily: fontFamilies.reading, fontSize: 17, lineHeight: 23 },
   title: { fontSize: 28, lineHeight: 34, fontWeight: '800' },
+  cardTitle: { fontSize: 20, lineHeight: 26, fontWeight: '800' },
   section: { fontSize: 17, lineHeight: 22, fontWeight: '800' },
   button: { fontSize: 15, lineHeight: 20, fontWeight: '700' },
   overline: {

@@ -1,15 +1,33 @@
-import type { RouteProp } from '@react-navigation/native';
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 import type { SubjectId } from './catalog';
+import type { Tier } from './purchases';
+
+export type ParentTabParamList = {
+  Report: undefined;
+  Worksheets: undefined;
+  /** The locked content that led here, if any. The product for its `tier` is listed first. */
+  Store: { tier: Tier; title: string } | undefined;
+  Settings: undefined;
+};
 
 /** Routes that render only while the parent lock is open. */
 export type ParentRouteParams = {
   ChildName: undefined;
+  ParentHome: undefined;
+  ParentTabs: NavigatorScreenParams<ParentTabParamList>;
 };
+
+type ParentDestination = {
+  [Name in keyof ParentRouteParams]: {
+    destination: Name;
+    destinationParams?: ParentRouteParams[Name];
+  };
+}[keyof ParentRouteParams];
 
 export type RootStackParamList = ParentRouteParams & {
   Welcome: undefined;
   /** Replaces itself with `destination` after a correct answer. */
-  ParentLock: { destination: keyof ParentRouteParams } | undefined;
+  ParentLock: ParentDestination | undefined;
   ChildHome: undefined;
   SubjectMap: { subjectId: SubjectId };
   Activity: { activityId: string };

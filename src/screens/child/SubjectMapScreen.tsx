@@ -55,7 +55,7 @@ export function SubjectMapScreen({ route }: ScreenProps<'SubjectMap'>) {
 
   function openUnit(unit: Unit) {
     if (canAccessTier(unit.tier)) startActivity(getUnitProgress(progress, unit).nextActivityId);
-    else requestUnlock();
+    else requestUnlock(unit);
   }
 
   function openGrid(unit: Unit) {

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -24,12 +24,13 @@ export function ChildNameScreen() {
   const [input, setInput] = useState(profile.name);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  const isSavedRef = useRef(false);
   const result = parseChildName(input);
   const isNameless = profile.name === '';
 
   usePreventRemove(isUnlocked && input.trim() !== profile.name, ({ data: { action } }) => {
-    // Only submitName resets the stack.
-    if (action.type === 'RESET') navigation.dispatch(action);
+    // submitName leaves before the render that would lift this guard.
+    if (isSavedRef.current) navigation.dispatch(action);
     else setBlockedAction(action);
   });
 
@@ -37,7 +38,9 @@ export function ChildNameScreen() {
     setHasSubmitted(true);
     if (result.error) return;
     profiles.getState().updateProfile(profile.id, { name: result.name });
-    navigation.reset({ routes: [{ name: 'ChildHome' }] });
+    isSavedRef.current = true;
+    if (isNameless) navigation.reset({ routes: [{ name: 'ChildHome' }] });
+    else navigation.goBack();
   }
 
   const closeDialog = () => setBlockedAction(undefined);

@@ -4,11 +4,11 @@ import { ParentLockForm } from './ParentLockForm';
 
 export function ParentLockScreen({ route }: ScreenProps<'ParentLock'>) {
   const navigation = useNavigation();
-  const destination = route.params?.destination ?? 'ChildName';
+  const { destination = 'ChildName', destinationParams } = route.params ?? {};
   return (
     <ParentLockForm
       onBack={() => navigation.goBack()}
-      onUnlock={() => navigation.dispatch(StackActions.replace(destination))}
+      onUnlock={() => navigation.dispatch(StackActions.replace(destination, destinationParams))}
     />
   );
 }

@@ -20,7 +20,7 @@ export function HomeHeader() {
   function openParentArea() {
     // Unlike a screen's narrator, the controller goes on speaking over the Parent Lock.
     void audio.playUtterance(PARENT_AREA_UTTERANCE);
-    navigation.navigate('ParentLock', { destination: 'ChildName' });
+    navigation.navigate('ParentLock', { destination: 'ParentHome' });
   }
 
   return (

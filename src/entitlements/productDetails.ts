@@ -1,0 +1,91 @@
+import type { PictureKey } from '@/data/pictureKeys.generated';
+import { SUBJECTS } from '@/data/subjects';
+import type { Subject, Unit } from '@/types/catalog';
+import type { ProductId } from '@/types/purchases';
+
+export const PRODUCT_TITLES: Record<ProductId, string> = {
+  full: 'Paket Lengkap',
+  kelas1: 'Paket Kelas 1',
+  worksheets_monthly: 'Langganan Lembar Kerja',
+};
+
+export interface UnitGroup {
+  subject: Subject;
+  units: Unit[];
+}
+
+interface ProductDetails {
+  pictureKey: PictureKey;
+  benefits: string[];
+  notes: string[];
+  unitGroups: UnitGroup[];
+}
+
+/** What the Store says about a product. Every count and unit title comes from `catalogUnits`. */
+export function getProductDetails(
+  productId: ProductId,
+  catalogUnits: readonly Unit[],
+): ProductDetails {
+  switch (productId) {
+    case 'full': {
+      const units = catalogUnits.filter(({ tier }) => tier === 'core');
+      const unitGroups = groupUnits(units);
+      const subjectTitles = unitGroups.map(({ subject }) => subject.titleId).join(', ');
+      return {
+        pictureKey: 'tile_baca',
+        benefits: [
+          `${units.length} unit lanjutan dengan ${countActivities(units)} aktivitas`,
+          `Seluruh materi ${subjectTitles}`,
+          'Tanpa batas waktu, bisa dimainkan tanpa internet',
+        ],
+        notes: ['Paket Kelas 1 dan Langganan Lembar Kerja dijual terpisah.'],
+        unitGroups,
+      };
+    }
+    case 'kelas1': {
+      const units = catalogUnits.filter(({ subjectId }) => subjectId === 'kelas1');
+      const freeCount = units.filter(({ tier }) => tier === 'free').length;
+      return {
+        pictureKey: 'tile_kelas1',
+        benefits: [
+          `${units.length} pelajaran dengan ${countActivities(units)} aktivitas, termasuk ${freeCount} pelajaran yang gratis dicoba`,
+          'Cerita sehari-hari, instruksi, bilangan sampai 100, setengah dan seperempat, pengukuran, piktogram',
+        ],
+        notes: [
+          'Ini bukan tes masuk sekolah. Dampingi anak saat mempelajari materi baru.',
+          'Terpisah dari Paket Lengkap.',
+        ],
+        unitGroups: groupUnits(units),
+      };
+    }
+    case 'worksheets_monthly':
+      return {
+        pictureKey: 'tile_tulis',
+        benefits: [
+          'Lembar A4 untuk menebalkan semua huruf, angka, kata, dan nama anak',
+          'Berhitung, mencocokkan, labirin, sambung titik, dan mewarnai',
+          'Paket bertema baru setiap bulan',
+        ],
+        notes: [
+          'Diperpanjang otomatis setiap bulan. Bisa dibatalkan kapan saja di toko aplikasi.',
+          'Terpisah dari Paket Lengkap.',
+        ],
+        unitGroups: [],
+      };
+  }
+}
+
+export function describeFreeContent(catalogUnits: readonly Unit[]): string {
+  const units = catalogUnits.filter(({ tier }) => tier === 'free');
+  return `${units.length} unit dengan ${countActivities(units)} aktivitas, serta lembar kerja garis dan huruf A–J, tetap gratis tanpa batas waktu dan tanpa iklan.`;
+}
+
+function countActivities(units: readonly Unit[]): number {
+  return units.reduce((count, unit) => count + unit.activityIds.length, 0);
+}
+
+function groupUnits(units: readonly Unit[]): UnitGroup[] {
+  return Object.values(SUBJECTS)
+    .map((subject) => ({ subject, units: units.filter((unit) => unit.subjectId === subject.id) }))
+    .filter((group) => group.units.length > 0);
+}

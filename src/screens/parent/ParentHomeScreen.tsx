@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { LinkRow } from '@/components/parent/LinkRow';
+import { Picture } from '@/components/Picture';
+import { useActiveProfile } from '@/hooks/useActiveProfile';
+import { useProgress } from '@/hooks/useProgress';
+import { getStarCount } from '@/progress/stars';
+import { spacing } from '@/theme/tokens';
+import { ParentPage } from './ParentPage';
+import { PARENT_TABS } from './parentTabs';
+
+export function ParentHomeScreen() {
+  const navigation = useNavigation();
+  const childName = useActiveProfile().name;
+  const starCount = getStarCount(useProgress());
+
+  return (
+    <ParentPage title="Orang Tua" testID="parent-home">
+      <Card style={styles.greeting}>
+        <View style={styles.greetingText}>
+          <AppText variant="overline">Kunang</AppText>
+          <AppText variant="section">Halo, Ayah dan Bunda</AppText>
+          <AppText variant="body">
+            {starCount > 0
+              ? `${childName} sudah mengumpulkan ${starCount} bintang.`
+              : `Temani ${childName} meraih bintang pertamanya.`}
+          </AppText>
+        </View>
+        <Picture pictureKey="mascot_wave" size={80} />
+      </Card>
+      <Card>
+        {PARENT_TABS.map(({ name, outlineIcon, title, description }) => (
+          <LinkRow
+            key={name}
+            icon={outlineIcon}
+            title={title}
+            description={description}
+            onPress={() => navigation.navigate('ParentTabs', { screen: name })}
+            testID={`parent-link-${name.toLowerCase()}`}
+          />
+        ))}
+        <LinkRow
+          icon="person-outline"
+          title="Nama anak"
+          description={childName}
+          onPress={() => navigation.navigate('ChildName')}
+          testID="parent-link-name"
+        />
+      </Card>
+    </ParentPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  greeting: { flexDirection: 'row', alignItems: 'center' },
+  greetingText: { flex: 1, gap: spacing.tiny },
+});

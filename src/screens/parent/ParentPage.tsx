@@ -1,0 +1,80 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { use, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { AppText } from '@/components/AppText';
+import { ParentIcon } from '@/components/parent/ParentIcon';
+import { RaisedButton } from '@/components/RaisedButton';
+import { colors, palettes, radii, sizes, spacing } from '@/theme/tokens';
+
+/** The header does not scroll, so its already large title scales less than the content. */
+const MAX_TITLE_SCALE = 1.3;
+
+interface ParentPageProps {
+  title: string;
+  /** Fixed below the scrolling content. */
+  footer?: ReactNode;
+  /** The back button gets `<testID>-back`. */
+  testID: string;
+  children: ReactNode;
+}
+
+/** The frame of a parent screen, in a tab or in the stack: a header above a scrolling column. */
+export function ParentPage({ title, footer, testID, children }: ParentPageProps) {
+  const navigation = useNavigation();
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  return (
+    <SafeAreaView
+      edges={hasTabBar ? ['top', 'left', 'right'] : undefined}
+      style={styles.page}
+      testID={testID}
+    >
+      <View style={[styles.column, styles.header]}>
+        <RaisedButton
+          accessibilityLabel="Kembali"
+          palette={palettes.neutral}
+          radius={radii.small}
+          depth={3}
+          contentStyle={styles.backButton}
+          onPress={() => navigation.goBack()}
+          testID={`${testID}-back`}
+        >
+          <ParentIcon name="arrow-back" />
+        </RaisedButton>
+        <AppText
+          variant="title"
+          accessibilityRole="header"
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.column, styles.content]}
+        testID={`${testID}-scroll`}
+      >
+        {children}
+      </ScrollView>
+      {footer && <View style={styles.column}>{footer}</View>}
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.parentContentWidth,
+    gap: spacing.inner,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.small,
+  },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  backButton: { width: sizes.parentTarget, height: sizes.parentTarget },
+  title: { flex: 1 },
+  content: { gap: spacing.gutter, paddingBottom: spacing.bottom },
+});

@@ -1,0 +1,21 @@
+import type { ComponentType } from 'react';
+import type { ParentIconName } from '@/components/parent/ParentIcon';
+import type { ParentTabParamList } from '@/types/navigation';
+import { StoreScreen } from './StoreScreen';
+
+type FilledIconName<Name = ParentIconName> = Name extends `${infer Base}-outline` ? Base : never;
+
+function defineTab(
+  name: keyof ParentTabParamList,
+  component: ComponentType,
+  icon: FilledIconName,
+  title: string,
+  description: string,
+) {
+  return { name, component, icon, outlineIcon: `${icon}-outline` as const, title, description };
+}
+
+/** Each entry is a bottom tab and a link on Parent Home, in display order. */
+export const PARENT_TABS = [
+  defineTab('Store', StoreScreen, 'bag-handle', 'Toko', 'Buka materi atau pulihkan pembelian'),
+];

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { ParentIcon } from '@/components/parent/ParentIcon';
+import { Picture } from '@/components/Picture';
+import { getAllUnits } from '@/curriculum/catalog';
+import { getProductDetails, PRODUCT_TITLES } from '@/entitlements/productDetails';
+import { colors, palettes, spacing } from '@/theme/tokens';
+import type { ProductId } from '@/types/purchases';
+import { UnitList } from './UnitList';
+
+interface ProductCardProps {
+  productId: ProductId;
+  /** Whether the Store was opened for this product. */
+  isRequested: boolean;
+  /** The price and purchase button, or the owned state. */
+  children: ReactNode;
+}
+
+export function ProductCard({ productId, isRequested, children }: ProductCardProps) {
+  const { pictureKey, benefits, notes, unitGroups } = getProductDetails(productId, getAllUnits());
+  return (
+    <Card style={isRequested && styles.requested} testID={`product-${productId}`}>
+      <View style={styles.header}>
+        <View style={styles.text}>
+          <AppText variant="overline">
+            {productId === 'worksheets_monthly' ? 'Bulanan' : 'Sekali bayar'}
+          </AppText>
+          <AppText variant="cardTitle" accessibilityRole="header">
+            {PRODUCT_TITLES[productId]}
+          </AppText>
+        </View>
+        <Picture pictureKey={pictureKey} size={60} />
+      </View>
+      {benefits.map((benefit) => (
+        <View key={benefit} style={styles.benefit}>
+          <ParentIcon name="checkmark" size={20} color={palettes.success.base} />
+          <AppText variant="body" style={styles.benefitText}>
+            {benefit}
+          </AppText>
+        </View>
+      ))}
+      <View>
+        {notes.map((note) => (
+          <AppText key={note} variant="caption">
+            {note}
+          </AppText>
+        ))}
+      </View>
+      {children}
+      {unitGroups.length > 0 && (
+        <UnitList unitGroups={unitGroups} testID={`contents-${productId}`} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  requested: { borderWidth: 2, borderColor: palettes.action.base },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  text: { flex: 1 },
+  benefit: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.small },
+  benefitText: { flex: 1, color: colors.text },
+});
