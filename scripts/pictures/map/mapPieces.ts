@@ -102,7 +102,7 @@ export function drawStartPiece(landscape: Landscape): string {
     drawGroup(
       { y: startHeight },
       drawRoad(landscape, roadStartY, 40, (color, margin) =>
-        drawEllipse(gateX, roadStartY, 54 + margin, 23 + margin, color),
+        drawEllipse(gateX, roadStartY + 4, 54 + margin, 27 + margin, color),
       ),
     ),
     drawGate(gateX, startHeight + roadStartY + 4, 124, 62),

@@ -66,10 +66,9 @@ export function drawKampung(groundDepth: number): string {
     drawBush(212, -22, 0.8, FOLIAGE.green, '#FF8FA3'),
     drawFence(44, -30, 4),
     drawFigure('rooster', 78, -16, 38),
-    drawPalm(-236, -30, 1.5),
-    drawBush(-206, -16, 0.9, FOLIAGE.deep, '#FFFFFF'),
+    drawPalm(-290, -30, 1.5),
+    drawBush(-250, -16, 0.9, FOLIAGE.deep, '#FFFFFF'),
     drawBananaPlant(304, -26, 1),
-    drawBananaPlant(-320, -34, 0.95),
     drawRumahGadang(-450, -30, 1.15),
     drawTree(-580, -26, 1.15, FOLIAGE.green, '#FF9A3D'),
     drawFigure('goat', -650, -16, 56, true),
@@ -79,7 +78,7 @@ export function drawKampung(groundDepth: number): string {
     drawFigure('water-buffalo', 566, -18, 76),
     drawStiltHouse(680, -34, 0.9, '#DDAA4E'),
     drawPalm(764, -22, 1.45, true),
-    ...[-370, -290, -20, 14, 350, 376].map((x, index) =>
+    ...[-366, -334, -20, 14, 350, 376].map((x, index) =>
       drawFlower(x, -10 - (index % 2) * 8, index % 2 === 0 ? '#FFFFFF' : '#FF8FA3', 0.8),
     ),
   ].join('');

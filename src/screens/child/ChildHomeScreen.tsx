@@ -16,7 +16,7 @@ import { HomeHeader } from './home/HomeHeader';
 import { SubjectTiles } from './home/SubjectTiles';
 import { ScreenCaption } from './ScreenCaption';
 
-const MAX_CONTENT_WIDTH = 1040;
+const MAX_CONTENT_WIDTH = 1180;
 
 export function ChildHomeScreen() {
   const navigation = useNavigation();

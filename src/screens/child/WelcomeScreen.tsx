@@ -58,7 +58,13 @@ export function WelcomeScreen() {
           </AppText>
         </View>
         <Mascot pose="wave" size={Math.min(width * 0.72, height * (hasCaption ? 0.26 : 0.34))} />
-        {hasCaption && <NarrationCaption text={getCaption(WELCOME_UTTERANCE)} isMuted={isMuted} />}
+        {hasCaption && (
+          <NarrationCaption
+            text={getCaption(WELCOME_UTTERANCE)}
+            isMuted={isMuted}
+            style={styles.caption}
+          />
+        )}
         <View style={[styles.centered, !hasCaption && { marginTop: height * 0.04 }]}>
           <Glow size={buttonSize * 1.8} />
           <RoundButton
@@ -83,5 +89,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-evenly',
     padding: spacing.gutter,
   },
+  caption: { zIndex: 1 },
   centered: { alignItems: 'center', justifyContent: 'center' },
 });

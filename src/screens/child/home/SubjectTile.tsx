@@ -42,7 +42,7 @@ export function SubjectTile({ subjectId, nominalHeight, onPress }: SubjectTilePr
         variant="childTitle"
         numberOfLines={1}
         style={[
-          getTextSize(Math.min(nominalHeight * 0.112, 10 + nominalHeight / 16)),
+          getTextSize(Math.min(nominalHeight * 0.105, 10 + nominalHeight / 16)),
           { color: palette.text },
         ]}
       >

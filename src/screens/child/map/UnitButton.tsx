@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
   circle: { position: 'absolute', aspectRatio: 1, borderRadius: radii.full },
   face: { backgroundColor: colors.card },
   lockedFace: { backgroundColor: palettes.locked.tint },
-  track: { opacity: 0.2 },
+  track: { opacity: 0.28 },
   // iOS has no grayscale filter and shows the opacity alone.
   lockedThumbnail: { opacity: 0.55, filter: 'grayscale(1)' },
   starBadge: {

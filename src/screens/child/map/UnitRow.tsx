@@ -15,7 +15,7 @@ import { UnitButton, type UnitState } from './UnitButton';
 // In map units.
 const BUTTON_SIZE = 116;
 const MASCOT_SIZE = 104;
-const TITLE_WIDTH = 200;
+const TITLE_WIDTH = 176;
 const TITLE_TOP = 146;
 
 interface UnitRowProps extends UnitState {
