@@ -1,8 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { getAllWords } from '@/data/words';
+import type { Word } from '@/types/word';
 
 export const LEXICON_DIRECTORY = 'scripts/narration/lexicon';
 const ENTRY_PATTERN = /^(?:([a-z']+) *= *([a-zé.' ]+)|([a-zé.']+))$/;
+const VOWEL_SEQUENCE_BOUNDARY_PATTERN = /(?<=[aoé])-(?=i)|(?<=a)-(?=u)/g;
 
 /** Maps a lowercase word to its respelling. docs/narration.md describes the notation. */
 export type Lexicon = ReadonlyMap<string, string>;
@@ -37,9 +40,26 @@ export function parseLexicon(contentsByFileName: Record<string, string>): Lexico
   return new Map([...entries].map(([word, { respelling }]) => [word, respelling]));
 }
 
+/** One entry per part of `word`, because clips split "és krim" and "kupu-kupu" into two words. */
+function formatWordEntries({ text, syllables, syllableSpellings }: Word): string[] {
+  let endIndex = 0;
+  return text.split(/[ -]/).map((part) => {
+    const startIndex = endIndex;
+    while (syllables.slice(startIndex, endIndex).join('').length < part.length) endIndex++;
+    const respelling = syllableSpellings
+      .slice(startIndex, endIndex)
+      .join('-')
+      .replace(VOWEL_SEQUENCE_BOUNDARY_PATTERN, '.')
+      .replaceAll('-', '');
+    return `${part} = ${respelling}`;
+  });
+}
+
+/** The word list, then the files for words that are only spoken. */
 export function loadLexicon(): Lexicon {
   const files = readdirSync(LEXICON_DIRECTORY)
     .filter((fileName) => fileName.endsWith('.txt'))
     .map((fileName) => [fileName, readFileSync(path.join(LEXICON_DIRECTORY, fileName), 'utf8')]);
-  return parseLexicon(Object.fromEntries(files));
+  const wordEntries = getAllWords().flatMap(formatWordEntries).join('\n');
+  return parseLexicon({ 'src/data/words': wordEntries, ...Object.fromEntries(files) });
 }

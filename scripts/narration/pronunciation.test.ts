@@ -7,7 +7,7 @@ import {
   createWordClip,
 } from '@/data/narration/clips';
 import { findClips } from './collectClips';
-import { parseLexicon } from './lexicon';
+import { loadLexicon, parseLexicon } from './lexicon';
 import { pronounceClips } from './pronunciation';
 import { formatStudioScript } from './studioScript';
 import { parsePhrases } from './synthesis/phonology';
@@ -46,6 +46,19 @@ it('rejects contradictory and malformed lexicon entries with their locations', (
   expect(() => parseLexicon({ 'a.txt': 'apel', 'b.txt': 'apél\nma-in' })).toThrow(
     /b.txt:1: "apél" contradicts "apel" at a.txt:1\nb.txt:2: expected/,
   );
+});
+
+it.each([
+  ['sepeda', 'sepéda'],
+  ['daun', 'da.un'],
+  ['pulau', 'pulau'],
+  ['mainan', 'ma.inan'],
+  ['krim', 'krim'],
+  ['terima', 'terima'],
+  ['edo', 'édo'],
+  ['bajaj', 'bajai'],
+])('takes "%s" from the word list as "%s"', (word, expectedRespelling) => {
+  expect(loadLexicon().get(word)).toBe(expectedRespelling);
 });
 
 it('finds each clip once in nested, cyclic content', () => {

@@ -8,13 +8,13 @@ export const NOUN_GROUPS: readonly WordGroup[] = [
     entries: `ang-sa/bebek, an-jing, a-yam, ba-dak, ba-ngau, bé-bék, be-la-lang/jangkrik,
       be-ru-ang, bu-a-ya, bu-rung, bu-rung han-tu, ca-cing, ca-pung, ci-cak, cu-mi~cu-mi,
       di-no-sau-rus, dom-ba/kambing, e-lang/burung, fla-mi-ngo/burung, ga-jah, go-ri-la/monyet,
-      gu-ri-ta, ha-ri-mau/macan, hi-u/ikan, i-kan, i-tik, je-ra-pah, ka-dal/cicak,
+      gu-ri-ta, ha-ri-mau/macan, hé-wan, hi-u/ikan, i-kan, i-tik, je-ra-pah, ka-dal/cicak,
       ka-la-jeng-king, kam-bing, kan-cil, ka-ngu-ru, ka-tak/kodok, ke-co-ak, ke-le-dai/kuda,
       ke-le-la-war, ke-lin-ci, ke-pi-ting, ke-ra/monyet, ke-rang, ker-bau, ko-a-la?, ko-dok,
       ko-mo-do/kadal, ku-cing, ku-da, ku-da nil, kum-bang/kepik, ku-pu~ku-pu, ku-ra~ku-ra, ku-tu,
       la-ba~la-ba, la-lat, lan-dak, le-bah/tawon, lé-lé/ikan, lum-ba~lum-ba, me-rak/burung,
       mer-pa-ti/burung, mo-nyét, na-ga, nya-muk, o-rang u-tan/monyet, pan-da, pa-us/ikan,
-      pe-ngu-in/pinguin, pe-nyu/kura-kura, ru-bah?, ru-sa, sa-pi, se-mut, se-ri-ga-la/anjing,
+      pé-ngu-in/pinguin, pe-nyu/kura-kura, ru-bah?, ru-sa, sa-pi, se-mut, se-ri-ga-la/anjing,
       si-nga, si-put/keong, ti-kus, tu-pai, u-bur~u-bur, u-dang, u-lar, u-lat, un-ta, zé-bra*`,
   },
   {
@@ -85,8 +85,8 @@ export const NOUN_GROUPS: readonly WordGroup[] = [
   { category: 'body', classifier: 'helai', entries: 'bu-lu/daun, ram-but' },
   {
     category: 'body',
-    entries: `ba-dan, ba-hu, bi-bir, da-da, da-gu, da-hi, é-kor, ke-pa-la, ku-ku, lé-hér, li-dah,
-      lu-tut, mu-ka, mu-lut/bibir, pe-rut, pi-pi, pung-gung, si-ku`,
+    entries: `ba-dan, ba-hu, be-la-lai, bi-bir, da-da, da-gu, da-hi, é-kor, ke-pa-la, ku-ku, lé-hér,
+      li-dah, lu-tut, mu-ka, mu-lut/bibir, pe-rut, pi-pi, pung-gung, si-ku`,
   },
   {
     category: 'household',
@@ -140,7 +140,7 @@ export const NOUN_GROUPS: readonly WordGroup[] = [
     entries: `ban, ba-ta#/batu bata, ba-te-rai, bél, ben-dé-ra, dom-pét, ga-wang,
       ge-lem-bung#/balon, gem-bok, ha-di-ah, ha-ti/love, ka-do/hadiah, ka-léng, ka-mé-ra,
       kar-dus/kotak, kom-pu-ter, ko-per/tas, ko-tak, lam-pi-on?, lon-céng, mag-nét?, mé-da-li?,
-      pe-ni-ti?, pe-ta?, pi-a-la, pi-pa, ra-di-o, ran-tai#, ro-da/ban, sa-rang/telur, ta-li,
+      me-sin, pe-ni-ti?, pe-ta?, pi-a-la, pi-pa, ra-di-o, ran-tai#, ro-da/ban, sa-rang/telur, ta-li,
       tén-da, wa-yang`,
   },
   { category: 'object', classifier: 'lembar', entries: 'fo-to, kar-tu, ko-ran, su-rat/amplop' },
@@ -158,7 +158,7 @@ export const NOUN_GROUPS: readonly WordGroup[] = [
   },
   { category: 'plant', classifier: 'helai', entries: 'da-un' },
   { category: 'plant', classifier: 'butir', entries: 'bi-ji' },
-  { category: 'plant', entries: 'a-kar, du-ri, rum-put' },
+  { category: 'plant', entries: 'a-kar, du-ri, rum-put, ta-na-man+*' },
   {
     category: 'nature',
     classifier: 'buah',
@@ -177,8 +177,8 @@ export const NOUN_GROUPS: readonly WordGroup[] = [
   },
   {
     category: 'place',
-    entries: `da-pur, dé-sa, hu-tan, ja-lan, ke-bun, ke-las, ko-ta, lan-tai, pa-sar, sa-wah,
-      ta-man`,
+    entries: `da-pur, dé-sa, ha-la-man, hu-tan, ja-lan, ke-bun, ke-las, ko-ta, lan-tai, pa-sar,
+      sa-wah, ta-man`,
   },
   {
     category: 'person',
