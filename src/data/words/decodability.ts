@@ -44,7 +44,7 @@ function getSyllableStructure({ text, syllables }: Word): string {
   let structure = '';
   let textOffset = 0;
   for (const syllable of syllables) {
-    const syllableOffset = text.indexOf(syllable, textOffset);
+    const syllableOffset = text.toLowerCase().indexOf(syllable.toLowerCase(), textOffset);
     if (textOffset > 0) structure += syllableOffset === textOffset ? '.' : ' ';
     structure += splitGraphemes(syllable).map(classifyGrapheme).join('');
     textOffset = syllableOffset + syllable.length;

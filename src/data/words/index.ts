@@ -46,10 +46,15 @@ function resolveWord(record: IndexRecord): Word {
 }
 
 /** Ignores the case of `text`, so the first word of a sentence is found too. */
-export function getWord(text: string): Word {
+export function findWord(text: string): Word | undefined {
   const record = getIndex().get(text.toLowerCase());
-  if (!record) throw new Error(`Unknown word text: "${text}"`);
-  return resolveWord(record);
+  return record && resolveWord(record);
+}
+
+export function getWord(text: string): Word {
+  const word = findWord(text);
+  if (!word) throw new Error(`Unknown word text: "${text}"`);
+  return word;
 }
 
 export function getAllWords(): Word[] {
