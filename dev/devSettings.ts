@@ -7,7 +7,7 @@ export const DEV_SETTINGS_KEY = 'dev.settings';
 
 /** What the dev controls set and the stand-ins read. `DevApp` hydrates it before the app mounts. */
 export const devSettings = createStore(
-  persist(() => ({ isMuted: false, clockOffsetDays: 0 }), {
+  persist(() => ({ isMuted: false, isOffline: false, clockOffsetDays: 0 }), {
     name: DEV_SETTINGS_KEY,
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,

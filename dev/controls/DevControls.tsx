@@ -4,6 +4,7 @@ import { AppText } from '@/components/AppText';
 import { TextButton } from '@/components/TextButton';
 import { colors, sizes, spacing } from '@/theme/tokens';
 import { ClockSection } from './ClockSection';
+import { NetworkSection } from './NetworkSection';
 import { ReinstallSection } from './ReinstallSection';
 import { VolumeSection } from './VolumeSection';
 
@@ -24,6 +25,7 @@ export function DevControls({ onClose, onRestart }: DevControlsProps) {
           <TextButton label="Open the app" onPress={onClose} testID="dev-close" />
           <VolumeSection />
           <ClockSection />
+          <NetworkSection />
           <ReinstallSection onRestart={onRestart} />
         </ScrollView>
       </SafeAreaView>
