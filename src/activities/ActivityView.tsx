@@ -5,6 +5,7 @@ import { ChoiceView } from './choice/ChoiceView';
 import { ColourView } from './colour/ColourView';
 import { CountView } from './count/CountView';
 import type { ModelByType } from './definitions';
+import { DotsView } from './dots/DotsView';
 import { DragView } from './drag/DragView';
 import { MatchView } from './match/MatchView';
 
@@ -12,6 +13,7 @@ const VIEWS: { [Type in ActivityType]: ComponentType<ActivityViewProps<ModelByTy
   choice: ChoiceView,
   colour: ColourView,
   count: CountView,
+  dots: DotsView,
   drag: DragView,
   match: MatchView,
 };

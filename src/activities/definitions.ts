@@ -3,6 +3,7 @@ import type { ActivityDefinition } from './activityDefinition';
 import { choiceDefinition, type ChoiceModel } from './choice/choiceDefinition';
 import { colourDefinition, type ColourModel } from './colour/colourDefinition';
 import { countDefinition, type CountModel } from './count/countDefinition';
+import { dotsDefinition, type DotsModel } from './dots/dotsDefinition';
 import { dragDefinition, type DragModel } from './drag/dragDefinition';
 import { matchDefinition, type MatchModel } from './match/matchDefinition';
 
@@ -10,6 +11,7 @@ export interface ModelByType {
   choice: ChoiceModel;
   colour: ColourModel;
   count: CountModel;
+  dots: DotsModel;
   drag: DragModel;
   match: MatchModel;
 }
@@ -18,6 +20,7 @@ const DEFINITIONS: { [Type in ActivityType]: ActivityDefinition<ModelByType[Type
   choice: choiceDefinition,
   colour: colourDefinition,
   count: countDefinition,
+  dots: dotsDefinition,
   drag: dragDefinition,
   match: matchDefinition,
 };

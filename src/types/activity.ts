@@ -1,6 +1,7 @@
 import type { ChoiceItem } from './items/choice';
 import type { ColourItem } from './items/colour';
 import type { CountItem } from './items/count';
+import type { DotsItem } from './items/dots';
 import type { DragItem } from './items/drag';
 import type { Item, Slide } from './items/item';
 import type { MatchItem } from './items/match';
@@ -10,6 +11,7 @@ export interface ItemByType {
   choice: ChoiceItem;
   colour: ColourItem;
   count: CountItem;
+  dots: DotsItem;
   drag: DragItem;
   match: MatchItem;
 }

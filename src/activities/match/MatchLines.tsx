@@ -5,6 +5,7 @@ import { centerRect } from '@/geometry/rect';
 import { colors, palettes, radii } from '@/theme/tokens';
 import type { Point, Rect } from '@/types/geometry';
 import { getElement } from '@/utils/array';
+import { BASE_LINE_LENGTH, getLineTransform } from '../board/lineTransform';
 import type { Drag } from '../board/useBoardGesture';
 import {
   getCardSide,
@@ -14,22 +15,9 @@ import {
   type MatchState,
 } from './matchLayout';
 
-const BASE_LINE_LENGTH = 100;
-
 function getAnchor(rect: Rect, side: MatchSide): Point {
   'worklet';
   return [side === 'left' ? rect.x + rect.width : rect.x, rect.y + rect.height / 2];
-}
-
-/** A line is a transformed View, because Android redraws a changing Svg into a new bitmap. */
-function getLineTransform([startX, startY]: Point, [endX, endY]: Point, lineWidth: number) {
-  'worklet';
-  return [
-    { translateX: (startX + endX - BASE_LINE_LENGTH) / 2 },
-    { translateY: (startY + endY - lineWidth) / 2 },
-    { rotate: `${Math.atan2(endY - startY, endX - startX)}rad` },
-    { scaleX: Math.hypot(endX - startX, endY - startY) / BASE_LINE_LENGTH },
-  ];
 }
 
 interface MatchLinesProps {

@@ -1,0 +1,17 @@
+export const FILLS = {
+  red: '#F2574B',
+  orange: '#FF9F38',
+  yellow: '#FFD84A',
+  cream: '#FFEFC9',
+  lime: '#A5DB6B',
+  green: '#4DB856',
+  sky: '#BFE6FF',
+  blue: '#4A9FF5',
+  purple: '#A877E6',
+  pink: '#FFA9CB',
+  tan: '#E8B36B',
+  brown: '#A06A42',
+  silver: '#E6ECF2',
+  gray: '#A9B6C4',
+  slate: '#566273',
+} as const;
