@@ -123,7 +123,7 @@ export function ActivityPlayer(props: ActivityPlayerProps) {
       >
         {slide ? (
           <VisualPanel
-            key={`${roundIndex}-${slideIndex}`}
+            key={`${roundIndex}-${slideIndex}-${state.replayCount}`}
             visual={slide.visual}
             rect={fitRect(
               { width: Math.min(getAspectRatio(slide.visual), MAX_SLIDE_ASPECT_RATIO), height: 1 },

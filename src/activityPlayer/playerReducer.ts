@@ -105,6 +105,8 @@ function applyError(previousState: PlayerState, grade: Grade): PlayerState {
   const state = {
     ...previousState,
     errorCount: errorCount + 1,
+    // The prompt repeats, so a briefly shown stimulus must show again.
+    replayCount: previousState.replayCount + 1,
     wrongCount: wrongCount + (isUnscored ? 0 : 1),
     confusions: confusion ? [...confusions, confusion] : confusions,
   };
@@ -196,7 +198,9 @@ export function reducePlayer(state: PlayerState, event: PlayerEvent): PlayerStat
       return startPrompt(touchedState, [{ speech: event.speech }], 'tap');
     }
     case 'replayRequested': {
-      if (state.phase === 'slides') return startSlide(state, state.slideIndex);
+      if (state.phase === 'slides') {
+        return startSlide({ ...state, replayCount: state.replayCount + 1 }, state.slideIndex);
+      }
       if (!isAcceptingInput(state)) return state;
       const storyLength = round.item.slides?.length;
       return storyLength
