@@ -1,21 +1,23 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { DocumentDefinition } from '@/storage/documentFormat';
 import { PRODUCT_IDS } from '@/types/purchases';
 
-const entitlementSchema = z.object({
-  productId: z.enum(PRODUCT_IDS),
-  active: z.boolean(),
+const entitlementSchema = v.object({
+  productId: v.picklist(PRODUCT_IDS),
+  active: v.boolean(),
   /** Epoch milliseconds; `null` for a one-time purchase. */
-  expiresAt: z.nullable(z.number()),
+  expiresAt: v.nullable(v.number()),
   /** Epoch milliseconds. */
-  lastVerified: z.number(),
+  lastVerified: v.number(),
 });
 
-const entitlementCacheSchema = z.object({ entitlements: z.array(entitlementSchema) });
+const entitlementCacheSchema = v.object({ entitlements: v.array(entitlementSchema) });
 
-export type Entitlement = z.infer<typeof entitlementSchema>;
+export type Entitlement = v.InferOutput<typeof entitlementSchema>;
 
-export const ENTITLEMENT_DOCUMENT: DocumentDefinition<z.infer<typeof entitlementCacheSchema>> = {
+export const ENTITLEMENT_DOCUMENT: DocumentDefinition<
+  v.InferOutput<typeof entitlementCacheSchema>
+> = {
   name: 'entitlements',
   schemaVersion: 1,
   schema: entitlementCacheSchema,

@@ -1,14 +1,14 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { DocumentDefinition } from '@/storage/documentFormat';
 
-const lockStateSchema = z.object({
+const lockStateSchema = v.object({
   /** Consecutive wrong answers. */
-  failures: z.number(),
+  failures: v.number(),
   /** The end of the cooldown, in epoch milliseconds. */
-  lockedUntil: z.nullable(z.number()),
+  lockedUntil: v.nullable(v.number()),
 });
 
-export type ParentLockState = z.infer<typeof lockStateSchema>;
+export type ParentLockState = v.InferOutput<typeof lockStateSchema>;
 
 export const INITIAL_LOCK_STATE: ParentLockState = { failures: 0, lockedUntil: null };
 

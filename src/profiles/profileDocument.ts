@@ -1,27 +1,28 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { DocumentDefinition } from '@/storage/documentFormat';
 
 /** Fixed ids keep a child's progress reachable even if the profile list and its backup are lost. */
-const profileIdSchema = z.enum(['child1', 'child2', 'child3', 'child4']);
+const profileIdSchema = v.picklist(['child1', 'child2', 'child3', 'child4']);
 
-const childProfileSchema = z.object({
+const childProfileSchema = v.object({
   id: profileIdSchema,
   /** Empty before the first run ends, and after the list is restored from its backup. */
-  name: z.string(),
+  name: v.string(),
   /** Epoch milliseconds. */
-  createdAt: z.number(),
-  handedness: z.enum(['left', 'right']),
-  volume: z.number().check(z.gte(0), z.lte(1)),
-  musicOn: z.boolean(),
+  createdAt: v.number(),
+  handedness: v.picklist(['left', 'right']),
+  volume: v.pipe(v.number(), v.minValue(0), v.maxValue(1)),
+  musicOn: v.boolean(),
 });
 
-const profileListSchema = z
-  .object({ activeProfileId: profileIdSchema, profiles: z.array(childProfileSchema) })
-  .check(z.refine((list) => list.profiles.some(({ id }) => id === list.activeProfileId)));
+const profileListSchema = v.pipe(
+  v.object({ activeProfileId: profileIdSchema, profiles: v.array(childProfileSchema) }),
+  v.check((list) => list.profiles.some(({ id }) => id === list.activeProfileId)),
+);
 
-export type ProfileId = z.infer<typeof profileIdSchema>;
-export type ChildProfile = z.infer<typeof childProfileSchema>;
-export type ProfileList = z.infer<typeof profileListSchema>;
+export type ProfileId = v.InferOutput<typeof profileIdSchema>;
+export type ChildProfile = v.InferOutput<typeof childProfileSchema>;
+export type ProfileList = v.InferOutput<typeof profileListSchema>;
 
 export function defineProfileDocument(now: number): DocumentDefinition<ProfileList> {
   return {

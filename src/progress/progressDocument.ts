@@ -1,79 +1,82 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { ProfileId } from '@/profiles/profileDocument';
 import type { DocumentDefinition } from '@/storage/documentFormat';
 
 // Every `…Day` is a result of getLocalDay, and every `…At` is in epoch milliseconds.
 
-const starCountSchema = z.literal([0, 1, 2, 3]);
+const starCountSchema = v.picklist([0, 1, 2, 3]);
 
-const streakSchema = z.object({
-  current: z.number(),
-  best: z.number(),
-  lastActiveDay: z.nullable(z.number()),
+const streakSchema = v.object({
+  current: v.number(),
+  best: v.number(),
+  lastActiveDay: v.nullable(v.number()),
 });
 
-const skillProgressSchema = z.object({
-  practiceCount: z.number(),
-  lastPracticedDay: z.number(),
+const skillProgressSchema = v.object({
+  practiceCount: v.number(),
+  lastPracticedDay: v.number(),
   /** The practices that had answers to grade, and their stars. Mastery counts only these. */
-  gradedCount: z.number(),
-  gradedStars: z.number(),
+  gradedCount: v.number(),
+  gradedStars: v.number(),
 });
 
-const attemptSchema = z.object({
+const attemptSchema = v.object({
   /** Sequence number within the document, from 1. */
-  id: z.number(),
-  activityId: z.string(),
-  startedAt: z.number(),
-  endedAt: z.number(),
-  correct: z.number(),
-  wrong: z.number(),
+  id: v.number(),
+  activityId: v.string(),
+  startedAt: v.number(),
+  endedAt: v.number(),
+  correct: v.number(),
+  wrong: v.number(),
   stars: starCountSchema,
-  completed: z.boolean(),
+  completed: v.boolean(),
 });
 
 // The most numerous records are tuples, because field names would triple their size.
-type ActivityRecord = [bestStars: z.infer<typeof starCountSchema>, lastPlayedDay: number];
+type ActivityRecord = [bestStars: v.InferOutput<typeof starCountSchema>, lastPlayedDay: number];
 export type SubjectTotals = [activeSeconds: number, stars: number, completedCount: number];
 export type ConfusionCount = [expected: string, selected: string, count: number, lastDay: number];
 
-const activityRecordSchema: z.ZodMiniType<ActivityRecord> = z.tuple([starCountSchema, z.number()]);
-const subjectTotalsSchema: z.ZodMiniType<SubjectTotals> = z.tuple([
-  z.number(),
-  z.number(),
-  z.number(),
+const activityRecordSchema: v.GenericSchema<ActivityRecord> = v.tuple([
+  starCountSchema,
+  v.number(),
 ]);
-const confusionCountSchema: z.ZodMiniType<ConfusionCount> = z.tuple([
-  z.string(),
-  z.string(),
-  z.number(),
-  z.number(),
+const subjectTotalsSchema: v.GenericSchema<SubjectTotals> = v.tuple([
+  v.number(),
+  v.number(),
+  v.number(),
+]);
+const confusionCountSchema: v.GenericSchema<ConfusionCount> = v.tuple([
+  v.string(),
+  v.string(),
+  v.number(),
+  v.number(),
 ]);
 
-const dailyTotalsSchema = z.object({
-  day: z.number(),
+const dailyTotalsSchema = v.object({
+  day: v.number(),
   /** By subject id. */
-  subjects: z.record(z.string(), subjectTotalsSchema),
+  subjects: v.record(v.string(), subjectTotalsSchema),
 });
 
-const progressSchema = z.object({
-  starCount: z.number(),
+const progressSchema = v.object({
+  starCount: v.number(),
   streak: streakSchema,
   /** Completed activities, by activity id. */
-  activities: z.record(z.string(), activityRecordSchema),
+  activities: v.record(v.string(), activityRecordSchema),
   /** By skill id. */
-  skills: z.record(z.string(), skillProgressSchema),
+  skills: v.record(v.string(), skillProgressSchema),
   // The lists are bounded, and ordered from the least to the most recently written entry.
-  confusions: z.array(confusionCountSchema),
-  dailyTotals: z.array(dailyTotalsSchema),
-  attempts: z.array(attemptSchema),
+  confusions: v.array(confusionCountSchema),
+  dailyTotals: v.array(dailyTotalsSchema),
+  attempts: v.array(attemptSchema),
 });
 
-export type Streak = z.infer<typeof streakSchema>;
-export type SkillProgress = z.infer<typeof skillProgressSchema>;
-export type Attempt = z.infer<typeof attemptSchema>;
-export type DailyTotals = z.infer<typeof dailyTotalsSchema>;
-export type Progress = z.infer<typeof progressSchema>;
+export type Streak = v.InferOutput<typeof streakSchema>;
+export type SkillProgress = v.InferOutput<typeof skillProgressSchema>;
+export type Attempt = v.InferOutput<typeof attemptSchema>;
+export type DailyTotals = v.InferOutput<typeof dailyTotalsSchema>;
+export type Progress = v.InferOutput<typeof progressSchema>;
 
 export const EMPTY_PROGRESS: Progress = {
   starCount: 0,

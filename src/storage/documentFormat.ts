@@ -1,10 +1,10 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 export interface DocumentDefinition<Value> {
   /** Part of the storage key and the backup path, so it never changes. */
   name: string;
   schemaVersion: number;
-  schema: z.ZodMiniType<Value>;
+  schema: v.GenericSchema<unknown, Value>;
   /** The value while nothing is stored. */
   initialValue: Value;
   /** Removes what must not reach file storage, which iOS copies to iCloud. */
@@ -17,7 +17,10 @@ export type ParsedDocument<Value> =
 /** A later release wrote the document, so this release must neither use nor replace it. */
 export class NewerSchemaError extends Error {}
 
-const envelopeSchema = z.object({ schemaVersion: z.int(), data: z.optional(z.unknown()) });
+const envelopeSchema = v.object({
+  schemaVersion: v.pipe(v.number(), v.integer()),
+  data: v.optional(v.unknown()),
+});
 
 export function serializeDocument<Value>(
   { schemaVersion }: DocumentDefinition<Value>,
@@ -38,13 +41,13 @@ export function parseDocument<Value>(
       `Document "${name}" has schemaVersion ${envelope.schemaVersion}; the maximum is ${schemaVersion}`,
     );
   }
-  const result = schema.safeParse(envelope?.data);
-  return result.success ? { status: 'valid', value: result.data } : { status: 'corrupt', text };
+  const result = v.safeParse(schema, envelope?.data);
+  return result.success ? { status: 'valid', value: result.output } : { status: 'corrupt', text };
 }
 
 function parseEnvelope(text: string) {
   try {
-    return envelopeSchema.parse(JSON.parse(text));
+    return v.parse(envelopeSchema, JSON.parse(text));
   } catch {
     return undefined;
   }

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { createTestServices } from '../../test/createTestServices';
 import { NewerSchemaError, serializeDocument } from './documentFormat';
 import { getDocumentLocation } from './documentLocation';
@@ -6,7 +6,7 @@ import { createDocumentStorage } from './documentStorage';
 
 jest.useFakeTimers();
 
-const definition = { name: 'counter', schemaVersion: 1, schema: z.number(), initialValue: 0 };
+const definition = { name: 'counter', schemaVersion: 1, schema: v.number(), initialValue: 0 };
 const { key, quarantineKey, backupPath } = getDocumentLocation(definition.name);
 const NEWER_TEXT = '{"schemaVersion":2,"data":{"count":7}}';
 
