@@ -6,5 +6,5 @@ const rebasedConfig = JSON.parse(JSON.stringify(expo).replaceAll('"./assets/', '
 module.exports = {
   ...rebasedConfig,
   platforms: [...expo.platforms, 'web'],
-  web: { output: 'single', lang: 'id', favicon: rebasedConfig.icon },
+  web: { output: 'single', lang: 'id', favicon: require.resolve(rebasedConfig.icon) },
 };

@@ -2,6 +2,8 @@
 export async function accelerateNarration(page) {
   await page.addInitScript(() => {
     const MAX_SHORTENED_DELAY_MS = 2000;
+    // The narrator takes an earlier finish event for that of the previous clip.
+    const CLIP_DURATION_MS = 6;
     const originalSetTimeout = window.setTimeout;
     window.setTimeout = (handler, delayMs = 0, ...handlerArguments) =>
       originalSetTimeout(
@@ -16,7 +18,7 @@ export async function accelerateNarration(page) {
         Object.defineProperty(this, 'ended', { value: true, configurable: true });
         this.dispatchEvent(new Event('pause'));
         delete this.ended;
-      });
+      }, CLIP_DURATION_MS);
     };
   });
 }
