@@ -20,6 +20,7 @@ import {
   getPromptCues,
   getRound,
   isAcceptingInput,
+  isCompleted,
   type PlayerState,
 } from './playerState';
 import { ProgressDots } from './ProgressDots';
@@ -57,7 +58,16 @@ export function ActivityPlayer(props: ActivityPlayerProps) {
   const [state, dispatch] = useReducer(reducePlayer, seed, () =>
     createPlayerState(activity.type, createRounds(activity, createRandom(seed), hasDemonstration)),
   );
-  const recordInteraction = useAttemptReport(activity.id, state, props);
+  const recordInteraction = useAttemptReport(
+    {
+      activityId: activity.id,
+      correct: state.correctCount,
+      wrong: state.wrongCount,
+      completed: isCompleted(state),
+      confusions: state.confusions,
+    },
+    props,
+  );
   const namedTargetId = useStepPlayback(isForeground ? state.step : null, narrator, dispatch);
   const { headerRect, stageRect, footerRect } = layOutPlayer(
     useWindowDimensions(),
@@ -88,6 +98,7 @@ export function ActivityPlayer(props: ActivityPlayerProps) {
           onPress={props.onExit}
         />
         <ProgressDots
+          accessibilityLabel="Soal yang sudah selesai"
           itemCount={getItemCount(state)}
           solvedCount={state.correctCount}
           dotSize={headerRect.height * 0.32}

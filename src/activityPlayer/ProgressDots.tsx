@@ -3,13 +3,20 @@ import { colors, radii, shadows, spacing, type Palette } from '@/theme/tokens';
 import { createRange } from '@/utils/array';
 
 interface ProgressDotsProps {
+  accessibilityLabel: string;
   itemCount: number;
   solvedCount: number;
   dotSize: number;
   palette: Palette;
 }
 
-export function ProgressDots({ itemCount, solvedCount, dotSize, palette }: ProgressDotsProps) {
+export function ProgressDots({
+  accessibilityLabel,
+  itemCount,
+  solvedCount,
+  dotSize,
+  palette,
+}: ProgressDotsProps) {
   function getDotColors(index: number) {
     if (index < solvedCount) return { backgroundColor: palette.base, borderColor: palette.edge };
     return index === solvedCount
@@ -22,7 +29,7 @@ export function ProgressDots({ itemCount, solvedCount, dotSize, palette }: Progr
       testID="progress-dots"
       accessible
       role="progressbar"
-      accessibilityLabel="Soal yang sudah selesai"
+      accessibilityLabel={accessibilityLabel}
       aria-valuemin={0}
       aria-valuemax={itemCount}
       aria-valuenow={solvedCount}

@@ -1,28 +1,28 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { AttemptResult } from '@/types/attempt';
+import type { AttemptResult, AttemptTime } from '@/types/attempt';
 import type { Clock } from '@/types/services';
 import { advanceTimer, type ActiveTimer } from './activeTimer';
-import { isCompleted, type PlayerState } from './playerState';
 
 export interface AttemptReportOptions {
   clock: Clock;
   isForeground: boolean;
+  /** An earlier part of the same attempt, such as reading the book that is asked about. */
+  initialTime?: AttemptTime;
   onAttemptEnd: (result: AttemptResult) => void;
 }
 
 /**
- * Reports the attempt exactly once: at the last right answer, or on leaving before it.
+ * Reports the attempt exactly once: when `outcome.completed` is set, or on leaving before that.
  * Returns the function to call on each interaction.
  */
 export function useAttemptReport(
-  activityId: string,
-  state: PlayerState,
-  { clock, isForeground, onAttemptEnd }: AttemptReportOptions,
+  outcome: Omit<AttemptResult, keyof AttemptTime>,
+  { clock, isForeground, initialTime, onAttemptEnd }: AttemptReportOptions,
 ): () => void {
-  const [startedAt] = useState(() => clock.getTime());
-  const timerRef = useRef<ActiveTimer>({ activeMs: 0, lastEventAt: null });
+  const [startedAt] = useState(() => initialTime?.startedAt ?? clock.getTime());
+  const timerRef = useRef<ActiveTimer>({ activeMs: initialTime?.activeMs ?? 0, lastEventAt: null });
   const hasReportedRef = useRef(false);
-  const completed = isCompleted(state);
+  const { completed } = outcome;
 
   function recordInteraction() {
     timerRef.current = advanceTimer(timerRef.current, clock.getTime(), isForeground);
@@ -32,9 +32,7 @@ export function useAttemptReport(
     if (hasReportedRef.current) return;
     hasReportedRef.current = true;
     recordInteraction();
-    const { correctCount: correct, wrongCount: wrong, confusions } = state;
-    const { activeMs } = timerRef.current;
-    onAttemptEnd({ activityId, startedAt, activeMs, correct, wrong, completed, confusions });
+    onAttemptEnd({ ...outcome, startedAt, activeMs: timerRef.current.activeMs });
   });
 
   useEffect(recordInteraction, [clock, isForeground]);

@@ -1,7 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getAudioKey } from '@/data/narration/audioKey';
 import { getCaption } from '@/data/narration/caption';
-import type { NarrationStatus, Narrator, SoundEffectId, Utterance } from '@/types/narration';
+import type {
+  NarrationStatus,
+  Narrator,
+  PositionListener,
+  SoundEffectId,
+  Utterance,
+} from '@/types/narration';
 import type { VolumeMonitor } from '@/types/services';
 import { getGapMs, getReadingTimeMs } from './clipTiming';
 import type { Mixer } from './createMixer';
@@ -29,6 +35,7 @@ export interface AudioController extends Narrator {
 
 interface PlaybackRequest {
   utterance: Utterance;
+  onPosition?: PositionListener;
   resolve(isCompleted: boolean): void;
   timer?: ReturnType<typeof setTimeout>;
 }
@@ -106,26 +113,35 @@ export function createAudioController(volumeMonitor: VolumeMonitor): AudioContro
 
     let hasFailed = false;
     const updateMissingStatus = () => setStatus('isAudioMissing', hasFailed);
+    const reportPosition: PositionListener = (positionMs, durationMs) => {
+      updateMissingStatus();
+      request.onPosition?.(positionMs, durationMs);
+    };
     for (const [index, clip] of request.utterance.entries()) {
-      const outcome = await (mixer?.voice.playClip(getAudioKey(clip), updateMissingStatus) ??
-        'failed');
+      const outcome = await (mixer?.voice.playClip(getAudioKey(clip), reportPosition) ?? 'failed');
       if (request !== activeRequest) return;
       hasFailed ||= outcome !== 'finished';
       updateMissingStatus();
-      if (outcome === 'failed') await delayRequest(request, getReadingTimeMs(clip));
-      else if (index < request.utterance.length - 1) await delayRequest(request, getGapMs(clip));
+      if (outcome === 'failed') {
+        request.onPosition?.(0, getReadingTimeMs(clip));
+        await delayRequest(request, getReadingTimeMs(clip));
+      } else if (index < request.utterance.length - 1) await delayRequest(request, getGapMs(clip));
       if (request !== activeRequest) return;
     }
     settleRequest(true);
     updateVolumes();
   }
 
-  function playUtterance(utterance: Utterance, owner?: Narrator): Promise<boolean> {
+  function playUtterance(
+    utterance: Utterance,
+    onPosition?: PositionListener,
+    owner?: Narrator,
+  ): Promise<boolean> {
     if (!canPlay()) return Promise.resolve(false);
     settleRequest(false);
     captionOwner = owner;
     return new Promise((resolve) => {
-      activeRequest = { utterance, resolve };
+      activeRequest = { utterance, onPosition, resolve };
       void runRequest(activeRequest);
       setStatus('caption', getCaption(utterance));
     });
@@ -166,13 +182,13 @@ export function createAudioController(volumeMonitor: VolumeMonitor): AudioContro
 
   return {
     statusStore,
-    playUtterance: (utterance) => playUtterance(utterance),
+    playUtterance: (utterance, onPosition) => playUtterance(utterance, onPosition),
     cancelUtterance,
     playEffect,
     setForeground,
     createScopedNarrator() {
       const narrator: Narrator = {
-        playUtterance: (utterance) => playUtterance(utterance, narrator),
+        playUtterance: (utterance, onPosition) => playUtterance(utterance, onPosition, narrator),
         cancelUtterance() {
           if (captionOwner === narrator) cancelUtterance();
         },

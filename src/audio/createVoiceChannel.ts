@@ -1,3 +1,4 @@
+import type { PositionListener } from '@/types/narration';
 import { CLIP_ROWS } from './clipIndex.generated';
 import { createChannel } from './createChannel';
 
@@ -15,7 +16,7 @@ export function createVoiceChannel() {
   let cancelClip: (() => void) | undefined;
 
   /** Always settles. Calls `onProgress` while the playback position advances. */
-  function playClip(audioKey: string, onProgress: () => void): Promise<ClipOutcome> {
+  function playClip(audioKey: string, onProgress: PositionListener): Promise<ClipOutcome> {
     cancelClip?.();
     const row = rowsByKey.get(audioKey);
     if (!row) return Promise.resolve('failed');
@@ -43,7 +44,8 @@ export function createVoiceChannel() {
         subscription = player.addListener('playbackStatusUpdate', (status) => {
           if (status.error) settleClip('failed');
           else if (canFinish && status.didJustFinish) settleClip('finished');
-          else if (status.playing && status.currentTime > 0) onProgress();
+          else if (status.playing && status.currentTime > 0)
+            onProgress(status.currentTime * 1000, durationMs);
         });
         player.replace(loadSource());
         player.volume = volume;

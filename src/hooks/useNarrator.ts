@@ -8,8 +8,10 @@ function createScreenNarration(scopedNarrator: Narrator, isFocused: () => boolea
   const narrator: Narrator = {
     ...scopedNarrator,
     // A timer of a screen that was left must not interrupt the current screen.
-    playUtterance: (utterance) =>
-      isMounted && isFocused() ? scopedNarrator.playUtterance(utterance) : Promise.resolve(false),
+    playUtterance: (...parameters) =>
+      isMounted && isFocused()
+        ? scopedNarrator.playUtterance(...parameters)
+        : Promise.resolve(false),
   };
   return {
     narrator,

@@ -18,3 +18,5 @@ export interface AttemptResult {
   completed: boolean;
   confusions: readonly Confusion[];
 }
+
+export type AttemptTime = Pick<AttemptResult, 'startedAt' | 'activeMs'>;

@@ -11,12 +11,15 @@ export type Utterance = readonly Clip[];
 
 export type SoundEffectId = 'tap' | 'pop' | 'correct' | 'retry' | 'star' | 'fanfare';
 
+/** The position in the current clip. For a missing clip, `durationMs` is its reading time. */
+export type PositionListener = (positionMs: number, durationMs: number) => void;
+
 export interface Narrator {
   /**
    * Cancels the current utterance and plays `utterance`. Always settles: `true` at its end, also
    * when a clip is missing or reports no finish event, and `false` when cancelled.
    */
-  playUtterance(utterance: Utterance): Promise<boolean>;
+  playUtterance(utterance: Utterance, onPosition?: PositionListener): Promise<boolean>;
   cancelUtterance(): void;
   playEffect(effectId: SoundEffectId): void;
 }

@@ -8,6 +8,7 @@ import { useStores } from '@/hooks/useStores';
 import type { Attempt } from '@/progress/progressDocument';
 import { getActivityStars } from '@/progress/stars';
 import { subjectPalettes } from '@/theme/tokens';
+import type { AttemptTime } from '@/types/attempt';
 import { ActivityBackground } from './ActivityBackground';
 import { FallbackCaption } from './FallbackCaption';
 
@@ -16,12 +17,18 @@ const STARS_TO_SKIP_DEMONSTRATION = 2;
 
 interface ActivityAttemptProps {
   activityId: string;
+  initialTime?: AttemptTime;
   onFinish: (attempt: Attempt) => void;
   onExit: () => void;
 }
 
 /** Connects one run of the player to the stores. */
-export function ActivityAttempt({ activityId, onFinish, onExit }: ActivityAttemptProps) {
+export function ActivityAttempt({
+  activityId,
+  initialTime,
+  onFinish,
+  onExit,
+}: ActivityAttemptProps) {
   const { clock, seedSource } = useServices();
   const progressStore = useStores().progress;
   const [activity] = useState(() => getActivity(activityId));
@@ -41,6 +48,7 @@ export function ActivityAttempt({ activityId, onFinish, onExit }: ActivityAttemp
         palette={subjectPalettes[unit.subjectId]}
         narrator={useNarrator()}
         clock={clock}
+        initialTime={initialTime}
         isForeground={useIsForeground()}
         renderCaption={(instruction) => <FallbackCaption instruction={instruction} />}
         onAttemptEnd={(result) => setAttempt(progressStore.getState().recordAttempt(result, unit))}
