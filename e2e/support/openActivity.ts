@@ -23,9 +23,10 @@ export function createProgress(activityIds, time = Date.now()) {
   );
 }
 
-/** From Child Home, taps the subject's tile and then the unit. */
-export async function openUnit(page, { subjectId, order }) {
+/** From Child Home, taps the subject's tile, the game's tile if any, and then the unit. */
+export async function openUnit(page, { subjectId, gameId, order }) {
   await page.getByTestId(`subject-tile-${subjectId}`).tap();
+  if (gameId) await page.getByTestId(`game-tile-${gameId}`).tap();
   await expect(page.getByTestId('subject-map')).toBeVisible();
   await page.getByTestId(`unit-${subjectId}-${order}`).tap();
 }

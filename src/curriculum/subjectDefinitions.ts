@@ -1,6 +1,7 @@
 import type { SubjectId } from '@/types/catalog';
 import { BACA } from './baca';
 import { HITUNG } from './hitung';
+import { PERMAINAN } from './permainan';
 import { POLA } from './pola';
 import type { SubjectDefinition } from './unitDefinition';
 
@@ -8,4 +9,5 @@ export const SUBJECT_DEFINITIONS: readonly [SubjectId, SubjectDefinition][] = [
   ['baca', BACA],
   ['hitung', HITUNG],
   ['pola', POLA],
+  ['permainan', PERMAINAN],
 ];

@@ -7,7 +7,7 @@ export type ActivityBuilder = (random: Random) => ActivityContent;
 
 export interface UnitDefinition extends Pick<
   Unit,
-  'titleId' | 'tier' | 'skillIds' | 'thumbnail' | 'homeIdea'
+  'titleId' | 'tier' | 'skillIds' | 'thumbnail' | 'homeIdea' | 'gameId'
 > {
   /** Part of stored ids, like the keys of `activities`: never rename a released one. */
   slug: string;

@@ -10,4 +10,4 @@ export const SUBJECTS: Record<SubjectId, Subject> = {
 };
 
 /** The subjects that have a tile on Child Home, in display order. */
-export const HOME_SUBJECT_IDS: readonly SubjectId[] = ['baca', 'hitung', 'pola'];
+export const HOME_SUBJECT_IDS: readonly SubjectId[] = ['baca', 'hitung', 'pola', 'permainan'];

@@ -15,6 +15,7 @@ import { createDeferredScreen, loadDeferredScreens } from './createDeferredScree
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 const ActivityScreen = createDeferredScreen((screens) => screens.ActivityScreen);
+const GameListScreen = createDeferredScreen((screens) => screens.GameListScreen);
 const ParentHomeScreen = createDeferredScreen((screens) => screens.ParentHomeScreen);
 const ParentTabNavigator = createDeferredScreen((screens) => screens.ParentTabNavigator);
 const SubjectMapScreen = createDeferredScreen((screens) => screens.SubjectMapScreen);
@@ -73,6 +74,7 @@ export function RootNavigator() {
         <Stack.Screen name="ChildName" component={ChildNameScreen} />
         <Stack.Screen name="ParentHome" component={ParentHomeScreen} />
         <Stack.Screen name="ParentTabs" component={ParentTabNavigator} />
+        <Stack.Screen name="GameList" component={GameListScreen} />
         <Stack.Screen name="SubjectMap" component={SubjectMapScreen} />
         <Stack.Screen name="Activity" component={ActivityScreen} />
       </Stack.Navigator>

@@ -1,3 +1,4 @@
+import type { GameId } from '@/data/games';
 import type { Visual } from './visual';
 
 export type SubjectId = 'baca' | 'tulis' | 'hitung' | 'pola' | 'kelas1' | 'permainan';
@@ -15,6 +16,8 @@ export interface Unit {
   /** `<subjectId>.<unitSlug>`. Stored progress refers to it, so it never changes. */
   id: string;
   subjectId: SubjectId;
+  /** Set on the units of Permainan, each of which is a level of this game. */
+  gameId?: GameId;
   /** Position in the subject, from 1. */
   order: number;
   /** The Indonesian title. */

@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+import type { GameId } from '@/data/games';
 import type { SubjectId } from './catalog';
 import type { Tier } from './purchases';
 
@@ -29,7 +30,9 @@ export type RootStackParamList = ParentRouteParams & {
   /** Replaces itself with `destination` after a correct answer. */
   ParentLock: ParentDestination | undefined;
   ChildHome: undefined;
-  SubjectMap: { subjectId: SubjectId };
+  GameList: undefined;
+  /** With `gameId`, the map shows the levels of that game. */
+  SubjectMap: { subjectId: SubjectId; gameId?: GameId };
   Activity: { activityId: string };
 };
 

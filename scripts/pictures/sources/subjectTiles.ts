@@ -1,15 +1,13 @@
 import type { SubjectId } from '@/types/catalog';
 import { createRange } from '@/utils/array';
 import { drawLetter, type Letter } from '../lettering';
-import { wrapSvg, type PictureSource } from '../pictureSource';
 import { drawSchool } from '../scenery/buildings';
 import { drawBush, drawFern, drawFlower, drawPalm, drawTree, FOLIAGE } from '../scenery/plants';
 import { drawBunting, drawFerrisWheel, drawFlag, drawTent } from '../scenery/props';
-import { drawCloud, drawFigure, drawIcon, drawShadow } from '../scenery/terrain';
+import { drawFigure, drawIcon, drawShadow } from '../scenery/terrain';
+import { createTileSource, drawBackdrop, drawFace, INK } from '../scenery/tile';
 import {
-  defineVerticalGradient,
   drawCircle,
-  drawEllipse,
   drawGroup,
   drawPath,
   drawRect,
@@ -18,36 +16,6 @@ import {
   drawStroke,
   type Placement,
 } from '../svgElements';
-
-// Tiles crop the sides, so each subject's emblem stays within x = ±120 of the middle.
-const TILE_WIDTH = 760;
-const TILE_HEIGHT = 250;
-const INK = '#3A2C4F';
-
-function drawBackdrop(topColor: string, bottomColor: string, groundColor: string): string {
-  return [
-    defineVerticalGradient('backdrop', topColor, bottomColor),
-    drawRect(-380, 0, TILE_WIDTH, TILE_HEIGHT, 'url(#backdrop)'),
-    drawCircle(0, 140, 158, '#FFFFFF38'),
-    drawCircle(0, 140, 118, '#FFFFFF47'),
-    drawCloud(-230, 48, 0.75),
-    drawCloud(250, 40, 0.6),
-    drawPath('M-380 196Q-240 176-100 198T160 196T380 190V250H-380Z', groundColor),
-  ].join('');
-}
-
-function drawFace(x: number, y: number, scale = 1): string {
-  return drawGroup(
-    { x, y, scale },
-    ...[-1, 1].map(
-      (side) =>
-        drawEllipse(side * 12, 0, 4.4, 5.4, INK) +
-        drawCircle(side * 12 - 1.3, -2, 1.7, '#FFFFFF') +
-        drawEllipse(side * 21, 8, 5, 3.2, '#FF7D8A99'),
-    ),
-    drawStroke('M-6 8q6 7 12 0', INK, 2.8),
-  );
-}
 
 function drawOutlinedLetter(letter: Letter, color: string, placement: Placement): string {
   return drawGroup(placement, drawLetter(letter, '#FFFFFF', 33), drawLetter(letter, color, 18));
@@ -215,8 +183,6 @@ const TILE_ELEMENTS: Record<SubjectId, string[]> = {
   ],
 };
 
-export default Object.entries(TILE_ELEMENTS).map(([subjectId, elements]): PictureSource => ({
-  key: `tile_${subjectId}`,
-  svg: wrapSvg(drawGroup({ x: TILE_WIDTH / 2 }, ...elements), TILE_WIDTH, TILE_HEIGHT),
-  width: 1292,
-}));
+export default Object.entries(TILE_ELEMENTS).map(([subjectId, elements]) =>
+  createTileSource(`tile_${subjectId}`, elements),
+);

@@ -33,9 +33,10 @@ export function ChildHomeScreen() {
   const mascotSize = Math.min(width * 0.42, isLandscape ? height * 0.3 : height * 0.26 - 52);
 
   function openSubject(subjectId: SubjectId) {
-    // The map speaks the subject's title as it opens.
+    // The next screen speaks the subject's title as it opens.
     narrator.playEffect('tap');
-    navigation.navigate('SubjectMap', { subjectId });
+    if (subjectId === 'permainan') navigation.navigate('GameList');
+    else navigation.navigate('SubjectMap', { subjectId });
   }
 
   return (

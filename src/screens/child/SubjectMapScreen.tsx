@@ -2,11 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '@/components/AppText';
-import { CounterPill } from '@/components/CounterPill';
-import { RoundButton } from '@/components/RoundButton';
-import { useChildTargetSize } from '@/components/useChildTargetSize';
 import { getUnits } from '@/curriculum/catalog';
+import { GAME_TITLES } from '@/data/games';
 import { createLineClip } from '@/data/narration/clips';
 import {
   CHOOSE_ACTIVITY_CLIP,
@@ -19,18 +16,18 @@ import { useNarrationOnFocus } from '@/hooks/useNarrationOnFocus';
 import { useNarrator } from '@/hooks/useNarrator';
 import { useProgress } from '@/hooks/useProgress';
 import { useTierAccess } from '@/hooks/useTierAccess';
-import { getStarCount } from '@/progress/stars';
+import { findNextUnit } from '@/progress/nextUnit';
 import { getUnitProgress } from '@/progress/unitProgress';
-import { getTextSize } from '@/theme/textSize';
-import { shadows, spacing, subjectPalettes } from '@/theme/tokens';
+import { subjectPalettes } from '@/theme/tokens';
 import type { Unit } from '@/types/catalog';
 import type { ScreenProps } from '@/types/navigation';
+import { HOME_IDEA_CARD_HEIGHT, HomeIdeaCard } from './games/HomeIdeaCard';
 import { ActivityGrid } from './map/ActivityGrid';
+import { MapHeader, useMapHeaderHeight } from './map/MapHeader';
 import { UnitPath } from './map/UnitPath';
-import { ScreenCaption } from './ScreenCaption';
 
 export function SubjectMapScreen({ route }: ScreenProps<'SubjectMap'>) {
-  const { subjectId } = route.params;
+  const { subjectId, gameId } = route.params;
   const navigation = useNavigation();
   const narrator = useNarrator();
   const progress = useProgress();
@@ -38,14 +35,18 @@ export function SubjectMapScreen({ route }: ScreenProps<'SubjectMap'>) {
   const requestUnlock = useLockedContent();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const targetSize = useChildTargetSize();
+  const headerHeight = useMapHeaderHeight();
   const [gridUnit, setGridUnit] = useState<Unit>();
-  useNarrationOnFocus([SUBJECT_TITLE_CLIPS[subjectId], NEXT_STEP_CLIP]);
+  const title = gameId ? GAME_TITLES[gameId] : SUBJECTS[subjectId].titleId;
+  useNarrationOnFocus([
+    gameId ? createLineClip(title) : SUBJECT_TITLE_CLIPS[subjectId],
+    NEXT_STEP_CLIP,
+  ]);
 
-  const palette = subjectPalettes[subjectId];
-  const units = getUnits(subjectId);
-  const starCount = getStarCount(progress);
-  const barHeight = targetSize + spacing.gutter;
+  const units = getUnits(subjectId).filter((unit) => unit.gameId === gameId);
+  const openUnits = units.filter((unit) => canAccessTier(unit.tier));
+  const currentLevel = gameId && findNextUnit(progress, openUnits);
+  const footerHeight = currentLevel ? HOME_IDEA_CARD_HEIGHT + insets.bottom : 0;
 
   function startActivity(activityId: string) {
     narrator.playEffect('tap');
@@ -70,63 +71,27 @@ export function SubjectMapScreen({ route }: ScreenProps<'SubjectMap'>) {
 
   return (
     <View style={styles.page} testID="subject-map">
-      <View
-        style={[
-          styles.header,
-          {
-            paddingTop: insets.top,
-            paddingHorizontal: spacing.inner + Math.max(insets.left, insets.right),
-            backgroundColor: palette.tint,
-          },
-        ]}
-      >
-        <View style={[styles.bar, { height: barHeight }]}>
-          <RoundButton
-            icon="home"
-            palette={palette}
-            accessibilityLabel="Kembali ke beranda"
-            onPress={() => navigation.goBack()}
-            testID="map-back"
-          />
-          <AppText
-            variant="childTitle"
-            role="heading"
-            style={[
-              styles.title,
-              getTextSize(Math.min(targetSize * 0.4, width / 18)),
-              { color: palette.edge },
-            ]}
-          >
-            {SUBJECTS[subjectId].titleId}
-          </AppText>
-          <CounterPill
-            pictureKey="ui_star"
-            count={starCount}
-            accessibilityLabel={`${starCount} bintang`}
-            testID="map-star-count"
-          />
-        </View>
-        {!gridUnit && <ScreenCaption style={styles.caption} />}
-      </View>
+      <MapHeader
+        title={title}
+        palette={subjectPalettes[subjectId]}
+        backDestination={gameId ? 'games' : 'home'}
+        hasCaption={!gridUnit}
+        testIDPrefix="map"
+      />
       <UnitPath
         subjectId={subjectId}
         units={units}
-        openUnits={units.filter((unit) => canAccessTier(unit.tier))}
+        openUnits={openUnits}
         progress={progress}
         width={width}
-        height={height - insets.top - barHeight}
+        height={height - headerHeight - footerHeight}
         onPressUnit={openUnit}
         onOpenActivities={openGrid}
       />
+      {currentLevel && <HomeIdeaCard levels={units} currentLevel={currentLevel} />}
       {gridUnit && <ActivityGrid unit={gridUnit} onSelect={startActivity} onClose={closeGrid} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  page: { flex: 1 },
-  header: { zIndex: 1, boxShadow: shadows.scenery },
-  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.inner },
-  title: { flex: 1 },
-  caption: { marginBottom: spacing.small },
-});
+const styles = StyleSheet.create({ page: { flex: 1 } });

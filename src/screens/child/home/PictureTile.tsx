@@ -2,36 +2,37 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Picture } from '@/components/Picture';
 import { RaisedButton } from '@/components/RaisedButton';
-import { SUBJECTS } from '@/data/subjects';
+import type { PictureKey } from '@/data/pictureKeys.generated';
 import { getTextSize } from '@/theme/textSize';
-import { subjectPalettes } from '@/theme/tokens';
-import type { SubjectId } from '@/types/catalog';
+import type { Palette } from '@/theme/tokens';
 
-interface SubjectTileProps {
-  subjectId: SubjectId;
+interface PictureTileProps {
+  title: string;
+  pictureKey: PictureKey;
+  palette: Palette;
   /** Scales the frame and the title; the tile itself fills its row. */
   nominalHeight: number;
   onPress: () => void;
+  testID: string;
 }
 
-export function SubjectTile({ subjectId, nominalHeight, onPress }: SubjectTileProps) {
-  const palette = subjectPalettes[subjectId];
-  const { titleId } = SUBJECTS[subjectId];
+export function PictureTile(props: PictureTileProps) {
+  const { title, pictureKey, palette, nominalHeight, onPress, testID } = props;
   const frameWidth = Math.round(2 + nominalHeight / 60);
   const radius = Math.round(10 + nominalHeight / 12);
   return (
     <RaisedButton
-      accessibilityLabel={titleId}
+      accessibilityLabel={title}
       onPress={onPress}
       palette={palette}
       radius={radius}
       depth={frameWidth + 1}
       style={styles.tile}
       contentStyle={[styles.content, { padding: frameWidth, gap: frameWidth - 1 }]}
-      testID={`subject-tile-${subjectId}`}
+      testID={testID}
     >
       <Picture
-        pictureKey={`tile_${subjectId}`}
+        pictureKey={pictureKey}
         contentFit="cover"
         style={[
           styles.picture,
@@ -46,7 +47,7 @@ export function SubjectTile({ subjectId, nominalHeight, onPress }: SubjectTilePr
           { color: palette.text },
         ]}
       >
-        {titleId}
+        {title}
       </AppText>
     </RaisedButton>
   );

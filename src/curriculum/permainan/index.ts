@@ -1,0 +1,22 @@
+import type { SubjectDefinition, UnitDefinition } from '../unitDefinition';
+import { DOTS_GAME } from './dotsGame';
+import type { GameDefinition } from './gameDefinition';
+
+const FREE_LEVEL_COUNT = 2;
+
+/** In the order of the games list. */
+export const GAMES: readonly GameDefinition[] = [DOTS_GAME];
+
+function createLevelUnits({ id, levels }: GameDefinition): UnitDefinition[] {
+  return levels.map((level, index) => ({
+    ...level,
+    gameId: id,
+    slug: `${id}-${index + 1}`,
+    tier: index < FREE_LEVEL_COUNT ? 'free' : 'core',
+  }));
+}
+
+export const PERMAINAN: SubjectDefinition = {
+  skillLabels: Object.fromEntries(GAMES.flatMap((game) => Object.entries(game.skillLabels))),
+  units: GAMES.flatMap(createLevelUnits),
+};
