@@ -1,7 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { getElement } from '@/utils/array';
 import { Picture } from './Picture';
 
-const STAR_NUMBERS = [1, 2, 3];
+const MAX_STAR_COUNT = 3;
+// One picture per count mounts a third of the images that separate stars would.
+const PICTURE_KEYS = ['ui_star_row_0', 'ui_star_row_1', 'ui_star_row_2', 'ui_star_row_3'] as const;
 
 interface StarRowProps {
   /** Filled stars, from 0 to 3. */
@@ -16,19 +19,13 @@ export function StarRow({ starCount, size, testID }: StarRowProps) {
     <View
       accessible
       accessibilityRole="image"
-      accessibilityLabel={`${starCount} dari ${STAR_NUMBERS.length} bintang`}
+      accessibilityLabel={`${starCount} dari ${MAX_STAR_COUNT} bintang`}
       testID={testID}
-      style={styles.row}
     >
-      {STAR_NUMBERS.map((starNumber) => (
-        <Picture
-          key={starNumber}
-          pictureKey={starNumber <= starCount ? 'ui_star' : 'ui_star_empty'}
-          size={size}
-        />
-      ))}
+      <Picture
+        pictureKey={getElement(PICTURE_KEYS, starCount)}
+        style={{ width: size * MAX_STAR_COUNT, height: size }}
+      />
     </View>
   );
 }
-
-const styles = StyleSheet.create({ row: { flexDirection: 'row' } });

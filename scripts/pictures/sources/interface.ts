@@ -28,6 +28,15 @@ const FILLED_STAR = [
   drawCircle(27, 52, 3, '#FFFFFFCC'),
 ].join('');
 
+const EMPTY_STAR = drawStar('#EDF0F5', '#B4BFCC');
+
+function drawStarRow(starCount: number): string {
+  const stars = [0, 1, 2].map((index) =>
+    drawGroup({ x: index * 128 }, index < starCount ? FILLED_STAR : EMPTY_STAR),
+  );
+  return wrapSvg(stars.join(''), 3 * 128, 128);
+}
+
 // The fingertip's outer edge is at (51.2, 5.12), which is (40%, 4%) of the square.
 const HAND_PATH =
   'M41.2 17.12a10 10 0 0 1 20 0V46c4-7 16-5 17 4c5-6 15-3 16 6c6-4 14 0 14 9V84c0 14-6 20-10 28H52C44 102 32 92 20 75c-7-11 6-20 14-11l7.2 8Z';
@@ -74,7 +83,12 @@ export default [
   { key: 'ui_glow', svg: wrapSvg(GLOW) },
   { key: 'ui_padlock', svg: wrapSvg(PADLOCK) },
   { key: 'ui_star', svg: wrapSvg(FILLED_STAR) },
-  { key: 'ui_star_empty', svg: wrapSvg(drawStar('#EDF0F5', '#B4BFCC')) },
+  { key: 'ui_star_empty', svg: wrapSvg(EMPTY_STAR) },
+  ...[0, 1, 2, 3].map((starCount) => ({
+    key: `ui_star_row_${starCount}`,
+    svg: drawStarRow(starCount),
+    width: 576,
+  })),
   { key: 'ui_hand', svg: wrapSvg(HAND) },
   ...createNotoSources({ ui_flame: 'fire' }),
 ];

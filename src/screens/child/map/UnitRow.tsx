@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Glow } from '@/components/Glow';
@@ -26,14 +27,17 @@ interface UnitRowProps extends UnitState {
   onOpenActivities: (unit: Unit) => void;
 }
 
-export function UnitRow({
-  unit,
-  rowIndex,
-  layout,
-  onPress,
-  onOpenActivities,
-  ...state
-}: UnitRowProps) {
+/** Only the next step renders in the map's first frame; other rows follow without blocking input. */
+export function UnitRow(props: UnitRowProps) {
+  const isRendered = useDeferredValue(true, props.isNext);
+  return (
+    <View style={{ height: props.layout.rowHeight }}>
+      {isRendered && <RowContent {...props} />}
+    </View>
+  );
+}
+
+function RowContent({ unit, rowIndex, layout, onPress, onOpenActivities, ...state }: UnitRowProps) {
   const targetSize = useChildTargetSize();
   const { scale } = layout;
   const { unitOffsetX, unitCenterY } = mapGeometry;
@@ -47,7 +51,7 @@ export function UnitRow({
   );
 
   return (
-    <View style={{ height: layout.rowHeight }}>
+    <>
       <RowScenery subjectId={unit.subjectId} layout={layout} rowIndex={rowIndex} />
       <View
         style={[styles.centered, getSquareStyle(layout, unitX, unitCenterY, BUTTON_SIZE * scale)]}
@@ -97,7 +101,7 @@ export function UnitRow({
           />
         </View>
       )}
-    </View>
+    </>
   );
 }
 
