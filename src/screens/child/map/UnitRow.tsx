@@ -43,6 +43,7 @@ function RowContent({ unit, rowIndex, layout, onPress, onOpenActivities, ...stat
   const { unitOffsetX, unitCenterY } = mapGeometry;
   const side = getRowSide(rowIndex);
   const unitX = side * unitOffsetX;
+  const gridButtonX = unitX + side * ((BUTTON_SIZE + targetSize / scale) / 2 + 1);
   const { left: titleLeft, width: titleWidth } = getSquareStyle(
     layout,
     unitX,
@@ -91,7 +92,7 @@ function RowContent({ unit, rowIndex, layout, onPress, onOpenActivities, ...stat
         </View>
       )}
       {!state.isLocked && state.completedCount > 0 && (
-        <View style={getSquareStyle(layout, side * 160, unitCenterY + 28, targetSize)}>
+        <View style={getSquareStyle(layout, gridButtonX, unitCenterY + 28, targetSize)}>
           <RoundButton
             icon="grid"
             palette={{ ...palettes.neutral, text: subjectPalettes[unit.subjectId].edge }}
