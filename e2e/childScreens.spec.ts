@@ -53,8 +53,7 @@ test('the welcome goes on speaking over the Parent Lock', async ({ page }) => {
 
 test('each tile is spoken and opens its map at the first unit', async ({ page }) => {
   await startWithProfile(page);
-  // Permainan leads to the list of games.
-  for (const subjectId of HOME_SUBJECT_IDS.filter((id) => id !== 'permainan')) {
+  for (const subjectId of HOME_SUBJECT_IDS) {
     await tapAndWaitForClip(page, `subject-tile-${subjectId}`, SUBJECT_TITLE_CLIPS[subjectId]);
     await expect(page.getByTestId('subject-map').getByRole('heading')).toHaveText(
       SUBJECTS[subjectId].titleId,

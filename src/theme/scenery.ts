@@ -8,7 +8,7 @@ export const sceneColors = { sky: '#9FDCF7', meadow: '#A5DB72' } as const;
 export const mapColors: Record<SubjectId, { ground: string; border: string }> = {
   baca: { ground: '#B2E07E', border: '#3FA35F' },
   tulis: { ground: '#FCE9B8', border: '#4CC3DE' },
-  hitung: { ground: '#DDE783', border: '#6FAE3E' },
+  hitung: { ground: '#B9D866', border: '#6FAE3E' },
   pola: { ground: '#BDE8D2', border: '#8A6CDF' },
   permainan: { ground: '#8FD687', border: '#24875F' },
   kelas1: { ground: '#C2E8A4', border: '#3C9F72' },

@@ -235,11 +235,11 @@ export const LANDSCAPES: Record<SubjectId, Landscape> = {
           getElement(FRUIT_COLORS, Math.abs(index % 2)),
         ),
       ),
-      drawHills(-2, '#A9D162', true),
+      drawHills(-2, '#94C45A', true),
       drawFence(-456, 4, 77, '#FFF8E7'),
     ],
     road: { edgeColor: '#DE9F5E', color: '#F7CD94', drawMark: createPebbles('#E9B478') },
-    drawGroundCover: createMeadowCover('#AEC654', '#FFFFFF'),
+    drawGroundCover: createMeadowCover('#93B948', '#FFFFFF'),
     drawPlant: (x, y, scale, variant) =>
       drawTree(
         x,
