@@ -1,9 +1,18 @@
+/** Chromium takes a drag that ends at speed for a fling, and then drops the next tap. */
+const DRAG_END_DELAY_MS = 100;
+
 /** Real touch input through the DevTools protocol. Unlike Playwright's, it can drag and multi-touch. */
 export async function createTouchscreen(page) {
   const session = await page.context().newCDPSession(page);
   const pointsById = new Map();
-  const dispatchTouch = (type, touchPoints = [...pointsById.values()]) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  let lastType;
+
+  function dispatchTouch(type, touchPoints = [...pointsById.values()]) {
+    const endsDrag = type === 'touchEnd' && lastType === 'touchMove';
+    const timestamp = endsDrag ? (Date.now() + DRAG_END_DELAY_MS) / 1000 : undefined;
+    lastType = type;
+    return session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
+  }
 
   const touchscreen = {
     async pressPointer([x, y], id = 0) {
