@@ -8,6 +8,7 @@ import type { ModelByType } from './definitions';
 import { DotsView } from './dots/DotsView';
 import { DragView } from './drag/DragView';
 import { MatchView } from './match/MatchView';
+import { TraceView } from './trace/TraceView';
 
 const VIEWS: { [Type in ActivityType]: ComponentType<ActivityViewProps<ModelByType[Type]>> } = {
   choice: ChoiceView,
@@ -16,6 +17,7 @@ const VIEWS: { [Type in ActivityType]: ComponentType<ActivityViewProps<ModelByTy
   dots: DotsView,
   drag: DragView,
   match: MatchView,
+  trace: TraceView,
 };
 
 export function ActivityView({ type, ...props }: ActivityViewProps & { type: ActivityType }) {

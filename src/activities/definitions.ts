@@ -6,6 +6,7 @@ import { countDefinition, type CountModel } from './count/countDefinition';
 import { dotsDefinition, type DotsModel } from './dots/dotsDefinition';
 import { dragDefinition, type DragModel } from './drag/dragDefinition';
 import { matchDefinition, type MatchModel } from './match/matchDefinition';
+import { traceDefinition, type TraceModel } from './trace/traceDefinition';
 
 export interface ModelByType {
   choice: ChoiceModel;
@@ -14,6 +15,7 @@ export interface ModelByType {
   dots: DotsModel;
   drag: DragModel;
   match: MatchModel;
+  trace: TraceModel;
 }
 
 const DEFINITIONS: { [Type in ActivityType]: ActivityDefinition<ModelByType[Type]> } = {
@@ -23,6 +25,7 @@ const DEFINITIONS: { [Type in ActivityType]: ActivityDefinition<ModelByType[Type
   dots: dotsDefinition,
   drag: dragDefinition,
   match: matchDefinition,
+  trace: traceDefinition,
 };
 
 export function getDefinition(type: ActivityType): ActivityDefinition {

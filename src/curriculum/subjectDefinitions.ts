@@ -3,10 +3,12 @@ import { BACA } from './baca';
 import { HITUNG } from './hitung';
 import { PERMAINAN } from './permainan';
 import { POLA } from './pola';
+import { TULIS } from './tulis';
 import type { SubjectDefinition } from './unitDefinition';
 
 export const SUBJECT_DEFINITIONS: readonly [SubjectId, SubjectDefinition][] = [
   ['baca', BACA],
+  ['tulis', TULIS],
   ['hitung', HITUNG],
   ['pola', POLA],
   ['permainan', PERMAINAN],

@@ -10,4 +10,10 @@ export const SUBJECTS: Record<SubjectId, Subject> = {
 };
 
 /** The subjects that have a tile on Child Home, in display order. */
-export const HOME_SUBJECT_IDS: readonly SubjectId[] = ['baca', 'hitung', 'pola', 'permainan'];
+export const HOME_SUBJECT_IDS: readonly SubjectId[] = [
+  'baca',
+  'tulis',
+  'hitung',
+  'pola',
+  'permainan',
+];

@@ -49,3 +49,41 @@ export function samplePath(pathData: string, maxSpacing: number): Point[] {
 export function transformPath(pathData: string, scale: number, offset: Point): string {
   return svgpath(pathData).scale(scale).translate(offset[0], offset[1]).round(2).toString();
 }
+
+function formatPoint(point: Point): string {
+  'worklet';
+  return `${point[0].toFixed(1)} ${point[1].toFixed(1)}`;
+}
+
+export function formatMove(point: Point): string {
+  'worklet';
+  return `M${formatPoint(point)}`;
+}
+
+export function formatLine(point: Point): string {
+  'worklet';
+  return `L${formatPoint(point)}`;
+}
+
+/** A curve that rounds the corner at `vertex` and ends halfway to `nextVertex`. */
+export function formatCorner(vertex: Point, nextVertex: Point): string {
+  'worklet';
+  return `Q${formatPoint(vertex)} ${formatPoint(interpolatePoint(vertex, nextVertex, 0.5))}`;
+}
+
+/** SVG path data, to a tenth of a unit. */
+export function formatPolyline(polyline: Polyline): string {
+  'worklet';
+  return polyline.map((point, index) => (index ? formatLine(point) : formatMove(point))).join('');
+}
+
+/** Like `formatPolyline`, with every corner rounded. */
+export function formatSmoothPolyline(polyline: Polyline): string {
+  return polyline
+    .map((point, index) => {
+      const nextPoint = polyline[index + 1];
+      const segment = nextPoint ? formatCorner(point, nextPoint) : formatLine(point);
+      return index === 0 ? formatMove(point) + segment : segment;
+    })
+    .join('');
+}

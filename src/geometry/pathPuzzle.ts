@@ -1,15 +1,20 @@
 import { createRange, getElement } from '@/utils/array';
 import type { Random } from '@/utils/random';
 
+/** Bézier handle lengths, as fractions of a row. Short handles make roads cross at a clear angle. */
+const HANDLE_RATIOS = { winding: 0.9, crossing: 0.36 };
+const COLUMN_WIDTH = 0.37;
+
 /** A smooth road, as SVG path data, that descends the 0–1 box through one x per row. */
-function createRoad(xValues: readonly number[]): string {
+function createRoad(xValues: readonly number[], handleRatio: number): string {
   const rowHeight = 1 / (xValues.length - 1);
   return xValues
     .map((x, row) => {
       const previousX = xValues[row - 1];
       if (previousX === undefined) return `M${x} 0`;
       const y = row * rowHeight;
-      return `C${previousX} ${y - rowHeight * 0.1} ${x} ${y - rowHeight * 0.9} ${x} ${y}`;
+      const handle = rowHeight * handleRatio;
+      return `C${previousX} ${y - rowHeight + handle} ${x} ${y - handle} ${x} ${y}`;
     })
     .join('');
 }
@@ -22,6 +27,7 @@ export function generateWindingRoad(crossingCount: number, random: Random): stri
       const margin = random(13, 24) / 100;
       return (row + firstSide) % 2 === 0 ? margin : 1 - margin;
     }),
+    HANDLE_RATIOS.winding,
   );
 }
 
@@ -32,7 +38,6 @@ export function generateCrossingRoads(
   random: Random,
 ): string[] {
   const firstPair = random(0, roadCount - 2);
-  const margin = 0.42 / roadCount;
   return createRange(0, roadCount - 1).map((startColumn) => {
     const columns = [startColumn];
     for (let row = 0; row < rowCount; row++) {
@@ -42,7 +47,8 @@ export function generateCrossingRoads(
       columns.push(isCrossing ? 2 * leftColumn + 1 - column : column);
     }
     return createRoad(
-      columns.map((column) => margin + (column * (1 - 2 * margin)) / (roadCount - 1)),
+      columns.map((column) => 0.5 + (column - (roadCount - 1) / 2) * COLUMN_WIDTH),
+      HANDLE_RATIOS.crossing,
     );
   });
 }

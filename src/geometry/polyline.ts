@@ -8,6 +8,11 @@ export function getDistance(from: Point, to: Point): number {
   return Math.hypot(to[0] - from[0], to[1] - from[1]);
 }
 
+export function getAngle(from: Point, to: Point): number {
+  'worklet';
+  return Math.atan2(to[1] - from[1], to[0] - from[0]);
+}
+
 export function interpolatePoint(from: Point, to: Point, fraction: number): Point {
   'worklet';
   return [from[0] + (to[0] - from[0]) * fraction, from[1] + (to[1] - from[1]) * fraction];
@@ -60,6 +65,11 @@ export function findNearestIndex(polyline: Polyline, point: Point): number {
     nearestIndex = index;
   });
   return nearestIndex;
+}
+
+export function isNearVertex(polyline: Polyline, point: Point, maxDistance: number): boolean {
+  'worklet';
+  return polyline.some((vertex) => getDistance(vertex, point) <= maxDistance);
 }
 
 export function getSegmentDistance(point: Point, from: Point, to: Point): number {

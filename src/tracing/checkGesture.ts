@@ -1,7 +1,7 @@
 import {
   findNearestIndex,
-  getDistance,
   getEndPoint,
+  isNearVertex,
   resamplePolyline,
   type Polyline,
 } from '@/geometry/polyline';
@@ -18,22 +18,16 @@ export type GestureResult =
   /** `ink` is the gesture, preceded by the earlier ink that it resumed. */
   | { passed: false; reason: RejectionReason; ink: Polyline };
 
-function isNearVertex(polyline: Polyline, point: Point, maxDistance: number): boolean {
-  return polyline.some((vertex) => getDistance(vertex, point) <= maxDistance);
-}
-
-/** Whether a touch at `point` starts the stroke or resumes `partialInk`. */
-export function isValidStart(stroke: Polyline, partialInk: Polyline, point: Point): boolean {
-  const startPoints = resamplePolyline([getElement(stroke, 0), ...partialInk], MAX_JOIN_DISTANCE);
-  return isNearVertex(startPoints, point, CORRIDOR_RADIUS);
+/** A touch within `CORRIDOR_RADIUS` of these points starts the stroke or resumes `partialInk`. */
+export function getStartPoints(stroke: Polyline, partialInk: Polyline): Point[] {
+  return resamplePolyline([getElement(stroke, 0), ...partialInk], CORRIDOR_RADIUS / 2);
 }
 
 /** The readings of `gesture`: it overlaps the earlier ink, follows on from it, or starts afresh. */
 function listInkCandidates(stroke: Polyline, partialInk: Polyline, gesture: Polyline): Polyline[] {
   const start = gesture[0];
-  if (!start || partialInk.length === 0 || !isValidStart(stroke, partialInk, start)) {
-    return [gesture];
-  }
+  if (!start || partialInk.length === 0) return [gesture];
+  if (!isNearVertex(getStartPoints(stroke, partialInk), start, CORRIDOR_RADIUS)) return [gesture];
   const keptInk = partialInk.slice(0, findNearestIndex(partialInk, start) + 1);
   return [[...keptInk, ...gesture], [...partialInk, ...gesture], gesture];
 }

@@ -88,3 +88,17 @@ export function findPathToGoal({ parentIndexes, goalIndex }: Route, nodeIndex: n
   const sharedCount = trail.filter((index, depth) => index === solution[depth]).length;
   return [...trail.slice(sharedCount).reverse(), ...solution.slice(sharedCount - 1)];
 }
+
+/** Whether `nodeIndex` is in the last cell of a side branch. */
+export function isAtDeadEnd(route: Route, nodeIndex: number): boolean {
+  let index = nodeIndex;
+  for (let depth = 0; depth <= route.searchDepth / 2; depth++) {
+    const parentIndex = route.parentIndexes[index];
+    const [childIndex] = getElement(route.neighborIndexes, index).filter(
+      (neighborIndex) => neighborIndex !== parentIndex,
+    );
+    if (childIndex === undefined) return index !== route.goalIndex;
+    index = childIndex;
+  }
+  return false;
+}

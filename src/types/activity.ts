@@ -5,6 +5,7 @@ import type { DotsItem } from './items/dots';
 import type { DragItem } from './items/drag';
 import type { Item, Slide } from './items/item';
 import type { MatchItem } from './items/match';
+import type { TraceItem } from './items/trace';
 import type { Visual } from './visual';
 
 export interface ItemByType {
@@ -14,6 +15,7 @@ export interface ItemByType {
   dots: DotsItem;
   drag: DragItem;
   match: MatchItem;
+  trace: TraceItem;
 }
 
 export type ActivityType = keyof ItemByType;

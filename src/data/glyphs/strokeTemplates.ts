@@ -1,7 +1,9 @@
 import { samplePath } from '@/geometry/path';
+import { centerRect, getCenter } from '@/geometry/rect';
 import type { Rect } from '@/types/geometry';
 import { getGlyph, getGlyphBounds, type GlyphId } from './font';
 import { WRITING_LINES, type StrokeTemplate } from './glyph';
+import { PATTERN_GLYPHS, type PatternId } from './patterns';
 
 /** Fraction of the box side that the longer side of the glyph fills. */
 const BOX_FILL_RATIO = 0.8;
@@ -9,11 +11,14 @@ const BOX_FILL_RATIO = 0.8;
 const MIN_BOX_SIDE = 80;
 /** In box units. */
 const MAX_POINT_SPACING = 0.02;
+/** The height of the picture around a pattern, in box units. It is one box wide. */
+export const SCENE_HEIGHT = 1.4;
 
 /** The square, in font units, that the glyph's template maps to 0–1. */
 export function getGlyphBox(glyphId: GlyphId): Rect {
   const bounds = getGlyphBounds(glyphId);
-  const top = Math.min(bounds.y, WRITING_LINES.xHeight);
+  const topLine = glyphId in PATTERN_GLYPHS ? WRITING_LINES.ascender : WRITING_LINES.xHeight;
+  const top = Math.min(bounds.y, topLine);
   const bottom = Math.max(bounds.y + bounds.height, WRITING_LINES.baseline);
   const side = Math.max(MIN_BOX_SIDE, Math.max(bounds.width, bottom - top) / BOX_FILL_RATIO);
   return {
@@ -22,6 +27,12 @@ export function getGlyphBox(glyphId: GlyphId): Rect {
     width: side,
     height: side,
   };
+}
+
+/** What the picture around a pattern spans, in font units. */
+export function getSceneRect(patternId: PatternId): Rect {
+  const box = getGlyphBox(patternId);
+  return centerRect(getCenter(box), { width: box.width, height: box.height * SCENE_HEIGHT });
 }
 
 function sampleGlyph(glyphId: GlyphId): StrokeTemplate {
