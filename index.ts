@@ -2,16 +2,21 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from '@/App';
+import { VERIFY_PURCHASE_URL } from '@/config';
+import { createHttpPurchaseVerifier } from '@/services/httpPurchaseVerifier';
 import { nativeFileStorage } from '@/services/nativeFileStorage';
 import { nativeVolumeMonitor } from '@/services/nativeVolumeMonitor';
 import { randomSeedSource } from '@/services/randomSeedSource';
 import { systemClock } from '@/services/systemClock';
+import { unavailableBilling } from '@/services/unavailableBilling';
 import type { Services } from '@/types/services';
 
 const services: Services = {
   keyValueStorage: AsyncStorage,
   fileStorage: nativeFileStorage,
   volumeMonitor: nativeVolumeMonitor,
+  billing: unavailableBilling,
+  purchaseVerifier: createHttpPurchaseVerifier(VERIFY_PURCHASE_URL),
   clock: systemClock,
   seedSource: randomSeedSource,
 };

@@ -1,11 +1,31 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { defineConfig } from '@playwright/test';
+import { HEALTH_CHECK_URL } from './functions/dev/emulatorUrls';
 
 /** An already running app. Without it, the tests serve dist/web on `E2E_PORT`. */
 const E2E_BASE_URL = process.env.E2E_BASE_URL;
 const E2E_PORT = process.env.E2E_PORT ?? '8181';
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export const APP_SERVERS = E2E_BASE_URL
+  ? []
+  : [
+      {
+        command: `serve dist/web --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${E2E_PORT}`,
+        url: `http://127.0.0.1:${E2E_PORT}`,
+        env: { NO_UPDATE_CHECK: '1' },
+      },
+    ];
+
+export const EMULATOR_SERVER = {
+  command: 'npm run emulator:functions',
+  url: HEALTH_CHECK_URL,
+  // Its port is fixed, and `npm run dev` may already have started it.
+  reuseExistingServer: true,
+  timeout: 180_000,
+  gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
+} as const;
 
 /** `undefined` selects the browser that `npx playwright install chromium` downloads. */
 function findChromiumPath(): string | undefined {
@@ -33,11 +53,5 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromiumPath() },
   },
-  webServer: E2E_BASE_URL
-    ? undefined
-    : {
-        command: `serve dist/web --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${E2E_PORT}`,
-        url: `http://127.0.0.1:${E2E_PORT}`,
-        env: { NO_UPDATE_CHECK: '1' },
-      },
+  webServer: [...APP_SERVERS, EMULATOR_SERVER],
 });

@@ -1,12 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { millisecondsInDay } from 'date-fns/constants';
 import { Platform } from 'react-native';
 import { nativeFileStorage } from '@/services/nativeFileStorage';
 import { randomSeedSource } from '@/services/randomSeedSource';
-import { systemClock } from '@/services/systemClock';
 import type { Services } from '@/types/services';
-import { devSettings } from './devSettings';
 import { browserFileStorage } from './browserFileStorage';
+import { devClock } from './devClock';
+import { devStore } from './devStore';
 import { fakeVolumeMonitor } from './volumeMonitor.fake';
 
 declare global {
@@ -18,9 +17,8 @@ export const devServices: Services = {
   keyValueStorage: AsyncStorage,
   fileStorage: Platform.OS === 'web' ? browserFileStorage : nativeFileStorage,
   volumeMonitor: fakeVolumeMonitor,
-  clock: {
-    getTime: () =>
-      systemClock.getTime() + devSettings.getState().clockOffsetDays * millisecondsInDay,
-  },
+  billing: devStore.billing,
+  purchaseVerifier: devStore.purchaseVerifier,
+  clock: devClock,
   seedSource: { createSeed: () => (globalThis.kunangLastSeed = randomSeedSource.createSeed()) },
 };

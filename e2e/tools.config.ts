@@ -1,13 +1,17 @@
 import { defineConfig } from '@playwright/test';
-import baseConfig from '../playwright.config';
+import baseConfig, { APP_SERVERS, EMULATOR_SERVER } from '../playwright.config';
 import { SCREEN_SIZES } from '../scripts/screenSizes';
+
+// Playwright starts every server whatever the project, and only the benchmark calls the emulator.
+const isBenchmarkRun = process.argv.some((argument) => argument.includes('benchmark'));
+const servers = isBenchmarkRun ? [...APP_SERVERS, EMULATOR_SERVER] : APP_SERVERS;
 
 /** Browser runs that are not part of `npm test`. */
 export default defineConfig({
   ...baseConfig,
   testDir: '.',
   outputDir: '../test-results',
-  webServer: [baseConfig.webServer ?? []].flat().map((server) => ({ ...server, cwd: '..' })),
+  webServer: servers.map((server) => ({ ...server, cwd: '..' })),
   projects: [
     {
       name: 'activities',

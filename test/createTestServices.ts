@@ -1,3 +1,4 @@
+import { unavailableBilling } from '@/services/unavailableBilling';
 import type { Services } from '@/types/services';
 
 export type StorageOperation = keyof Services['keyValueStorage'] | keyof Services['fileStorage'];
@@ -32,6 +33,8 @@ export function createTestServices() {
         return () => {};
       },
     },
+    billing: unavailableBilling,
+    purchaseVerifier: { verifyReceipt: async () => ({ status: 'unreachable' }) },
     clock: { getTime: () => Date.now() + clockOffsetMs },
     seedSource: { createSeed: () => ++seed },
   };

@@ -3,8 +3,10 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { TextButton } from '@/components/TextButton';
 import { colors, sizes, spacing } from '@/theme/tokens';
+import { BillingSection } from './BillingSection';
 import { ClockSection } from './ClockSection';
 import { NetworkSection } from './NetworkSection';
+import { OrderSections } from './OrderSections';
 import { ReinstallSection } from './ReinstallSection';
 import { VolumeSection } from './VolumeSection';
 
@@ -26,6 +28,8 @@ export function DevControls({ onClose, onRestart }: DevControlsProps) {
           <VolumeSection />
           <ClockSection />
           <NetworkSection />
+          <BillingSection />
+          <OrderSections />
           <ReinstallSection onRestart={onRestart} />
         </ScrollView>
       </SafeAreaView>

@@ -50,7 +50,7 @@ export async function startWithProfile(
       applyProfileChanges(initialValue, profileId, { name: 'Sari', ...changes }),
     ),
     ...createEntry(defineProgressDocument(profileId), progress),
-    ...createEntry(ENTITLEMENT_DOCUMENT, { entitlements }),
+    ...createEntry(ENTITLEMENT_DOCUMENT, { ...ENTITLEMENT_DOCUMENT.initialValue, entitlements }),
   });
   await page.goto('/');
   await expect(page.getByTestId('child-home')).toBeVisible();

@@ -1,8 +1,6 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import type { ProductId, Tier } from '@/types/purchases';
 import type { Entitlement } from './entitlementDocument';
-
-const SUBSCRIPTION_GRACE_MS = 3 * millisecondsInDay;
+import { isPastGracePeriod } from './subscriptionLapse';
 
 export const PRODUCT_TIERS: Record<ProductId, Tier> = {
   full: 'core',
@@ -17,9 +15,9 @@ export function canAccessTier(
 ): boolean {
   if (tier === 'free') return true;
   return entitlements.some(
-    ({ productId, active, expiresAt }) =>
-      active &&
-      PRODUCT_TIERS[productId] === tier &&
-      (tier !== 'subscription' || (expiresAt !== null && now <= expiresAt + SUBSCRIPTION_GRACE_MS)),
+    (entitlement) =>
+      entitlement.active &&
+      PRODUCT_TIERS[entitlement.productId] === tier &&
+      !isPastGracePeriod(entitlement, now),
   );
 }

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { canAccessTier } from '@/entitlements/canAccessTier';
 import type { Tier } from '@/types/purchases';
@@ -5,7 +6,9 @@ import { useCurrentTime } from './useCurrentTime';
 import { useStores } from './useStores';
 
 export function useTierAccess(): (tier: Tier) => boolean {
-  const entitlements = useStore(useStores().entitlements, (state) => state.entitlements);
+  const store = useStores().entitlements;
+  const entitlements = useStore(store, (state) => state.entitlements);
   const now = useCurrentTime();
+  useEffect(() => store.getState().recordLapse(now), [store, now]);
   return (tier) => canAccessTier(tier, entitlements, now);
 }

@@ -69,3 +69,37 @@ test('returning to a child screen ends the unlock', async () => {
   await pressButton('name-screen-back');
   expect(stores.parentLock.getState().isUnlocked).toBe(false);
 });
+
+test('a purchase sheet that backgrounds the app keeps the unlock', async () => {
+  const { services } = createTestServices();
+  let closeSheet;
+  services.billing = {
+    ...services.billing,
+    getProducts: async () => ({
+      status: 'ok',
+      value: [{ productId: 'full', displayPrice: 'Rp1' }],
+    }),
+    purchase: () => new Promise((resolve) => (closeSheet = resolve)),
+  };
+  services.purchaseVerifier = {
+    verifyReceipt: async () => ({ status: 'active', expiresAt: null }),
+  };
+  render(<App services={services} />);
+  await pressButton('welcome-start');
+  await passParentLock();
+  fireEvent.changeText(screen.getByTestId('name-input'), 'Sari');
+  await pressButton('name-submit');
+  await pressButton('parent-button');
+  await passParentLock();
+  await pressButton('parent-link-store');
+  await pressButton('purchase-full');
+
+  await emitAppState('background');
+  await emitAppState('active');
+  const receipt = { store: 'google', productId: 'full', token: 'token' };
+  await act(async () => closeSheet({ status: 'ok', value: receipt }));
+  expect(screen.getByTestId('owned-full')).toBeVisible();
+
+  await emitAppState('background');
+  expect(screen.queryByTestId('owned-full')).toBeNull();
+});

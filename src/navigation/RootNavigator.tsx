@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
+import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
 import { ChildHomeScreen } from '@/screens/child/ChildHomeScreen';
 import { WelcomeScreen } from '@/screens/child/WelcomeScreen';
@@ -16,12 +17,14 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 const ActivityScreen = createDeferredScreen((screens) => screens.ActivityScreen);
 const GameListScreen = createDeferredScreen((screens) => screens.GameListScreen);
+const LegalDocumentScreen = createDeferredScreen((screens) => screens.LegalDocumentScreen);
 const ParentHomeScreen = createDeferredScreen((screens) => screens.ParentHomeScreen);
 const ParentTabNavigator = createDeferredScreen((screens) => screens.ParentTabNavigator);
 const SubjectMapScreen = createDeferredScreen((screens) => screens.SubjectMapScreen);
 
 const PARENT_ROUTES: Record<keyof ParentRouteParams, true> = {
   ChildName: true,
+  LegalDocument: true,
   ParentHome: true,
   ParentTabs: true,
 };
@@ -30,13 +33,18 @@ const PARENT_ROUTES: Record<keyof ParentRouteParams, true> = {
 const PRELOAD_DELAY_MS = 300;
 
 export function RootNavigator() {
-  const { parentLock, audio } = useStores();
+  const services = useServices();
+  const stores = useStores();
+  const { parentLock, audio } = stores;
   const hasName = useActiveProfile().name !== '';
 
   function finishStartup() {
     audio.startMusic();
-    // A screen that needs the module loads it again and reports the failure.
-    loadDeferredScreens().catch(() => {});
+    loadDeferredScreens().then(
+      ({ openPurchaseStore }) => openPurchaseStore(stores, services),
+      // A screen that needs the module loads it again and reports the failure.
+      () => {},
+    );
   }
 
   return (
@@ -72,6 +80,7 @@ export function RootNavigator() {
         <Stack.Screen name="ChildHome" component={ChildHomeScreen} />
         <Stack.Screen name="ParentLock" component={ParentLockScreen} />
         <Stack.Screen name="ChildName" component={ChildNameScreen} />
+        <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
         <Stack.Screen name="ParentHome" component={ParentHomeScreen} />
         <Stack.Screen name="ParentTabs" component={ParentTabNavigator} />
         <Stack.Screen name="GameList" component={GameListScreen} />

@@ -9,9 +9,10 @@ type DeferredScreens = typeof deferredScreens;
 
 const moduleStore = createStore<{ screens?: DeferredScreens }>(() => ({}));
 
-export async function loadDeferredScreens(): Promise<void> {
-  if (moduleStore.getState().screens) return;
-  moduleStore.setState({ screens: await import('./deferredScreens') });
+export async function loadDeferredScreens(): Promise<DeferredScreens> {
+  const screens = moduleStore.getState().screens ?? (await import('./deferredScreens'));
+  moduleStore.setState({ screens });
+  return screens;
 }
 
 /** Unlike React.lazy, it never suspends: a preloaded screen renders in the first commit. */

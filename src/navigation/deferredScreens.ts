@@ -3,5 +3,7 @@
 export { ActivityScreen } from '@/screens/child/ActivityScreen';
 export { GameListScreen } from '@/screens/child/GameListScreen';
 export { SubjectMapScreen } from '@/screens/child/SubjectMapScreen';
+export { LegalDocumentScreen } from '@/screens/parent/LegalDocumentScreen';
 export { ParentHomeScreen } from '@/screens/parent/ParentHomeScreen';
+export { openPurchaseStore } from '@/stores/purchaseStore';
 export { ParentTabNavigator } from './ParentTabNavigator';

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 import type { GameId } from '@/data/games';
+import type { LegalDocumentId } from '@/data/legalDocuments';
 import type { SubjectId } from './catalog';
 import type { Tier } from './purchases';
 
@@ -14,6 +15,7 @@ export type ParentTabParamList = {
 /** Routes that render only while the parent lock is open. */
 export type ParentRouteParams = {
   ChildName: undefined;
+  LegalDocument: { documentId: LegalDocumentId };
   ParentHome: undefined;
   ParentTabs: NavigatorScreenParams<ParentTabParamList>;
 };

@@ -1,3 +1,5 @@
+import type { Billing, PurchaseVerifier } from './purchases';
+
 interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -34,6 +36,8 @@ export interface Services {
   keyValueStorage: KeyValueStorage;
   fileStorage: FileStorage;
   volumeMonitor: VolumeMonitor;
+  billing: Billing;
+  purchaseVerifier: PurchaseVerifier;
   clock: Clock;
   seedSource: SeedSource;
 }

@@ -1,31 +1,72 @@
-import { useRoute, type RouteProp } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { Notice } from '@/components/parent/Notice';
 import { Section } from '@/components/parent/Section';
+import { TextButton } from '@/components/TextButton';
 import { getAllUnits } from '@/curriculum/catalog';
 import { PRODUCT_TIERS } from '@/entitlements/canAccessTier';
 import { describeFreeContent } from '@/entitlements/productDetails';
+import { OUTCOME_MESSAGES } from '@/entitlements/purchaseMessages';
+import { usePurchases } from '@/hooks/usePurchases';
 import { useTierAccess } from '@/hooks/useTierAccess';
 import type { ParentTabParamList } from '@/types/navigation';
-import { PRODUCT_IDS } from '@/types/purchases';
+import { PRODUCT_IDS, SUBSCRIPTION_ID } from '@/types/purchases';
+import { LegalLinks } from './LegalLinks';
 import { ParentPage } from './ParentPage';
 import { ProductCard } from './store/ProductCard';
+import { PurchasePanel } from './store/PurchasePanel';
+import { RestoreSection } from './store/RestoreSection';
 
 export function StoreScreen() {
+  const navigation = useNavigation();
   const lockedContent = useRoute<RouteProp<ParentTabParamList, 'Store'>>().params;
+  const isFocused = useIsFocused();
   const canAccessTier = useTierAccess();
+  const { products, loadProducts, clearOutcome } = usePurchases();
   const requestedId = PRODUCT_IDS.find((id) => PRODUCT_TIERS[id] === lockedContent?.tier);
   const productIds = requestedId ? [...new Set([requestedId, ...PRODUCT_IDS])] : PRODUCT_IDS;
+  const isOffline = products?.status === 'failed' && products.reason === 'offline';
+
+  useEffect(() => {
+    if (!isFocused) return;
+    void loadProducts();
+    return clearOutcome;
+  }, [isFocused, loadProducts, clearOutcome]);
+
+  function returnToContent() {
+    if (requestedId === SUBSCRIPTION_ID)
+      navigation.navigate('ParentTabs', { screen: 'Worksheets' });
+    else navigation.goBack();
+  }
 
   return (
-    <ParentPage title="Toko" testID="store-screen">
+    // The key resets the scroll position when other locked content leads here.
+    <ParentPage key={lockedContent?.title} title="Toko" testID="store-screen">
+      {products && products.status !== 'ok' && (
+        <Notice {...OUTCOME_MESSAGES[isOffline ? 'offline' : 'unavailable']} testID="store-message">
+          <TextButton
+            variant="secondary"
+            label="Coba lagi"
+            onPress={() => void loadProducts()}
+            testID="store-retry"
+          />
+        </Notice>
+      )}
       {productIds.map((productId) => (
-        <ProductCard key={productId} productId={productId} isRequested={productId === requestedId}>
-          {canAccessTier(PRODUCT_TIERS[productId]) && (
-            <Notice variant="success" message="Sudah dimiliki" testID={`owned-${productId}`} />
+        <ProductCard
+          key={productId}
+          productId={productId}
+          requestedTitle={productId === requestedId ? lockedContent?.title : undefined}
+        >
+          <PurchasePanel productId={productId} />
+          {productId === requestedId && canAccessTier(PRODUCT_TIERS[productId]) && (
+            <TextButton label="Lanjutkan" onPress={returnToContent} testID="store-continue" />
           )}
         </ProductCard>
       ))}
+      <RestoreSection />
       <Section title="Materi dasar tetap gratis" description={describeFreeContent(getAllUnits())} />
+      <LegalLinks />
     </ParentPage>
   );
 }

@@ -7,25 +7,25 @@ import { Picture } from '@/components/Picture';
 import { getAllUnits } from '@/curriculum/catalog';
 import { getProductDetails, PRODUCT_TITLES } from '@/entitlements/productDetails';
 import { colors, palettes, spacing } from '@/theme/tokens';
-import type { ProductId } from '@/types/purchases';
+import { SUBSCRIPTION_ID, type ProductId } from '@/types/purchases';
 import { UnitList } from './UnitList';
 
 interface ProductCardProps {
   productId: ProductId;
-  /** Whether the Store was opened for this product. */
-  isRequested: boolean;
+  /** The title of the locked content that led to this product, if any. */
+  requestedTitle?: string;
   /** The price and purchase button, or the owned state. */
   children: ReactNode;
 }
 
-export function ProductCard({ productId, isRequested, children }: ProductCardProps) {
+export function ProductCard({ productId, requestedTitle, children }: ProductCardProps) {
   const { pictureKey, benefits, notes, unitGroups } = getProductDetails(productId, getAllUnits());
   return (
-    <Card style={isRequested && styles.requested} testID={`product-${productId}`}>
+    <Card style={requestedTitle !== undefined && styles.requested} testID={`product-${productId}`}>
       <View style={styles.header}>
         <View style={styles.text}>
           <AppText variant="overline">
-            {productId === 'worksheets_monthly' ? 'Bulanan' : 'Sekali bayar'}
+            {productId === SUBSCRIPTION_ID ? 'Bulanan' : 'Sekali bayar'}
           </AppText>
           <AppText variant="cardTitle" accessibilityRole="header">
             {PRODUCT_TITLES[productId]}
@@ -33,6 +33,11 @@ export function ProductCard({ productId, isRequested, children }: ProductCardPro
         </View>
         <Picture pictureKey={pictureKey} size={60} />
       </View>
+      {requestedTitle !== undefined && (
+        <AppText variant="button" testID="store-requested-content">
+          Termasuk “{requestedTitle}” yang tadi dipilih
+        </AppText>
+      )}
       {benefits.map((benefit) => (
         <View key={benefit} style={styles.benefit}>
           <ParentIcon name="checkmark" size={20} color={palettes.success.base} />
