@@ -36,7 +36,7 @@ test('Parent Home, owned products and the privacy policy', async ({ page }) => {
 
 test('Store from a locked unit', async ({ page }) => {
   await startWithProfile(page);
-  await (await openDevControls(page)).getByTestId('dev-billing-pending').tap();
+  await (await openDevControls(page)).tapControl('dev-billing-pending');
   await openUnit(page, getUnits('baca')[2]);
   await passParentLock(page);
   await expect(page.getByTestId('price-full')).toBeVisible();

@@ -1,8 +1,16 @@
 import type { Page } from '@playwright/test';
 
 /** Opens the dev controls in a second tab. They apply at once to the app that runs in `page`. */
-export async function openDevControls(page: Page): Promise<Page> {
+export async function openDevControls(page: Page) {
   const controlsPage = await page.context().newPage();
   await controlsPage.goto('/?controls');
-  return controlsPage;
+
+  /** Chromium draws a background tab rarely, which slows every tap in it. */
+  async function tapControl(testId: string) {
+    await controlsPage.bringToFront();
+    await controlsPage.getByTestId(testId).tap();
+    await page.bringToFront();
+  }
+
+  return { controlsPage, tapControl };
 }

@@ -1,7 +1,8 @@
 import type { PictureKey } from '@/data/pictureKeys.generated';
 import { SUBJECTS } from '@/data/subjects';
 import type { Subject, Unit } from '@/types/catalog';
-import type { ProductId } from '@/types/purchases';
+import { PRODUCT_IDS, type ProductId, type Tier } from '@/types/purchases';
+import { PRODUCT_TIERS } from './canAccessTier';
 
 export const PRODUCT_TITLES: Record<ProductId, string> = {
   full: 'Paket Lengkap',
@@ -19,6 +20,12 @@ interface ProductDetails {
   benefits: string[];
   notes: string[];
   unitGroups: UnitGroup[];
+}
+
+/** Every product, with the one that unlocks `requestedTier` first. */
+export function orderProductIds(requestedTier?: Tier): ProductId[] {
+  const requestedIds = PRODUCT_IDS.filter((id) => PRODUCT_TIERS[id] === requestedTier);
+  return [...new Set([...requestedIds, ...PRODUCT_IDS])];
 }
 
 /** What the Store says about a product. Every count and unit title comes from `catalogUnits`. */

@@ -76,6 +76,7 @@ export const typography = {
   childTitle: { fontFamily: fontFamilies.display, fontSize: 22, lineHeight: 28 },
   childBody: { fontFamily: fontFamilies.reading, fontSize: 17, lineHeight: 23 },
   title: { fontSize: 28, lineHeight: 34, fontWeight: '800' },
+  price: { fontSize: 24, lineHeight: 30, fontWeight: '800' },
   cardTitle: { fontSize: 20, lineHeight: 26, fontWeight: '800' },
   section: { fontSize: 17, lineHeight: 22, fontWeight: '800' },
   button: { fontSize: 15, lineHeight: 20, fontWeight: '700' },

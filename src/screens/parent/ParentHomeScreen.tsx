@@ -18,17 +18,19 @@ export function ParentHomeScreen() {
 
   return (
     <ParentPage title="Orang Tua" testID="parent-home">
-      <Card style={styles.greeting}>
-        <View style={styles.greetingText}>
-          <AppText variant="overline">Kunang</AppText>
-          <AppText variant="section">Halo, Ayah dan Bunda</AppText>
-          <AppText variant="body">
-            {starCount > 0
-              ? `${childName} sudah mengumpulkan ${starCount} bintang.`
-              : `Temani ${childName} meraih bintang pertamanya.`}
-          </AppText>
+      <Card>
+        <View style={styles.greeting}>
+          <View style={styles.greetingText}>
+            <AppText variant="overline">Kunang</AppText>
+            <AppText variant="cardTitle">Halo, Ayah dan Bunda</AppText>
+          </View>
+          <Picture pictureKey="mascot_wave" size={72} />
         </View>
-        <Picture pictureKey="mascot_wave" size={80} />
+        <AppText variant="body">
+          {starCount > 0
+            ? `${childName} sudah mengumpulkan ${starCount} bintang.`
+            : `Temani ${childName} meraih bintang pertamanya.`}
+        </AppText>
       </Card>
       <Card>
         {PARENT_TABS.map(({ name, outlineIcon, title, description }) => (

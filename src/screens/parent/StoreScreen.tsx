@@ -5,12 +5,12 @@ import { Section } from '@/components/parent/Section';
 import { TextButton } from '@/components/TextButton';
 import { getAllUnits } from '@/curriculum/catalog';
 import { PRODUCT_TIERS } from '@/entitlements/canAccessTier';
-import { describeFreeContent } from '@/entitlements/productDetails';
+import { describeFreeContent, orderProductIds } from '@/entitlements/productDetails';
 import { OUTCOME_MESSAGES } from '@/entitlements/purchaseMessages';
 import { usePurchases } from '@/hooks/usePurchases';
 import { useTierAccess } from '@/hooks/useTierAccess';
 import type { ParentTabParamList } from '@/types/navigation';
-import { PRODUCT_IDS, SUBSCRIPTION_ID } from '@/types/purchases';
+import { SUBSCRIPTION_ID } from '@/types/purchases';
 import { LegalLinks } from './LegalLinks';
 import { ParentPage } from './ParentPage';
 import { ProductCard } from './store/ProductCard';
@@ -23,8 +23,8 @@ export function StoreScreen() {
   const isFocused = useIsFocused();
   const canAccessTier = useTierAccess();
   const { products, loadProducts, clearOutcome } = usePurchases();
-  const requestedId = PRODUCT_IDS.find((id) => PRODUCT_TIERS[id] === lockedContent?.tier);
-  const productIds = requestedId ? [...new Set([requestedId, ...PRODUCT_IDS])] : PRODUCT_IDS;
+  const productIds = orderProductIds(lockedContent?.tier);
+  const requestedId = lockedContent && productIds[0];
   const isOffline = products?.status === 'failed' && products.reason === 'offline';
 
   useEffect(() => {

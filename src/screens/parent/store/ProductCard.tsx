@@ -6,7 +6,7 @@ import { ParentIcon } from '@/components/parent/ParentIcon';
 import { Picture } from '@/components/Picture';
 import { getAllUnits } from '@/curriculum/catalog';
 import { getProductDetails, PRODUCT_TITLES } from '@/entitlements/productDetails';
-import { colors, palettes, spacing } from '@/theme/tokens';
+import { colors, palettes, radii, spacing } from '@/theme/tokens';
 import { SUBSCRIPTION_ID, type ProductId } from '@/types/purchases';
 import { UnitList } from './UnitList';
 
@@ -22,16 +22,14 @@ export function ProductCard({ productId, requestedTitle, children }: ProductCard
   const { pictureKey, benefits, notes, unitGroups } = getProductDetails(productId, getAllUnits());
   return (
     <Card style={requestedTitle !== undefined && styles.requested} testID={`product-${productId}`}>
-      <View style={styles.header}>
-        <View style={styles.text}>
-          <AppText variant="overline">
-            {productId === SUBSCRIPTION_ID ? 'Bulanan' : 'Sekali bayar'}
-          </AppText>
-          <AppText variant="cardTitle" accessibilityRole="header">
-            {PRODUCT_TITLES[productId]}
-          </AppText>
-        </View>
-        <Picture pictureKey={pictureKey} size={60} />
+      <Picture pictureKey={pictureKey} contentFit="cover" style={styles.banner} />
+      <View>
+        <AppText variant="overline">
+          {productId === SUBSCRIPTION_ID ? 'Bulanan' : 'Sekali bayar'}
+        </AppText>
+        <AppText variant="cardTitle" accessibilityRole="header">
+          {PRODUCT_TITLES[productId]}
+        </AppText>
       </View>
       {requestedTitle !== undefined && (
         <AppText variant="button" testID="store-requested-content">
@@ -63,8 +61,7 @@ export function ProductCard({ productId, requestedTitle, children }: ProductCard
 
 const styles = StyleSheet.create({
   requested: { borderWidth: 2, borderColor: palettes.action.base },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
-  text: { flex: 1 },
+  banner: { width: '100%', aspectRatio: 3.4, borderRadius: radii.small },
   benefit: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.small },
   benefitText: { flex: 1, color: colors.text },
 });

@@ -40,7 +40,7 @@ export function PurchasePanel({ productId }: { productId: ProductId }) {
   return (
     <>
       {product ? (
-        <AppText variant="title" testID={`price-${productId}`}>
+        <AppText variant="price" testID={`price-${productId}`}>
           {product.displayPrice}
           {isSubscription && <AppText variant="body"> per bulan</AppText>}
         </AppText>

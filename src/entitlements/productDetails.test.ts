@@ -1,0 +1,31 @@
+import { describeFreeContent, getProductDetails, orderProductIds } from './productDetails';
+
+const UNITS = [
+  ['baca', 'free', 6],
+  ['hitung', 'core', 7],
+  ['baca', 'core', 4],
+  ['kelas1', 'free', 12],
+  ['kelas1', 'kelas1', 12],
+].map(([subjectId, tier, activityCount]) => ({
+  subjectId,
+  tier,
+  activityIds: Array(activityCount),
+}));
+
+test('counts and unit lists follow the catalog', () => {
+  const { benefits, unitGroups } = getProductDetails('full', UNITS);
+  expect(benefits[0]).toBe('2 unit lanjutan dengan 11 aktivitas');
+  expect(unitGroups.map(({ units }) => units)).toEqual([[UNITS[2]], [UNITS[1]]]);
+  expect(getProductDetails('kelas1', UNITS).benefits[0]).toMatch(
+    /^2 pelajaran dengan 24 aktivitas, termasuk 1 /,
+  );
+  expect(describeFreeContent(UNITS)).toMatch(/^2 unit dengan 18 aktivitas/);
+});
+
+test.each([
+  [undefined, ['full', 'kelas1', 'worksheets_monthly']],
+  ['kelas1', ['kelas1', 'full', 'worksheets_monthly']],
+  ['subscription', ['worksheets_monthly', 'full', 'kelas1']],
+])('requestedTier %s gives the order %j', (requestedTier, expectedIds) => {
+  expect(orderProductIds(requestedTier)).toEqual(expectedIds);
+});
