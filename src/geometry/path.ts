@@ -18,7 +18,7 @@ function flattenCubic(from: Point, control1: Point, control2: Point, to: Point):
 }
 
 /**
- * Samples one open subpath of lines, cubic curves and arcs at intervals of at most `maxSpacing`.
+ * Samples one open subpath of lines, Bézier curves and arcs at intervals of at most `maxSpacing`.
  * The end of every segment is a sample, so corners stay exact.
  */
 export function samplePath(pathData: string, maxSpacing: number): Point[] {
@@ -39,6 +39,11 @@ export function samplePath(pathData: string, maxSpacing: number): Point[] {
       else if (segment[0] === 'C') {
         const [, x1, y1, x2, y2, endX, endY] = segment;
         appendSegment(flattenCubic(from, [x1, y1], [x2, y2], [endX, endY]));
+      } else if (segment[0] === 'Q') {
+        const [, x1, y1, endX, endY] = segment;
+        const to: Point = [endX, endY];
+        const getCubicControl = (end: Point) => interpolatePoint(end, [x1, y1], 2 / 3);
+        appendSegment(flattenCubic(from, getCubicControl(from), getCubicControl(to), to));
       } else throw new Error(`Unsupported command ${segment[0]} in pathData: ${pathData}`);
     });
   if (samples.length < 2) throw new Error(`Invalid pathData: ${pathData}`);
