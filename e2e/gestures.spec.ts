@@ -1,13 +1,9 @@
 import { accelerateNarration } from './support/accelerateNarration';
 import { expect, test } from './support/fixtures';
 import { openActivity } from './support/openActivity';
+import { getCenter } from './support/touchscreen';
 
 const PALM_POINTER_ID = 1;
-
-async function getCenter(locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  return [Math.round(x + width / 2), Math.round(y + height / 2)];
-}
 
 async function openFirstItem(page, activityId) {
   await accelerateNarration(page);

@@ -15,11 +15,14 @@ test('games list and levels', async ({ page }) => {
   await page.getByTestId('home-idea-card').tap();
   await captureScreen(page, 'game-home-ideas');
   await page.getByTestId('home-idea-close').tap();
-  await page.getByTestId('unit-permainan-1-activities').tap();
+  await page.getByTestId(/^unit-permainan-\d+-activities$/).tap();
   await captureScreen(page, 'game-pictures');
 });
 
-for (const [name, activityId] of [['dots', 'permainan.dots-4.elephant']]) {
+for (const [name, activityId] of [
+  ['dots', 'permainan.dots-4.elephant'],
+  ['coloring', 'permainan.coloring-4.rumah-gadang'],
+]) {
   test(`game: ${name}`, async ({ page }) => {
     await accelerateNarration(page);
     const driver = await openActivity(page, activityId);

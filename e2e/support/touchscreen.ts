@@ -40,3 +40,8 @@ export async function createTouchscreen(page) {
   };
   return touchscreen;
 }
+
+export async function getCenter(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return [Math.round(x + width / 2), Math.round(y + height / 2)];
+}

@@ -1,4 +1,4 @@
-import type { Confusion } from '@/types/attempt';
+import type { AttemptResult, Confusion } from '@/types/attempt';
 import type { Point, Rect, Size } from '@/types/geometry';
 import type { Item } from '@/types/items/item';
 import type { Clip, SoundEffectId, Utterance } from '@/types/narration';
@@ -77,6 +77,11 @@ export interface ActivityDefinition<Model extends ActivityModel = ActivityModel>
   getNextAction(item: Model['item'], state: Model['state']): Model['action'];
   /** Replaces the default, which is the item's prompt. */
   getPromptCues?(item: Model['item'], state: Model['state']): Cue[];
+  /** Replaces parts of the attempt's result, which by default counts the answers. */
+  getResultOverrides?(
+    item: Model['item'],
+    state: Model['state'],
+  ): Partial<Pick<AttemptResult, 'correct' | 'coloring'>>;
   layOutStage(
     item: Model['item'],
     state: Model['state'],
@@ -88,6 +93,9 @@ export interface ActivityDefinition<Model extends ActivityModel = ActivityModel>
   /** Describes each fault in authored content. */
   validateItem(item: Model['item']): string[];
 }
+
+export type ActivityDefinitionWithCues<Model extends ActivityModel> = ActivityDefinition<Model> &
+  Required<Pick<ActivityDefinition<Model>, 'getPromptCues'>>;
 
 export interface HintedActivityDefinition<
   Model extends ActivityModel = ActivityModel,

@@ -18,6 +18,7 @@ import { createPlayerState, reducePlayer, type PlayerEvent } from './playerReduc
 import {
   getItemCount,
   getPromptCues,
+  getResultOverrides,
   getRound,
   isAcceptingInput,
   isCompleted,
@@ -65,6 +66,7 @@ export function ActivityPlayer(props: ActivityPlayerProps) {
       wrong: state.wrongCount,
       completed: isCompleted(state),
       confusions: state.confusions,
+      ...getResultOverrides(state),
     },
     props,
   );

@@ -15,6 +15,8 @@ export interface Round {
   slides: readonly Slide[];
   /** The hand solves this item, and it is not scored. */
   isExample: boolean;
+  /** The hand suggests each step, and the child performs it. */
+  isHandGuided?: boolean;
   praise: Clip;
 }
 
@@ -48,7 +50,7 @@ export function createRounds(
     state: getDefinition(activity.type).createState(item, random),
     slides: item.slides ?? [],
     isExample: false,
-    praise: getElement(praiseLines, index % praiseLines.length),
+    praise: item.praise ?? getElement(praiseLines, index % praiseLines.length),
   });
   const rounds = scoredItems.map(createRound);
   if (!hasDemonstration) return rounds;
@@ -57,7 +59,8 @@ export function createRounds(
     const exampleItem = getElement(items, Math.min(scoredItems.length, items.length - 1));
     rounds.unshift({ ...createRound(exampleItem, 0), isExample: true });
   }
+  const { introduction = [], isHandGuided } = pool;
   return rounds.map((round, index) =>
-    index === 0 ? { ...round, slides: [...(pool.introduction ?? []), ...round.slides] } : round,
+    index === 0 ? { ...round, isHandGuided, slides: [...introduction, ...round.slides] } : round,
   );
 }

@@ -63,6 +63,11 @@ export function getHintPolicy(state: PlayerState): HintPolicy {
   return { ...DEFAULT_HINT_POLICY, ...definition.getHintPolicy?.(getRound(state).item) };
 }
 
+export function getResultOverrides(state: PlayerState) {
+  const round = getRound(state);
+  return getDefinition(state.type).getResultOverrides?.(round.item, round.state);
+}
+
 export function getItemCount(state: PlayerState): number {
   return state.rounds.filter((round) => !round.isExample).length;
 }
@@ -80,7 +85,8 @@ export function isAnswerRevealed(state: PlayerState): boolean {
 }
 
 export function isHandVisible(state: PlayerState): boolean {
-  return getRound(state).isExample
-    ? state.phase === 'awaitingInput'
-    : isAcceptingInput(state) && isAnswerRevealed(state) && !getHintPolicy(state).revealAnswer;
+  const { isExample, isHandGuided } = getRound(state);
+  if (isExample) return state.phase === 'awaitingInput';
+  const isHintShown = isAnswerRevealed(state) && !getHintPolicy(state).revealAnswer;
+  return isAcceptingInput(state) && (isHandGuided || isHintShown);
 }

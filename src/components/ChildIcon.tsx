@@ -17,6 +17,7 @@ const ICON_PATHS = {
   next: { stroke: 'M5 12H18.5M13 5.5L19.5 12L13 18.5' },
   close: { stroke: 'M6.5 6.5L17.5 17.5M17.5 6.5L6.5 17.5' },
   check: { stroke: 'M5 12.5L10 17.5L19 7' },
+  undo: { stroke: 'M9 4.5L4 9.5L9 14.5M4.5 9.5H15a5 5 0 0 1 0 10H11' },
   replay: { stroke: 'M5.5 8.5A7.3 7.3 0 1 1 5.2 14.8M4.5 4V9H9.5' },
 } satisfies Record<string, IconPaths>;
 

@@ -1,3 +1,4 @@
+import type { Point, Rect } from '@/types/geometry';
 import type { DrawingPath, DrawingVisual } from '@/types/visual';
 
 /** Side of the square in which dot pictures and coloring pictures are drawn. */
@@ -43,4 +44,15 @@ export function createFace(x: number, y: number, eyeOffset: number, eyeRadius = 
       `M${x - smileWidth / 2} ${y + eyeRadius * 2}q${smileWidth / 2} ${smileWidth / 2} ${smileWidth} 0`,
     ),
   ];
+}
+
+/** The position of a line art point when the picture is drawn in `pictureRect`. */
+export function convertFromLineArt([x, y]: Point, pictureRect: Rect): Point {
+  const scale = pictureRect.width / LINE_ART_SIZE;
+  return [pictureRect.x + x * scale, pictureRect.y + y * scale];
+}
+
+export function convertToLineArt([x, y]: Point, pictureRect: Rect): Point {
+  const scale = pictureRect.width / LINE_ART_SIZE;
+  return [(x - pictureRect.x) / scale, (y - pictureRect.y) / scale];
 }

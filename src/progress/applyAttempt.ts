@@ -25,6 +25,7 @@ export function applyAttempt(
     attempt,
     progress: {
       ...(attempt.completed ? applyCompletion(progress, attempt, unit, today) : progress),
+      colorings: addColoring(progress.colorings, result),
       confusions: addConfusions(progress.confusions, result.confusions, today),
       dailyTotals: addDailyTotals(progress.dailyTotals, today, unit.subjectId, [
         toNonNegativeInteger(result.activeMs / 1000),
@@ -65,6 +66,12 @@ function applyCompletion(
     activities: { ...progress.activities, [attempt.activityId]: [bestStars, today] },
     skills: addSkillPractice(progress.skills, unit.skillIds, attempt, today),
   };
+}
+
+function addColoring(colorings: Progress['colorings'], { completed, coloring }: AttemptResult) {
+  return completed && coloring
+    ? { ...colorings, [coloring.pictureSlug]: coloring.regionColors }
+    : colorings;
 }
 
 /** JSON stores NaN and Infinity as null, which would invalidate the document and its backup. */

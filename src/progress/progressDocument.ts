@@ -66,6 +66,8 @@ const progressSchema = v.object({
   activities: v.record(v.string(), activityRecordSchema),
   /** By skill id. */
   skills: v.record(v.string(), skillProgressSchema),
+  /** The latest finished coloring by picture slug: color ids by region id. */
+  colorings: v.optional(v.record(v.string(), v.record(v.string(), v.string())), {}),
   // The lists are bounded, and ordered from the least to the most recently written entry.
   confusions: v.array(confusionCountSchema),
   dailyTotals: v.array(dailyTotalsSchema),
@@ -83,6 +85,7 @@ export const EMPTY_PROGRESS: Progress = {
   streak: { current: 0, best: 0, lastActiveDay: null },
   activities: {},
   skills: {},
+  colorings: {},
   confusions: [],
   dailyTotals: [],
   attempts: [],

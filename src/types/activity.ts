@@ -1,5 +1,5 @@
 import type { ChoiceItem } from './items/choice';
-import type { ColourItem } from './items/colour';
+import type { ColourItem, FreeColourItem } from './items/colour';
 import type { CountItem } from './items/count';
 import type { DotsItem } from './items/dots';
 import type { DragItem } from './items/drag';
@@ -10,7 +10,7 @@ import type { Visual } from './visual';
 
 export interface ItemByType {
   choice: ChoiceItem;
-  colour: ColourItem;
+  colour: ColourItem | FreeColourItem;
   count: CountItem;
   dots: DotsItem;
   drag: DragItem;
@@ -28,6 +28,8 @@ export interface ItemPool<PoolItem extends Item = Item> {
   isOrdered?: boolean;
   /** Omits the worked example, for items that it would give away. */
   skipsExample?: boolean;
+  /** In an attempt with a demonstration, the hand suggests each step of the first item. */
+  isHandGuided?: boolean;
   /** New material, shown and spoken before it is asked. */
   introduction?: readonly Slide[];
 }

@@ -6,6 +6,9 @@ export interface Confusion {
   selected: string;
 }
 
+/** The color id of each painted region, by region id. */
+export type RegionColors = Readonly<Record<string, string>>;
+
 /** What the player reports, once, when an activity is completed or abandoned. */
 export interface AttemptResult {
   activityId: string;
@@ -17,6 +20,8 @@ export interface AttemptResult {
   wrong: number;
   completed: boolean;
   confusions: readonly Confusion[];
+  /** The picture that free coloring produced. */
+  coloring?: { pictureSlug: string; regionColors: RegionColors };
 }
 
 export type AttemptTime = Pick<AttemptResult, 'startedAt' | 'activeMs'>;

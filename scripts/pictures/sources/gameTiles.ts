@@ -134,7 +134,7 @@ const TILE_ELEMENTS: Record<GameId, string[]> = {
     drawBackdrop('#FFD470', '#FFF4CC', '#BBDB62'),
     drawTree(-230, 222, 1.7),
     drawTree(200, 222, 0.6),
-    drawFigure('mouse', -90, 230, 56),
+    drawFigure('lady-beetle', -90, 232, 48),
     drawFigure('elephant', 30, 236, 184),
   ],
   feelings: [

@@ -3,7 +3,7 @@ import type { ChoiceItem } from '@/types/items/choice';
 import type { Card } from '@/types/items/item';
 import { getElement } from '@/utils/array';
 import { shuffleElements } from '@/utils/random';
-import type { ActivityDefinition, StageLayout } from '../activityDefinition';
+import type { ActivityDefinitionWithCues, StageLayout } from '../activityDefinition';
 import { splitStage } from '../board/stageRegions';
 import { findCardCollisions } from '../board/validateCards';
 import { getOptionId, layOutOptions } from './choiceLayout';
@@ -21,7 +21,7 @@ export interface ChoiceModel {
   layout: StageLayout;
 }
 
-export const choiceDefinition: Required<ActivityDefinition<ChoiceModel>> = {
+export const choiceDefinition: ActivityDefinitionWithCues<ChoiceModel> = {
   createState({ answer, distractors }, random) {
     const options = shuffleElements([answer, ...distractors], random);
     return { options, answerIndex: options.indexOf(answer), selectedIndexes: [] };

@@ -1,101 +1,30 @@
-import { CONTENT_COLORS, type ColorId } from '@/data/colors';
-import { createWordClip } from '@/data/narration/clips';
-import { PLAYER_LINES } from '@/data/narration/lines/player';
-import { getCenter } from '@/geometry/rect';
-import type { ColourGoal, ColourItem } from '@/types/items/colour';
-import { getElement } from '@/utils/array';
-import { shuffleElements } from '@/utils/random';
-import type { ActivityDefinition, Grade } from '../activityDefinition';
-import { getRegionId, getSwatchId, layOutColourStage, type ColourLayout } from './colourLayout';
+import type { ActivityDefinition } from '../activityDefinition';
+import { directedDefinition, type DirectedModel } from './directed/directedDefinition';
+import { freeDefinition, type FreeModel } from './free/freeDefinition';
 
-interface ColourState {
-  palette: readonly ColorId[];
-  selectedColorId?: ColorId;
-  regionColorIds: readonly (ColorId | undefined)[];
+export type ColourModel = DirectedModel | FreeModel;
+
+type ColourDefinition = ActivityDefinition<ColourModel>;
+
+/** The player only passes back the state, action and layout that the same variant produced. */
+function getVariantDefinition(isFree: boolean): ColourDefinition {
+  return isFree ? freeDefinition : directedDefinition;
 }
 
-export interface ColourModel {
-  item: ColourItem;
-  state: ColourState;
-  action: { paletteIndex: number } | { regionIndex: number };
-  layout: ColourLayout;
+function getItemDefinition(item: ColourModel['item']): ColourDefinition {
+  return getVariantDefinition(item.variant === 'free');
 }
 
-function getOpenGoals(item: ColourItem, { regionColorIds }: ColourState): ColourGoal[] {
-  return item.goals.filter(
-    ({ colorId, regionIndexes, count }) =>
-      regionIndexes.filter((index) => regionColorIds[index] === colorId).length < count,
-  );
-}
-
-function gradePaint(
-  item: ColourItem,
-  state: ColourState,
-  regionIndex: number,
-): Grade<ColourState> | null {
-  const { selectedColorId } = state;
-  if (state.regionColorIds[regionIndex]) return null;
-  if (!selectedColorId) {
-    return { outcome: 'neutral', state, speech: [PLAYER_LINES.selectColorFirst] };
-  }
-
-  const grade = {
-    speech: [createWordClip(CONTENT_COLORS[selectedColorId].name)],
-    targetId: getRegionId(regionIndex),
-  };
-  const meetsGoal = getOpenGoals(item, state).some(
-    (goal) => goal.colorId === selectedColorId && goal.regionIndexes.includes(regionIndex),
-  );
-  if (!meetsGoal) return { ...grade, outcome: 'wrong', state };
-
-  const regionColorIds = state.regionColorIds.map((colorId, index) =>
-    index === regionIndex ? selectedColorId : colorId,
-  );
-  const nextState = { ...state, regionColorIds };
-  const outcome = getOpenGoals(item, nextState).length === 0 ? 'solved' : 'correct';
-  return { ...grade, outcome, state: nextState };
-}
-
-export const colourDefinition: ActivityDefinition<ColourModel> = {
-  createState: (item, random) => ({
-    palette: shuffleElements(item.palette, random),
-    regionColorIds: item.regions.map((region) => region.givenColorId),
-  }),
-
-  gradeAction(item, state, action) {
-    if ('regionIndex' in action) return gradePaint(item, state, action.regionIndex);
-    const selectedColorId = getElement(state.palette, action.paletteIndex);
-    return {
-      outcome: 'neutral',
-      state: { ...state, selectedColorId },
-      speech: [createWordClip(CONTENT_COLORS[selectedColorId].name)],
-      targetId: getSwatchId(action.paletteIndex),
-    };
-  },
-
-  getNextAction(item, state) {
-    const { colorId, regionIndexes } = getElement(getOpenGoals(item, state), 0);
-    if (state.selectedColorId !== colorId) return { paletteIndex: state.palette.indexOf(colorId) };
-    const blankIndexes = regionIndexes.filter((index) => !state.regionColorIds[index]);
-    return { regionIndex: getElement(blankIndexes, 0) };
-  },
-
-  layOutStage: (item, _state, stageSize) => layOutColourStage(item, stageSize),
-
-  getPointerPath({ regionTargets, paletteTargets }, action) {
-    const target =
-      'regionIndex' in action
-        ? getElement(regionTargets, action.regionIndex)
-        : getElement(paletteTargets, action.paletteIndex);
-    return [getCenter(target.rect)];
-  },
-
-  validateItem({ goals, palette, regions }) {
-    if (goals.length === 0) return ['goals is empty'];
-    return goals.flatMap(({ colorId, regionIndexes, count }) => {
-      if (!palette.includes(colorId)) return [`palette lacks colorId ${colorId}`];
-      const blankCount = regionIndexes.filter((index) => !regions[index]?.givenColorId).length;
-      return count > blankCount ? [`goal ${colorId} needs ${count} of ${blankCount} regions`] : [];
-    });
-  },
+export const colourDefinition: ColourDefinition = {
+  createState: (item, random) => getItemDefinition(item).createState(item, random),
+  gradeAction: (item, state, action) => getItemDefinition(item).gradeAction(item, state, action),
+  getNextAction: (item, state) => getItemDefinition(item).getNextAction(item, state),
+  getPromptCues: (item, state) =>
+    getItemDefinition(item).getPromptCues?.(item, state) ?? [{ speech: item.prompt }],
+  getResultOverrides: (item, state) =>
+    getItemDefinition(item).getResultOverrides?.(item, state) ?? {},
+  layOutStage: (item, ...parameters) => getItemDefinition(item).layOutStage(item, ...parameters),
+  getPointerPath: (layout, action) =>
+    getVariantDefinition('finishRect' in layout).getPointerPath(layout, action),
+  validateItem: (item) => getItemDefinition(item).validateItem(item),
 };

@@ -1,12 +1,17 @@
 import { CONTENT_COLORS, type ColorId } from '@/data/colors';
 import { createWordClip } from '@/data/narration/clips';
 import type { Card } from '@/types/items/item';
+import type { Clip } from '@/types/narration';
+
+export function createColorClip(colorId: ColorId): Clip {
+  return createWordClip(CONTENT_COLORS[colorId].name);
+}
 
 export function createCrayonCard(colorId: ColorId): Card {
-  const { name, fill, edge } = CONTENT_COLORS[colorId];
+  const { fill, edge } = CONTENT_COLORS[colorId];
   return {
     value: colorId,
-    speech: [createWordClip(name)],
+    speech: [createColorClip(colorId)],
     visual: {
       kind: 'drawing',
       width: 100,

@@ -2,7 +2,7 @@ import { getDotPoints } from '@/data/dotPictures/dotGeometry';
 import { createNumberClip } from '@/data/narration/clips';
 import type { DotsItem } from '@/types/items/dots';
 import { findDuplicates, getElement } from '@/utils/array';
-import type { HintedActivityDefinition } from '../activityDefinition';
+import type { ActivityDefinition } from '../activityDefinition';
 import { getDotId, layOutDotsStage, type DotsLayout, type DotsState } from './dotsLayout';
 
 export interface DotsModel {
@@ -12,7 +12,7 @@ export interface DotsModel {
   layout: DotsLayout;
 }
 
-export const dotsDefinition: HintedActivityDefinition<DotsModel> = {
+export const dotsDefinition: ActivityDefinition<DotsModel> = {
   createState: (item) => ({ dotPoints: getDotPoints(item.picture), joinedCount: 0 }),
 
   gradeAction({ numbers }, state, { dotIndex }) {
@@ -35,8 +35,6 @@ export const dotsDefinition: HintedActivityDefinition<DotsModel> = {
   },
 
   getNextAction: (_item, { joinedCount }) => ({ dotIndex: joinedCount }),
-
-  getHintPolicy: ({ isGuided }) => (isGuided ? { errorsBeforeAnswer: 0 } : {}),
 
   layOutStage: (_item, state, stageSize) => layOutDotsStage(state, stageSize),
 

@@ -1,5 +1,5 @@
 import { getDotDiameter } from '@/data/dotPictures/dotGeometry';
-import { LINE_ART_SIZE } from '@/data/lineArt';
+import { convertFromLineArt, LINE_ART_SIZE } from '@/data/lineArt';
 import { getDistance } from '@/geometry/polyline';
 import {
   centerRect,
@@ -55,10 +55,7 @@ export function layOutDotsStage(state: DotsState, stageSize: Size): DotsLayout {
   const scale = pictureRect.width / LINE_ART_SIZE;
 
   const dotDiameter = getDotDiameter(state.dotPoints.length) * scale;
-  const dotCenters = state.dotPoints.map(([x, y]): Point => [
-    pictureRect.x + x * scale,
-    pictureRect.y + y * scale,
-  ]);
+  const dotCenters = state.dotPoints.map((point) => convertFromLineArt(point, pictureRect));
   const targets = dotCenters
     .slice(state.joinedCount, state.joinedCount + 1)
     .map((center): Target => ({

@@ -7,13 +7,13 @@ import { createDotsItem } from '../shared/dots';
 import type { GameDefinition, LevelDefinition } from './gameDefinition';
 
 function buildActivity(picture: DotPicture, dotCount: number): ActivityContent {
-  const isGuided = picture === DOT_PICTURES[5][0];
   return {
     type: 'dots',
     thumbnail: drawFinishedPicture(picture),
-    items: [{ ...createDotsItem(picture, createRange(1, dotCount)), isGuided }],
+    items: [createDotsItem(picture, createRange(1, dotCount))],
     isOrdered: true,
     skipsExample: true,
+    isHandGuided: picture === DOT_PICTURES[5][0],
   };
 }
 

@@ -1,11 +1,12 @@
 import type { SubjectDefinition, UnitDefinition } from '../unitDefinition';
+import { COLORING_GAME } from './coloringGame';
 import { DOTS_GAME } from './dotsGame';
 import type { GameDefinition } from './gameDefinition';
 
 const FREE_LEVEL_COUNT = 2;
 
 /** In the order of the games list. */
-export const GAMES: readonly GameDefinition[] = [DOTS_GAME];
+export const GAMES: readonly GameDefinition[] = [COLORING_GAME, DOTS_GAME];
 
 function createLevelUnits({ id, levels }: GameDefinition): UnitDefinition[] {
   return levels.map((level, index) => ({

@@ -64,7 +64,7 @@ export function GameListScreen() {
         tileIds={GAMES.map((game) => game.id)}
         area={{
           width: Math.min(width - 2 * sidePadding, MAX_CONTENT_WIDTH),
-          height: height * (width > height ? 0.44 : 0.64),
+          height: height * (width > height ? 0.44 : 0.69),
         }}
         gap={gap}
         renderTile={(gameId, nominalHeight) => (

@@ -22,6 +22,4 @@ export interface DotsItem extends Item {
   picture: DotPicture;
   /** The label of each dot, in joining order. */
   numbers: readonly number[];
-  /** The hand shows every step. */
-  isGuided?: boolean;
 }

@@ -1,4 +1,4 @@
-import type { Utterance } from '../narration';
+import type { Clip, Utterance } from '../narration';
 import type { Visual } from '../visual';
 
 /** An option, tile or label. */
@@ -21,6 +21,8 @@ export interface Item {
   prompt: Utterance;
   /** Spoken once the item is solved. */
   explanation?: Utterance;
+  /** Replaces the random praise, which may call an answer right. */
+  praise?: Clip;
   /** Displayed beside the answers. */
   stimulus?: Visual;
   /** Replaces `stimulus` once the item is solved. */

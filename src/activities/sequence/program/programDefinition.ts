@@ -2,7 +2,7 @@ import { DIRECTION_CLIPS, FAULT_LINES, PROGRAM_LINES } from '@/data/narration/li
 import { getCenter } from '@/geometry/rect';
 import type { Direction, ProgramItem } from '@/types/items/sequence';
 import { getElement } from '@/utils/array';
-import type { ActivityDefinition, Cue, Grade, GradeFrame } from '../../activityDefinition';
+import type { ActivityDefinitionWithCues, Cue, Grade, GradeFrame } from '../../activityDefinition';
 import { layOutProgramStage, type ProgramLayout } from './programLayout';
 import {
   getDefaultSlotIndex,
@@ -107,7 +107,7 @@ function getRepair({ grid }: ProgramItem, program: Program, slotIndex: number): 
   return findRoute(grid, getEndCell(grid, validMoves))?.[0] ?? null;
 }
 
-export const programDefinition: Required<ActivityDefinition<ProgramModel>> = {
+export const programDefinition: ActivityDefinitionWithCues<ProgramModel> = {
   createState: (item) => ({
     program: item.initialProgram,
     phase: 'initial',

@@ -3,6 +3,7 @@ import { AppText } from '@/components/AppText';
 import { Picture } from '@/components/Picture';
 import { RaisedButton } from '@/components/RaisedButton';
 import type { PictureKey } from '@/data/pictureKeys.generated';
+import { measureText } from '@/geometry/textLayout';
 import { getTextSize } from '@/theme/textSize';
 import type { Palette } from '@/theme/tokens';
 
@@ -20,6 +21,11 @@ export function PictureTile(props: PictureTileProps) {
   const { title, pictureKey, palette, nominalHeight, onPress, testID } = props;
   const frameWidth = Math.round(2 + nominalHeight / 60);
   const radius = Math.round(10 + nominalHeight / 12);
+  // The narrowest tile has 0.8 of its height for the title's width.
+  const fontSize = Math.min(
+    nominalHeight * Math.min(0.105, 0.8 / measureText(title)),
+    10 + nominalHeight / 16,
+  );
   return (
     <RaisedButton
       accessibilityLabel={title}
@@ -42,10 +48,7 @@ export function PictureTile(props: PictureTileProps) {
       <AppText
         variant="childTitle"
         numberOfLines={1}
-        style={[
-          getTextSize(Math.min(nominalHeight * 0.105, 10 + nominalHeight / 16)),
-          { color: palette.text },
-        ]}
+        style={[getTextSize(fontSize), { color: palette.text }]}
       >
         {title}
       </AppText>

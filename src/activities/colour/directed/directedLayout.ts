@@ -3,10 +3,11 @@ import { getPolygonBounds } from '@/geometry/polygon';
 import { fitRect, insetRect, splitTopBottom } from '@/geometry/rect';
 import type { Point, Rect, Size } from '@/types/geometry';
 import type { ColourItem } from '@/types/items/colour';
-import type { StageLayout, Target } from '../activityDefinition';
-import { getStageScale, splitStage } from '../board/stageRegions';
+import type { StageLayout, Target } from '../../activityDefinition';
+import { getStageScale, splitStage } from '../../board/stageRegions';
+import { getRegionId, getSwatchId } from '../targetIds';
 
-export interface ColourLayout extends StageLayout {
+export interface DirectedLayout extends StageLayout {
   panelRect: Rect;
   pictureRect: Rect;
   /** Each region's outline in stage pixels. */
@@ -15,15 +16,7 @@ export interface ColourLayout extends StageLayout {
   paletteTargets: readonly Target[];
 }
 
-export function getRegionId(regionIndex: number): string {
-  return `colour-region-${regionIndex}`;
-}
-
-export function getSwatchId(paletteIndex: number): string {
-  return `colour-swatch-${paletteIndex}`;
-}
-
-export function layOutColourStage(item: ColourItem, stageSize: Size): ColourLayout {
+export function layOutDirectedStage(item: ColourItem, stageSize: Size): DirectedLayout {
   const scale = getStageScale(stageSize);
   const { stimulusRect, boardRect } = splitStage(item, stageSize, 0.24);
   const [panelRect, paletteRect] = splitTopBottom(boardRect, boardRect.height * 0.7, 14 * scale);

@@ -1,0 +1,114 @@
+import { getUnit } from '@/curriculum/catalog';
+import { CONTENT_COLORS } from '@/data/colors';
+import { accelerateNarration } from './support/accelerateNarration';
+import { expect, test } from './support/fixtures';
+import { openActivity, openUnit } from './support/openActivity';
+import { startWithProfile } from './support/storage';
+import { getCenter } from './support/touchscreen';
+
+const PALM_POINTER_ID = 1;
+
+async function openPicture(page, activityId) {
+  await accelerateNarration(page);
+  const driver = await openActivity(page, activityId);
+  await driver.waitForRound(0);
+  return driver.touchscreen;
+}
+
+function readProgress(page) {
+  return page.evaluate(() => JSON.parse(localStorage.getItem('kunang.progress.child1')).data);
+}
+
+test('one drag joins the dots without an error, across another dot and beside a resting palm', async ({
+  page,
+}) => {
+  const touchscreen = await openPicture(page, 'permainan.dots-1.house');
+  await expect(page.getByTestId('demonstration-hand')).toBeAttached();
+  const centers = await Promise.all(
+    [0, 1, 2, 3, 4].map((index) => getCenter(page.getByTestId(`dots-dot-${index}`))),
+  );
+
+  await touchscreen.pressPointer(centers[2], PALM_POINTER_ID);
+  await touchscreen.pressPointer(centers[0]);
+  await touchscreen.movePointer(centers[3]);
+  const dragLine = page.getByTestId('dots-drag-line');
+  await expect(dragLine).toHaveCSS('opacity', '1');
+  await expect
+    .poll(async () => (await getCenter(dragLine))[1])
+    .toBeCloseTo((centers[0][1] + centers[3][1]) / 2, -1);
+  await expect(page.getByTestId('dots-dot-3')).toHaveAccessibleName('Titik 4');
+
+  for (const center of centers.slice(1, 4)) await touchscreen.movePointer(center);
+  await expect(page.getByTestId('dots-dot-3')).toHaveAccessibleName('Titik 4, tersambung');
+  await Promise.all([
+    page.waitForFunction(() =>
+      document.querySelector('[data-testid="dots-picture"][aria-label="rumah"]'),
+    ),
+    touchscreen.movePointer(centers[4]),
+  ]);
+  await touchscreen.cancelPointers();
+  await expect(page.getByTestId('result-stars')).toHaveAccessibleName('3 bintang');
+});
+
+test('taps join the dots, and a tap out of order costs a star', async ({ page }) => {
+  await openPicture(page, 'permainan.dots-1.fish');
+  await expect(page.getByTestId('demonstration-hand')).toHaveCount(0);
+  await page.getByTestId('dots-dot-2').tap();
+  await expect(page.getByTestId('answer-feedback')).toHaveAccessibleName('Coba lagi');
+  for (const index of [0, 1, 2, 3, 4]) await page.getByTestId(`dots-dot-${index}`).tap();
+  await expect(page.getByTestId('result-stars')).toHaveAccessibleName('2 bintang');
+});
+
+test('a child paints, recolors and undoes, and the check mark stores the picture', async ({
+  page,
+}) => {
+  const touchscreen = await openPicture(page, 'permainan.coloring-1.ice-cream');
+  const [cone, cherry] = [0, 3].map((index) => page.getByTestId(`colour-region-${index}`));
+  const getCrayon = (name) => page.getByRole('button', { name: new RegExp(`^${name}$`, 'i') });
+
+  await getCrayon('ungu').tap();
+  await cone.tap();
+  await expect(page.getByTestId('colour-picture').locator('path').first()).toHaveAttribute(
+    'fill',
+    CONTENT_COLORS.purple.fill,
+  );
+  await getCrayon('hijau').tap();
+  await touchscreen.pressPointer(
+    await getCenter(page.getByTestId('colour-finish')),
+    PALM_POINTER_ID,
+  );
+  await touchscreen.followPath([await getCenter(cone)]);
+  await touchscreen.releasePointer(PALM_POINTER_ID);
+  await expect(cone).toHaveAccessibleName('Bagian 1, hijau');
+  await page.getByTestId('colour-undo').tap();
+  await expect(cone).toHaveAccessibleName('Bagian 1, ungu');
+
+  await touchscreen.followPath([await getCenter(getCrayon('biru')), await getCenter(cherry)]);
+  await expect(cherry).toHaveAccessibleName('Bagian 4, biru');
+  await page.getByTestId('colour-finish').tap();
+  await page.getByTestId('colour-finish').tap();
+  await expect(page.getByTestId('result-stars')).toHaveAccessibleName('3 bintang');
+
+  const { colorings, attempts } = await readProgress(page);
+  expect(colorings).toEqual({ 'ice-cream': { cone: 'purple', cherry: 'blue' } });
+  expect(attempts.at(-1)).toMatchObject({ completed: true, correct: 0, wrong: 0 });
+});
+
+test('a game shows its own four levels and their home ideas, and its third level is locked', async ({
+  page,
+}) => {
+  const levels = [1, 2, 3, 4].map((levelNumber) => getUnit(`permainan.dots-${levelNumber}`));
+  await startWithProfile(page);
+  await openUnit(page, levels[0]);
+  await page.getByTestId('activity-exit').tap();
+  await expect(page.getByTestId(/^unit-permainan-\d+$/)).toHaveCount(4);
+  await expect(page.getByTestId('home-idea-card')).toContainText(levels[0].homeIdea);
+
+  await page.getByTestId('home-idea-card').tap();
+  for (const { homeIdea } of levels)
+    await expect(page.getByTestId('home-idea-dialog')).toContainText(homeIdea);
+  await page.getByTestId('home-idea-close').tap();
+
+  await page.getByTestId(`unit-permainan-${levels[2].order}`).tap();
+  await expect(page.getByTestId('parent-lock-prompt')).toBeVisible();
+});
