@@ -3,6 +3,7 @@ import { accelerateNarration } from '../support/accelerateNarration';
 import { createActivityDriver } from '../support/activityDriver';
 import { expect, test } from '../support/fixtures';
 import { openActivity } from '../support/openActivity';
+import { waitForPictures } from '../support/waitForPictures';
 
 /** The texts on the stage that leave the window or their box. The audit checks the targets. */
 function findClippedTexts(stage) {
@@ -38,7 +39,7 @@ for (const unit of getAllUnits()) {
         if (index > 0) await page.getByTestId(`unit-${unit.subjectId}-${unit.order}`).tap();
         const driver = await createActivityDriver(page, activityId);
         await driver.waitForRound(0);
-        await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+        await waitForPictures(page);
         expect
           .soft(await page.getByTestId('activity-stage').evaluate(findClippedTexts))
           .toEqual([]);

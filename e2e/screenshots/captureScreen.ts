@@ -1,6 +1,8 @@
+import { waitForPictures } from '../support/waitForPictures';
+
 /** Writes `dist/screenshots/<name>-<width>x<height>.png` once the pictures have loaded. */
 export async function captureScreen(page, name) {
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  await waitForPictures(page);
   const { width, height } = page.viewportSize();
   await page.screenshot({
     path: `dist/screenshots/${name}-${width}x${height}.png`,

@@ -28,7 +28,16 @@ export async function openUnit(page, { subjectId, gameId, order }) {
   await page.getByTestId(`subject-tile-${subjectId}`).tap();
   if (gameId) await page.getByTestId(`game-tile-${gameId}`).tap();
   await expect(page.getByTestId('subject-map')).toBeVisible();
-  await page.getByTestId(`unit-${subjectId}-${order}`).tap();
+  const unitButton = page.getByTestId(`unit-${subjectId}-${order}`);
+  // The map mounts only the rows near its scroll position.
+  await expect(async () => {
+    if (await unitButton.isVisible()) return;
+    const mountedButtons = page.getByTestId(new RegExp(`^unit-${subjectId}-\\d+$`));
+    const firstOrder = (await mountedButtons.first().getAttribute('data-testid')).split('-').pop();
+    await mountedButtons.nth(order < Number(firstOrder) ? 0 : -1).scrollIntoViewIfNeeded();
+    await expect(unitButton).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+  await unitButton.tap();
 }
 
 /** Launches as a child whose next activity in its unit is `activityId`, and opens it. */
