@@ -1,12 +1,10 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import { HEALTH_CHECK_URL } from './functions/dev/emulatorUrls';
+import { findChromiumPath } from './scripts/findChromiumPath';
 
 /** An already running app. Without it, the tests serve dist/web on `E2E_PORT`. */
 const E2E_BASE_URL = process.env.E2E_BASE_URL;
 const E2E_PORT = process.env.E2E_PORT ?? '8181';
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export const APP_SERVERS = E2E_BASE_URL
   ? []
@@ -27,14 +25,6 @@ export const EMULATOR_SERVER = {
   gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
 } as const;
 
-/** `undefined` selects the browser that `npx playwright install chromium` downloads. */
-function findChromiumPath(): string | undefined {
-  return (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((directory) => CHROMIUM_COMMANDS.map((command) => path.join(directory, command)))
-    .find((candidatePath) => existsSync(candidatePath));
-}
-
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -51,7 +41,7 @@ export default defineConfig({
     timezoneId: 'Asia/Jakarta',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromiumPath() },
+    launchOptions: { executablePath: findChromiumPath() },
   },
   webServer: [...APP_SERVERS, EMULATOR_SERVER],
 });
