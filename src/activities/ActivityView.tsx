@@ -8,6 +8,7 @@ import type { ModelByType } from './definitions';
 import { DotsView } from './dots/DotsView';
 import { DragView } from './drag/DragView';
 import { MatchView } from './match/MatchView';
+import { SequenceView } from './sequence/SequenceView';
 import { TraceView } from './trace/TraceView';
 
 const VIEWS: { [Type in ActivityType]: ComponentType<ActivityViewProps<ModelByType[Type]>> } = {
@@ -17,6 +18,7 @@ const VIEWS: { [Type in ActivityType]: ComponentType<ActivityViewProps<ModelByTy
   dots: DotsView,
   drag: DragView,
   match: MatchView,
+  sequence: SequenceView,
   trace: TraceView,
 };
 

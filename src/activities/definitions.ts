@@ -6,6 +6,7 @@ import { countDefinition, type CountModel } from './count/countDefinition';
 import { dotsDefinition, type DotsModel } from './dots/dotsDefinition';
 import { dragDefinition, type DragModel } from './drag/dragDefinition';
 import { matchDefinition, type MatchModel } from './match/matchDefinition';
+import { sequenceDefinition, type SequenceModel } from './sequence/sequenceDefinition';
 import { traceDefinition, type TraceModel } from './trace/traceDefinition';
 
 export interface ModelByType {
@@ -15,6 +16,7 @@ export interface ModelByType {
   dots: DotsModel;
   drag: DragModel;
   match: MatchModel;
+  sequence: SequenceModel;
   trace: TraceModel;
 }
 
@@ -25,6 +27,7 @@ const DEFINITIONS: { [Type in ActivityType]: ActivityDefinition<ModelByType[Type
   dots: dotsDefinition,
   drag: dragDefinition,
   match: matchDefinition,
+  sequence: sequenceDefinition,
   trace: traceDefinition,
 };
 

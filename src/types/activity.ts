@@ -5,6 +5,7 @@ import type { DotsItem } from './items/dots';
 import type { DragItem } from './items/drag';
 import type { Item, Slide } from './items/item';
 import type { MatchItem } from './items/match';
+import type { SequenceItem } from './items/sequence';
 import type { TraceItem } from './items/trace';
 import type { Visual } from './visual';
 
@@ -15,6 +16,7 @@ export interface ItemByType {
   dots: DotsItem;
   drag: DragItem;
   match: MatchItem;
+  sequence: SequenceItem;
   trace: TraceItem;
 }
 
