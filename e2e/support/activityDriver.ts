@@ -57,7 +57,15 @@ export async function createActivityDriver(page, activityId) {
 
     async solveRound(roundIndex) {
       await driver.waitForRound(roundIndex);
-      for (const path of driver.getSolutionPaths(roundIndex)) await touchscreen.followPath(path);
+      const round = rounds[roundIndex];
+      for (const { action, state } of solveRound(definition, round)) {
+        await touchscreen.followPath(driver.getPagePath(roundIndex, action, state));
+        const { frames, outcome } = definition.gradeAction(round.item, state, action);
+        if (!frames || outcome === 'solved') continue;
+        // Input is ignored while frames play, and the stage is marked busy only after a render.
+        await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+        await driver.waitForRound(roundIndex);
+      }
     },
 
     async finishActivity(firstRoundIndex = 0) {
