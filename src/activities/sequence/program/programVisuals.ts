@@ -26,7 +26,7 @@ const TERRAIN_DETAILS = {
 
 export function createArrowCard(direction: Direction): Card {
   return {
-    value: direction,
+    value: DIRECTION_CLIPS[direction].text,
     visual: { kind: 'picture', pictureKey: `arrow_${direction}` },
     speech: [DIRECTION_CLIPS[direction]],
   };

@@ -1,32 +1,69 @@
-import { CONTENT_COLORS, type ColorId } from '@/data/colors';
-import { createLineClip, createWordClip } from '@/data/narration/clips';
-import { createCirclePolygon } from '@/geometry/polygon';
-import { colors } from '@/theme/tokens';
+import { createLineClip } from '@/data/narration/clips';
 import type { ChoiceItem } from '@/types/items/choice';
-import type { ColourItem } from '@/types/items/colour';
 import type { RowDragItem } from '@/types/items/drag';
 import type { Card, Slide } from '@/types/items/item';
-import type { RowVisual } from '@/types/visual';
-import { getElement } from '@/utils/array';
+import type { Visual } from '@/types/visual';
+import { createRange, getElement } from '@/utils/array';
+import { createPictureCard } from '../../shared/cards';
+import { createWindows } from '../../shared/sampling';
+import { createCollage } from '../visuals/arrangements';
+import { createTrack, createTrackVisual, type TrackTheme } from '../visuals/tracks';
+
+/** A straight `line` or `skewer` holds up to six cells; longer patterns need a track. */
+type Carrier = 'line' | 'skewer' | TrackTheme;
 
 /** The first `length` elements of the pattern that repeats `motif`. */
-function repeatMotif<T>(motif: readonly T[], length: number): T[] {
+export function repeatMotif<T>(motif: readonly T[], length: number): T[] {
   return Array.from({ length }, (_, index) => getElement(motif, index % motif.length));
+}
+
+/** Reads `form`, such as "AAB", with A as the first of `elements`. */
+export function createMotif<T>(form: string, elements: readonly T[]): T[] {
+  return [...form].map((letter) => getElement(elements, 'ABC'.indexOf(letter)));
+}
+
+/** One motif per element, cycling through `forms`, with a distractor that is not in the motif. */
+export function createMotifs<T>(forms: readonly string[], elements: readonly T[]) {
+  return createWindows(elements, 4).map((neighbors, index) => ({
+    motif: createMotif(getElement(forms, index % forms.length), neighbors),
+    distractor: getElement(neighbors, 3),
+  }));
 }
 
 function getSpeech(cards: readonly Card[]) {
   return cards.flatMap((card) => card.speech);
 }
 
-export function createRow(cards: readonly (Card | null)[], hasSkewer: boolean): RowVisual {
-  return { kind: 'row', cells: cards.map((card) => card && card.visual), hasSkewer };
+function isTrack(carrier: Carrier): carrier is TrackTheme {
+  return carrier !== 'line' && carrier !== 'skewer';
 }
 
-export function createPatternSlide(motif: readonly Card[], hasSkewer: boolean): Slide {
-  const cards = repeatMotif(motif, motif.length * 2);
+export function createPatternVisual(cards: readonly (Card | null)[], carrier: Carrier): Visual {
+  const cells = cards.map((card) => card && card.visual);
+  return isTrack(carrier)
+    ? createTrackVisual(cells, carrier)
+    : { kind: 'row', cells, hasSkewer: carrier === 'skewer' };
+}
+
+export function createPatternThumbnail(form: string, cards: readonly Card[]): Visual {
+  return createCollage(createMotif(form, cards).map((card) => card.visual));
+}
+
+/** One card that shows and names `cards` in order. */
+export function createRowCard(cards: readonly Card[]): Card {
+  const value = cards.map((card) => card.value).join(', ');
+  return { value, visual: createPatternVisual(cards, 'line'), speech: getSpeech(cards) };
+}
+
+export function createPatternSlide(
+  motif: readonly Card[],
+  carrier: Carrier,
+  line = 'Ini pola. Urutannya berulang.',
+): Slide {
+  const cards = repeatMotif(motif, motif.length * (isTrack(carrier) && motif.length < 4 ? 3 : 2));
   return {
-    visual: createRow(cards, hasSkewer),
-    speech: [createLineClip('Ini pola. Urutannya berulang.'), ...getSpeech(cards)],
+    visual: createPatternVisual(cards, carrier),
+    speech: [createLineClip(line), ...getSpeech(cards)],
   };
 }
 
@@ -36,7 +73,7 @@ export function createCopyItem(motif: readonly Card[]): RowDragItem {
     variant: 'row',
     prompt: [createLineClip('Buat sate buah yang sama. Geser buahnya ke tusuk sate.')],
     explanation: [createLineClip('Satenya sudah sama!')],
-    stimulus: createRow(cards, true),
+    stimulus: createPatternVisual(cards, 'skewer'),
     tiles: cards,
     cells: cards.map(() => null),
     solutions: [cards.map((card) => card.value)],
@@ -44,67 +81,141 @@ export function createCopyItem(motif: readonly Card[]): RowDragItem {
   };
 }
 
+function getOtherCards(motif: readonly Card[], answer: Card): Card[] {
+  return [...new Set(motif)].filter((card) => card !== answer);
+}
+
 /** One item for each position in the motif at which the gap can fall, after two full repeats. */
-export function createNextChoiceItems(motif: readonly Card[], hasSkewer: boolean): ChoiceItem[] {
+export function createNextChoiceItems(motif: readonly Card[], carrier: Carrier): ChoiceItem[] {
   return motif.map((answer, offset) => {
     const givenCards = repeatMotif(motif, motif.length * 2 + offset);
     return {
       topic: JSON.stringify(motif.map((card) => card.visual)),
       prompt: [...getSpeech(givenCards), createLineClip('Apa berikutnya?')],
-      stimulus: createRow([...givenCards, null], hasSkewer),
-      solvedStimulus: createRow([...givenCards, answer], hasSkewer),
+      stimulus: createPatternVisual([...givenCards, null], carrier),
+      solvedStimulus: createPatternVisual([...givenCards, answer], carrier),
       answer,
-      distractors: [...new Set(motif)].filter((card) => card !== answer),
+      distractors: getOtherCards(motif, answer),
     };
   });
 }
 
-/** Two full repeats, then gaps for a third. */
-export function createExtendItem(motif: readonly Card[], distractor: Card): RowDragItem {
-  const givenCards = repeatMotif(motif, motif.length * 2);
+export interface Gaps {
+  cellCount: number;
+  /** In ascending order. */
+  gapIndexes: readonly number[];
+}
+
+/** Two full repeats, then `gapCount` gaps. */
+export function getTrailingGaps(motifLength: number, gapCount = motifLength): Gaps {
+  const cellCount = motifLength * 2 + gapCount;
+  return { cellCount, gapIndexes: createRange(motifLength * 2, cellCount - 1) };
+}
+
+/** The tray holds the missing cards, the motif's other cards and `distractor`. */
+export function createFillItem(
+  { motif, distractor }: { motif: readonly Card[]; distractor: Card },
+  carrier: 'line' | TrackTheme,
+  { cellCount, gapIndexes }: Gaps = getTrailingGaps(motif.length),
+): RowDragItem {
+  const cards = repeatMotif(motif, cellCount);
+  const missingCards = gapIndexes.map((index) => getElement(cards, index));
+  const spareCards = [...new Set([...motif, distractor])].filter(
+    (card) => !missingCards.includes(card),
+  );
+  const line = gapIndexes.includes(cellCount - 1)
+    ? 'Lanjutkan polanya. Geser ke kotak kosong.'
+    : 'Lengkapi polanya. Isi kotak yang kosong.';
   return {
     variant: 'row',
-    prompt: [...getSpeech(givenCards), createLineClip('Lanjutkan polanya. Geser ke kotak kosong.')],
-    tiles: [...motif, distractor],
-    cells: [...givenCards.map((card) => card.visual), ...motif.map(() => null)],
-    solutions: [motif.map((card) => card.value)],
+    prompt: [...getSpeech(cards.slice(0, gapIndexes[0])), createLineClip(line)],
+    tiles: [...missingCards, ...spareCards],
+    cells: cards.map((card, index) => (gapIndexes.includes(index) ? null : card.visual)),
+    solutions: [missingCards.map((card) => card.value)],
+    diagram: isTrack(carrier) ? createTrack(cellCount, carrier) : undefined,
   };
 }
 
-const NECKLACE = { centerX: 160, centerY: 76, radius: 124, beadRadius: 31 };
-
-/** A necklace of two full repeats and `blankCount` beads to paint. */
-export function createBeadItem(
-  motif: readonly ColorId[],
-  distractor: ColorId,
-  blankCount: number,
-): ColourItem {
-  const { centerX, centerY, radius, beadRadius } = NECKLACE;
-  const givenCount = motif.length * 2;
-  const colorIds = repeatMotif(motif, givenCount + blankCount);
-  const givenNames = colorIds.slice(0, givenCount).map((colorId) => CONTENT_COLORS[colorId].name);
-  const cord = `M76 4Q36 24 36 ${centerY}A${radius} ${radius} 0 0 0 284 ${centerY}Q284 24 244 4`;
+/** A cloud covers one cell of a kite's tail. */
+export function createHiddenCellItem(motif: readonly Card[], hiddenIndex: number): ChoiceItem {
+  const cards = repeatMotif(motif, 9);
+  const answer = getElement(cards, hiddenIndex);
+  const visibleCards = cards.map((card, index) =>
+    index === hiddenIndex ? createPictureCard('awan') : card,
+  );
   return {
-    prompt: [...givenNames.map(createWordClip), createLineClip('Warnai manik berikutnya.')],
-    backdrop: {
-      kind: 'drawing',
-      width: 320,
-      height: 236,
-      paths: [{ d: cord, stroke: colors.wood, strokeWidth: 5 }],
-    },
-    regions: colorIds.map((colorId, index) => {
-      const angle = (Math.PI * index) / (colorIds.length - 1);
-      return {
-        polygon: createCirclePolygon(
-          [centerX - radius * Math.cos(angle), centerY + radius * Math.sin(angle)],
-          beadRadius,
-        ),
-        givenColorId: index < givenCount ? colorId : undefined,
-      };
-    }),
-    palette: [...new Set(motif), distractor],
-    goals: colorIds
-      .map((colorId, index) => ({ colorId, regionIndexes: [index], count: 1 }))
-      .slice(givenCount),
+    prompt: [...getSpeech(cards.slice(0, hiddenIndex)), createLineClip('Apa yang tertutup awan?')],
+    stimulus: createPatternVisual(visibleCards, 'kite'),
+    solvedStimulus: createPatternVisual(cards, 'kite'),
+    answer,
+    distractors: getOtherCards(motif, answer),
+  };
+}
+
+/** Two adjacent wagons are empty. `motif` has three different cards. */
+export function createMissingPairItem(motif: readonly Card[], gapIndex: number): ChoiceItem {
+  const cards = repeatMotif(motif, 10);
+  const followingCards = cards.slice(gapIndex, gapIndex + 3);
+  const visibleCards = cards.map((card, index) =>
+    index === gapIndex || index === gapIndex + 1 ? null : card,
+  );
+  return {
+    prompt: [
+      ...getSpeech(cards.slice(0, gapIndex)),
+      createLineClip('Dua gerbong kosong. Apa saja isinya?'),
+    ],
+    stimulus: createPatternVisual(visibleCards, 'train'),
+    solvedStimulus: createPatternVisual(cards, 'train'),
+    answer: createRowCard(createMotif('AB', followingCards)),
+    // The gaps lie where the track runs leftwards, so the reversed pair would also look right.
+    distractors: ['AC', 'BC'].map((form) => createRowCard(createMotif(form, followingCards))),
+  };
+}
+
+/** Asks for the part that repeats. `motif` has three different cards. */
+export function createMotifChoiceItem({
+  motif,
+  distractor,
+}: {
+  motif: readonly Card[];
+  distractor: Card;
+}): ChoiceItem {
+  const cards = repeatMotif(motif, 9);
+  return {
+    prompt: [...getSpeech(cards.slice(0, 6)), createLineClip('Bagian mana yang terus diulang?')],
+    stimulus: createPatternVisual(cards, 'caterpillar'),
+    answer: createRowCard(motif),
+    distractors: [createMotif('ABB', motif), [distractor, ...motif.slice(1)]].map(createRowCard),
+  };
+}
+
+/** For each of `forms`: find the same form in other material. */
+export function createTranslationItems(
+  forms: readonly string[],
+  sampleCards: readonly Card[],
+  optionCards: readonly Card[],
+): ChoiceItem[] {
+  const createFormCard = (form: string, cards: readonly Card[]) =>
+    createRowCard(repeatMotif(createMotif(form, cards), 6));
+  return forms.map((form) => {
+    const sample = createFormCard(form, sampleCards);
+    return {
+      topic: form,
+      prompt: [...sample.speech, createLineClip('Mana yang polanya sama?')],
+      stimulus: sample.visual,
+      answer: createFormCard(form, optionCards),
+      distractors: forms
+        .filter((other) => other !== form)
+        .map((other) => createFormCard(other, optionCards)),
+    };
+  });
+}
+
+/** Three alternating rows, one of which breaks its pattern after two repeats. */
+export function createBrokenPatternItem(cards: readonly Card[], brokenForm: string): ChoiceItem {
+  return {
+    prompt: [createLineClip('Satu barisan polanya keliru. Yang mana?')],
+    answer: createRowCard(createMotif(brokenForm, cards)),
+    distractors: [2, 4].map((offset) => createRowCard(createMotif('ABABAB', cards.slice(offset)))),
   };
 }

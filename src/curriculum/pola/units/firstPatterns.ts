@@ -1,48 +1,45 @@
-import type { ColorId } from '@/data/colors';
 import type { ActivityContent } from '@/types/activity';
 import type { Card } from '@/types/items/item';
-import type { Visual } from '@/types/visual';
 import { getElement } from '@/utils/array';
-import { createPictureCard } from '../../shared/cards';
 import { createWindows } from '../../shared/sampling';
-import { createComposition, createLayer, createPicture } from '../../shared/visuals';
+import { createPicture } from '../../shared/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
-import { createShapeCard, createSizeCards } from '../builders/attributeCards';
+import { createSizeCards } from '../builders/attributeCards';
+import { createColorPatternItem, createNecklace } from '../builders/colorPatterns';
 import {
-  createBeadItem,
+  BEAD_COLOR_IDS,
+  createAnimalCards,
+  createFruitCards,
+  createShapeCards,
+} from '../builders/materials';
+import {
   createCopyItem,
-  createExtendItem,
+  createFillItem,
   createNextChoiceItems,
   createPatternSlide,
-  createRow,
+  createPatternThumbnail,
+  createPatternVisual,
+  getTrailingGaps,
 } from '../builders/patterns';
-
-/** Neighbors differ in both color and outline. */
-const FRUITS = ['apel', 'pisang', 'anggur', 'jeruk', 'semangka', 'nanas'];
-const ANIMALS = ['kucing', 'ikan', 'ayam', 'gajah', 'bebek', 'sapi'];
-const BEAD_COLOR_IDS: readonly ColorId[] = ['red', 'blue', 'yellow', 'green', 'pink', 'purple'];
+import { createCollage } from '../visuals/arrangements';
 
 function getFruitMotifs(): Card[][] {
-  return createWindows(FRUITS.map(createPictureCard), 2);
+  return createWindows(createFruitCards(), 2);
 }
 
-function createCheckerThumbnail(first: Visual, second: Visual): Visual {
-  return createComposition(100, 100, [
-    createLayer(first, [0, 0, 48, 48]),
-    createLayer(second, [52, 0, 48, 48]),
-    createLayer(first, [0, 52, 48, 48]),
-    createLayer(second, [52, 52, 48, 48]),
-  ]);
+/** Each motif is two neighbors in `elements`, with the third as a distractor. */
+function createPairMotifs<T>(elements: readonly T[]) {
+  return createWindows(elements, 3).map((neighbors) => ({
+    motif: neighbors.slice(0, 2),
+    distractor: getElement(neighbors, 2),
+  }));
 }
 
-/** Each item extends a pattern of two neighbors in `cards`, with the third as a distractor. */
 function buildExtension(cards: readonly Card[]): ActivityContent {
   return {
     type: 'drag',
-    thumbnail: createCheckerThumbnail(getElement(cards, 0).visual, getElement(cards, 1).visual),
-    items: createWindows(cards, 3).map((neighbors) =>
-      createExtendItem(neighbors.slice(0, 2), getElement(neighbors, 2)),
-    ),
+    thumbnail: createPatternThumbnail('ABAB', cards),
+    items: createPairMotifs(cards).map((pattern) => createFillItem(pattern, 'line')),
   };
 }
 
@@ -51,43 +48,36 @@ export const FIRST_PATTERNS: UnitDefinition = {
   titleId: 'Pola Pertamaku',
   tier: 'free',
   skillIds: ['pattern-ab'],
-  thumbnail: createCheckerThumbnail(createPicture('apel'), createPicture('pisang')),
+  thumbnail: createCollage((['apel', 'pisang', 'apel', 'pisang'] as const).map(createPicture)),
   homeIdea:
     'Susun sendok, garpu, sendok, garpu di meja. Ucapkan polanya bersama, lalu minta anak melanjutkannya.',
   activities: {
     copy: () => ({
       type: 'drag',
-      thumbnail: createRow(getElement(getFruitMotifs(), 0), true),
-      introduction: [createPatternSlide(getElement(getFruitMotifs(), 0), true)],
+      thumbnail: createPatternVisual(getElement(getFruitMotifs(), 0), 'skewer'),
+      introduction: [createPatternSlide(getElement(getFruitMotifs(), 0), 'skewer')],
       items: getFruitMotifs().map(createCopyItem),
     }),
     fruit: () => ({
       type: 'choice',
-      thumbnail: createCheckerThumbnail(createPicture('anggur'), createPicture('jeruk')),
-      items: getFruitMotifs().flatMap((motif) => createNextChoiceItems(motif, true)),
+      thumbnail: createPatternThumbnail('ABAB', createFruitCards().slice(2)),
+      items: getFruitMotifs().flatMap((motif) => createNextChoiceItems(motif, 'skewer')),
     }),
-    shapes: () =>
-      buildExtension([
-        createShapeCard('circle', 'red'),
-        createShapeCard('square', 'blue'),
-        createShapeCard('star', 'yellow'),
-        createShapeCard('triangle', 'green'),
-        createShapeCard('heart', 'purple'),
-      ]),
+    shapes: () => buildExtension(createShapeCards()),
     sizes: () => ({
       type: 'choice',
-      thumbnail: createRow(createSizeCards('bola'), false),
+      thumbnail: createPatternVisual(createSizeCards('bola'), 'line'),
       items: ['bola', 'balon', 'bintang', 'ikan', 'donat', 'pohon'].flatMap((word) =>
-        createNextChoiceItems(createSizeCards(word), false),
+        createNextChoiceItems(createSizeCards(word), 'line'),
       ),
     }),
     beads: () => ({
       type: 'colour',
       thumbnail: createPicture('krayon'),
-      items: createWindows(BEAD_COLOR_IDS, 3).map((colorIds, index) =>
-        createBeadItem(colorIds.slice(0, 2), getElement(colorIds, 2), 2 + (index % 2)),
+      items: createPairMotifs(BEAD_COLOR_IDS).map((pattern, index) =>
+        createColorPatternItem(pattern, createNecklace, getTrailingGaps(2, 2 + (index % 2))),
       ),
     }),
-    review: () => buildExtension(ANIMALS.map(createPictureCard)),
+    review: () => buildExtension(createAnimalCards()),
   },
 };
