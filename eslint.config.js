@@ -12,6 +12,7 @@ const LAYERS = [
     'activityPlayer',
     'audio',
     'curriculum',
+    'dailySession',
     'entitlements',
     'parentLock',
     'profiles',

@@ -16,6 +16,7 @@ import { createDeferredScreen, loadDeferredScreens } from './createDeferredScree
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 const ActivityScreen = createDeferredScreen((screens) => screens.ActivityScreen);
+const DailySessionScreen = createDeferredScreen((screens) => screens.DailySessionScreen);
 const GameListScreen = createDeferredScreen((screens) => screens.GameListScreen);
 const LegalDocumentScreen = createDeferredScreen((screens) => screens.LegalDocumentScreen);
 const ParentHomeScreen = createDeferredScreen((screens) => screens.ParentHomeScreen);
@@ -83,6 +84,7 @@ export function RootNavigator() {
         <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
         <Stack.Screen name="ParentHome" component={ParentHomeScreen} />
         <Stack.Screen name="ParentTabs" component={ParentTabNavigator} />
+        <Stack.Screen name="DailySession" component={DailySessionScreen} />
         <Stack.Screen name="GameList" component={GameListScreen} />
         <Stack.Screen name="SubjectMap" component={SubjectMapScreen} />
         <Stack.Screen name="Activity" component={ActivityScreen} />

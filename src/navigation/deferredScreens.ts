@@ -1,6 +1,7 @@
 // The only module that navigation loads with import(). Expo moves code that several async chunks
 // share into the start-up bundle, so every screen after Child Home is re-exported here.
 export { ActivityScreen } from '@/screens/child/ActivityScreen';
+export { DailySessionScreen } from '@/screens/child/DailySessionScreen';
 export { GameListScreen } from '@/screens/child/GameListScreen';
 export { SubjectMapScreen } from '@/screens/child/SubjectMapScreen';
 export { LegalDocumentScreen } from '@/screens/parent/LegalDocumentScreen';

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { LEVEL_IDS } from '@/data/levels';
 import type { DocumentDefinition } from '@/storage/documentFormat';
 
 /** Fixed ids keep a child's progress reachable even if the profile list and its backup are lost. */
@@ -13,6 +14,7 @@ const childProfileSchema = v.object({
   handedness: v.picklist(['left', 'right']),
   volume: v.pipe(v.number(), v.minValue(0), v.maxValue(1)),
   musicOn: v.boolean(),
+  levelId: v.picklist(LEVEL_IDS),
 });
 
 const profileListSchema = v.pipe(
@@ -32,7 +34,15 @@ export function defineProfileDocument(now: number): DocumentDefinition<ProfileLi
     initialValue: {
       activeProfileId: 'child1',
       profiles: [
-        { id: 'child1', name: '', createdAt: now, handedness: 'right', volume: 1, musicOn: true },
+        {
+          id: 'child1',
+          name: '',
+          createdAt: now,
+          handedness: 'right',
+          volume: 1,
+          musicOn: true,
+          levelId: 'preschool',
+        },
       ],
     },
     redactBackup: (list) => ({

@@ -39,6 +39,7 @@ test('an attempt without answers is practice, but no evidence of mastery', () =>
 test('a recurring confusion keeps its count while single ones are evicted', () => {
   const { confusions } = playAttempts(
     createRange(1, 150).map((index) => ({
+      wrong: 2,
       confusions: [
         { expected: String(index), selected: '0' },
         { expected: 'b', selected: 'd' },
@@ -47,7 +48,7 @@ test('a recurring confusion keeps its count while single ones are evicted', () =
     })),
   );
   expect(confusions).toHaveLength(100);
-  expect(confusions.at(-1)).toEqual(['b', 'd', 150, FIRST_DAY]);
+  expect(confusions.at(-1)).toEqual(['b', 'd', 150, FIRST_DAY, 'baca.sample.a']);
 });
 
 test('a clock set years ahead evicts no history', () => {

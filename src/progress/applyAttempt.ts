@@ -1,11 +1,12 @@
 import type { AttemptResult } from '@/types/attempt';
 import type { Unit } from '@/types/catalog';
-import { addConfusions } from './confusions';
+import { updateConfusions } from './confusions';
 import { addDailyTotals } from './dailyTotals';
 import { getLocalDay } from './localDay';
 import type { Attempt, Progress } from './progressDocument';
+import { updateActivityRecord } from './reviewSchedule';
 import { addSkillPractice } from './skills';
-import { calculateStars, getActivityStars } from './stars';
+import { calculateStars } from './stars';
 import { advanceStreak } from './streak';
 
 const MAX_ATTEMPT_COUNT = 200;
@@ -26,7 +27,7 @@ export function applyAttempt(
     progress: {
       ...(attempt.completed ? applyCompletion(progress, attempt, unit, today) : progress),
       colorings: addColoring(progress.colorings, result),
-      confusions: addConfusions(progress.confusions, result.confusions, today),
+      confusions: updateConfusions(progress.confusions, result, today),
       dailyTotals: addDailyTotals(progress.dailyTotals, today, unit.subjectId, [
         toNonNegativeInteger(result.activeMs / 1000),
         attempt.stars,
@@ -57,13 +58,16 @@ function applyCompletion(
   unit: AttemptUnit,
   today: number,
 ): Progress {
-  const previousStars = getActivityStars(progress, attempt.activityId);
-  const bestStars = attempt.stars > previousStars ? attempt.stars : previousStars;
+  const record = updateActivityRecord(
+    progress.activities[attempt.activityId],
+    attempt.stars,
+    today,
+  );
   return {
     ...progress,
     starCount: progress.starCount + attempt.stars,
     streak: advanceStreak(progress.streak, today),
-    activities: { ...progress.activities, [attempt.activityId]: [bestStars, today] },
+    activities: { ...progress.activities, [attempt.activityId]: record },
     skills: addSkillPractice(progress.skills, unit.skillIds, attempt, today),
   };
 }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { ProfileId } from '@/profiles/profileDocument';
 import type { DocumentDefinition } from '@/storage/documentFormat';
+import type { StarCount } from '@/types/attempt';
 
 // Every `…Day` is a result of getLocalDay, and every `…At` is in epoch milliseconds.
 
@@ -33,12 +34,19 @@ const attemptSchema = v.object({
 });
 
 // The most numerous records are tuples, because field names would triple their size.
-type ActivityRecord = [bestStars: v.InferOutput<typeof starCountSchema>, lastPlayedDay: number];
+export type ActivityRecord = [bestStars: StarCount, lastPlayedDay: number, reviewStage: number];
 export type SubjectTotals = [activeSeconds: number, stars: number, completedCount: number];
-export type ConfusionCount = [expected: string, selected: string, count: number, lastDay: number];
+export type ConfusionCount = [
+  expected: string,
+  selected: string,
+  count: number,
+  lastDay: number,
+  lastActivityId: string,
+];
 
 const activityRecordSchema: v.GenericSchema<ActivityRecord> = v.tuple([
   starCountSchema,
+  v.number(),
   v.number(),
 ]);
 const subjectTotalsSchema: v.GenericSchema<SubjectTotals> = v.tuple([
@@ -51,6 +59,7 @@ const confusionCountSchema: v.GenericSchema<ConfusionCount> = v.tuple([
   v.string(),
   v.number(),
   v.number(),
+  v.string(),
 ]);
 
 const dailyTotalsSchema = v.object({

@@ -32,6 +32,7 @@ export type RootStackParamList = ParentRouteParams & {
   /** Replaces itself with `destination` after a correct answer. */
   ParentLock: ParentDestination | undefined;
   ChildHome: undefined;
+  DailySession: undefined;
   GameList: undefined;
   /** With `gameId`, the map shows the levels of that game. */
   SubjectMap: { subjectId: SubjectId; gameId?: GameId };

@@ -11,6 +11,7 @@ import { useNarrator } from '@/hooks/useNarrator';
 import { sceneColors } from '@/theme/scenery';
 import { sizes, spacing } from '@/theme/tokens';
 import type { SubjectId } from '@/types/catalog';
+import { DailySessionButton } from './home/DailySessionButton';
 import { Greeting } from './home/Greeting';
 import { HomeHeader } from './home/HomeHeader';
 import { SubjectTiles } from './home/SubjectTiles';
@@ -86,10 +87,13 @@ export function ChildHomeScreen() {
         <ScreenCaption />
         <SubjectTiles
           subjectIds={HOME_SUBJECT_IDS}
-          area={{ width: contentWidth, height: height * (isLandscape ? 0.44 : 0.55) }}
+          area={{ width: contentWidth, height: height * (isLandscape ? 0.38 : 0.5) }}
           gap={gap}
           onSelect={openSubject}
         />
+        <View style={[styles.actionRow, { gap }]}>
+          <DailySessionButton />
+        </View>
       </View>
     </View>
   );
@@ -106,6 +110,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.small,
   },
+  actionRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   meadow: { flexShrink: 1 },
   foreground: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });

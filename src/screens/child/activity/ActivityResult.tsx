@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
@@ -17,10 +18,14 @@ import { ResultStars } from './ResultStars';
 interface ActivityResultProps {
   attempt: Attempt;
   onContinue: () => void;
-  onRepeat: () => void;
+  onRepeat?: () => void;
+  onExit?: () => void;
+  /** Shown above the buttons. */
+  children?: ReactNode;
 }
 
-export function ActivityResult({ attempt, onContinue, onRepeat }: ActivityResultProps) {
+export function ActivityResult(props: ActivityResultProps) {
+  const { attempt, onContinue, onRepeat, onExit, children } = props;
   const { subjectId } = getUnitOfActivity(attempt.activityId);
   const { title, speech } = getElement(RESULT_LINES, attempt.stars - 1);
   useNarrationOnFocus(speech);
@@ -32,7 +37,7 @@ export function ActivityResult({ attempt, onContinue, onRepeat }: ActivityResult
     <ActivityBackground subjectId={subjectId}>
       <SafeAreaView testID="activity-result" style={styles.page}>
         <ResultStars starCount={attempt.stars} size={starSize} />
-        <View style={styles.center}>
+        <View style={[styles.center, styles.mascot]}>
           <Picture pictureKey="result_rays" size={starSize * 5} style={styles.rays} />
           <Mascot pose="cheer" size={starSize * 1.9} />
         </View>
@@ -47,13 +52,24 @@ export function ActivityResult({ attempt, onContinue, onRepeat }: ActivityResult
           <AppText variant="childTitle">{attempt.stars} bintang</AppText>
         </View>
         <FallbackCaption />
+        {children}
         <View style={styles.buttons}>
-          <RoundButton
-            testID="result-repeat"
-            icon="replay"
-            accessibilityLabel="Main lagi"
-            onPress={onRepeat}
-          />
+          {onExit && (
+            <RoundButton
+              testID="result-exit"
+              icon="home"
+              accessibilityLabel="Kembali ke beranda"
+              onPress={onExit}
+            />
+          )}
+          {onRepeat && (
+            <RoundButton
+              testID="result-repeat"
+              icon="replay"
+              accessibilityLabel="Main lagi"
+              onPress={onRepeat}
+            />
+          )}
           <RoundButton
             testID="result-continue"
             icon="next"
@@ -71,6 +87,7 @@ export function ActivityResult({ attempt, onContinue, onRepeat }: ActivityResult
 const styles = StyleSheet.create({
   page: { flex: 1, alignItems: 'center', justifyContent: 'space-evenly', padding: spacing.inner },
   center: { alignItems: 'center', justifyContent: 'center' },
+  mascot: { flexShrink: 1 },
   rays: { position: 'absolute' },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.large },
 });
