@@ -1,8 +1,7 @@
-import { getUnits } from '@/curriculum/catalog';
 import { getStrokePoints, sliceStroke } from '../test/inkGenerators';
 import { accelerateNarration } from './support/accelerateNarration';
 import { expect, test } from './support/fixtures';
-import { createProgress, openActivity } from './support/openActivity';
+import { openTulisActivity } from './support/openTulisActivity';
 
 const [LEFT_LEG, RIGHT_LEG, CROSSBAR] = getStrokePoints('A');
 
@@ -13,11 +12,7 @@ function thinPath(points) {
 
 async function openTracing(page, activityId = 'tulis.vowels.glyph-a', profileOptions = {}) {
   await accelerateNarration(page);
-  const activityIds = getUnits('tulis').flatMap((unit) => unit.activityIds);
-  const progress = createProgress(activityIds.slice(0, activityIds.indexOf(activityId)));
-  const driver = await openActivity(page, activityId, { progress, ...profileOptions });
-  await driver.skipDemonstration();
-  await driver.waitForRound(0);
+  const driver = await openTulisActivity(page, activityId, profileOptions);
   const getPagePath = (points) => driver.getPagePath(0, { points: thinPath(points) });
   const drawStroke = (points) => driver.touchscreen.followPath(getPagePath(points));
   return { ...driver, getPagePath, drawStroke };

@@ -137,6 +137,16 @@ test('a line that runs far past its end is an overshoot, but a circle may overla
   expect(checkStroke(circle, [...circle, ...sliceStroke(circle, 0, 0.15)]).passed).toBe(true);
 });
 
+test.each([...'adgq'])('the bowl of %s may be drawn as a full circle', (glyphId) => {
+  const [bowl] = getStrokePoints(glyphId);
+  expect(checkStroke(bowl, [...bowl, ...bowl.slice(0, 3)]).passed).toBe(true);
+});
+
+test.each([...'cCG'])('%s may not be closed into a ring', (glyphId) => {
+  const [stroke] = getStrokePoints(glyphId);
+  expect(checkStroke(stroke, [...stroke, stroke[0]]).passed).toBe(false);
+});
+
 test('a straight stroke of two or four events passes, also with repeated points', () => {
   const [start, end] = VERTICAL_LINE;
   expect(checkStroke(VERTICAL_LINE, [start, end]).passed).toBe(true);

@@ -62,9 +62,10 @@ function sanitizePoints(points: Polyline): Point[] {
 /** Continues the template past its end: around a closed shape again, or else straight on. */
 function createOvershootSamples(samples: Polyline): Point[] {
   const end = getEndPoint(samples);
-  if (getDistance(getElement(samples, 0), end) < SAMPLE_SPACING) {
-    return samples.slice(1, samples.length * CLOSED_OVERSHOOT_RATIO);
-  }
+  const gap = resamplePolyline([end, getElement(samples, 0)], SAMPLE_SPACING).slice(1);
+  const overlap = samples.slice(1, samples.length * CLOSED_OVERSHOOT_RATIO);
+  // The bowl of an a counts as closed too, because many children draw it as a full circle.
+  if (gap.length <= samples.length * CLOSED_OVERSHOOT_RATIO) return [...gap, ...overlap];
   const previous = getElement(samples, samples.length - 2);
   const overshootEnd = interpolatePoint(end, previous, -samples.length * OPEN_OVERSHOOT_RATIO);
   return resamplePolyline([end, overshootEnd], SAMPLE_SPACING).slice(1);

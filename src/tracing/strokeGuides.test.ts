@@ -28,3 +28,11 @@ test.each([
     expect(shaft.at(-1)[1]).toBeGreaterThan(shaft[0][1]);
   },
 );
+
+test.each([...'bhnpr'])('only a downward arrow lies left of the stem of %s', (glyphId) => {
+  const strokes = getStrokePoints(glyphId);
+  const stemArrows = createStrokeArrows(strokes[0], strokes, false).filter(({ shaft }) =>
+    shaft.every(([x]) => x < strokes[0][0][0] - 0.05),
+  );
+  expect(stemArrows.map(({ shaft }) => Math.sign(shaft.at(-1)[1] - shaft[0][1]))).toEqual([1]);
+});

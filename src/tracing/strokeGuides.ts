@@ -48,6 +48,12 @@ function splitAtCorners(stroke: Polyline): Polyline[] {
   return legs;
 }
 
+/** Drops the start of a leg that runs back along the previous one, where arrows would meet head-on. */
+function trimRetrace(samples: Polyline, previousLeg: Polyline): Polyline {
+  const index = samples.findIndex((point) => !isNearVertex(previousLeg, point, SAMPLE_SPACING / 3));
+  return samples.slice(Math.max(0, index - 1));
+}
+
 /** `samples` moved to either side; first to the side away from the hand, which rests below. */
 function createShafts(samples: Polyline, isLeftHanded: boolean): Polyline[] {
   const normal = getAngle(getElement(samples, 0), getEndPoint(samples)) + Math.PI / 2;
@@ -95,7 +101,9 @@ export function createStrokeArrows(
     return shafts;
   }
 
-  const legs = splitAtCorners(stroke).map((leg) => resamplePolyline(leg, SAMPLE_SPACING));
+  const legs = splitAtCorners(stroke).map((leg, index, allLegs) =>
+    trimRetrace(resamplePolyline(leg, SAMPLE_SPACING), allLegs[index - 1] ?? []),
+  );
   const shafts = legs.flatMap((samples) => {
     const preferredShafts = fitShafts(samples, 0);
     return preferredShafts.length > 0 ? preferredShafts : fitShafts(samples, 1);

@@ -23,7 +23,7 @@ export interface TextTraceItem extends StrokeItem {
 }
 
 /** A pre-writing pattern inside a picture. */
-export interface PatternTraceItem extends StrokeItem {
+interface PatternTraceItem extends StrokeItem {
   variant: 'pattern';
   patternId: PatternId;
   /** Spans `getSceneRect(patternId)`. */
@@ -39,7 +39,7 @@ export interface Terrain {
   inkColor: string;
 }
 
-export interface RouteEndpoints {
+interface RouteEndpoints {
   character: PictureVisual;
   goal: PictureVisual;
 }

@@ -1,4 +1,5 @@
 import { PositionedVisual } from '@/components/visuals/VisualView';
+import { CONTENT_COLORS } from '@/data/colors';
 import { insetRect, splitLeftRight, splitTopBottom } from '@/geometry/rect';
 import { colors, spacing } from '@/theme/tokens';
 import { createHandwriting } from '@/tracing/handwriting';
@@ -22,7 +23,7 @@ export function WordBanner({ item, glyphIndex, rect }: WordBannerProps) {
       : splitTopBottom(innerRect, innerRect.height * 0.55, spacing.small);
   const handwriting = createHandwriting(item.text, (index) => {
     if (index === glyphIndex) return { color: colors.text, highlightColor: colors.star };
-    return { color: index < glyphIndex ? getInkColor(item, index) : colors.borderStrong };
+    return { color: index < glyphIndex ? getInkColor(item, index) : CONTENT_COLORS.gray.edge };
   });
   return (
     <>

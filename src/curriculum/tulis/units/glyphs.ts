@@ -1,4 +1,5 @@
-import { createText } from '../../shared/visuals';
+import { subjectPalettes } from '@/theme/tokens';
+import { createComposition, createLayer, createPicture, createText } from '../../shared/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import { buildDigitTrace, buildLetterTrace } from '../builders/glyphs';
 
@@ -6,7 +7,13 @@ import { buildDigitTrace, buildLetterTrace } from '../builders/glyphs';
 function defineGlyphActivities(glyphs: string): Pick<UnitDefinition, 'thumbnail' | 'activities'> {
   const buildActivity = /\d/.test(glyphs) ? buildDigitTrace : buildLetterTrace;
   return {
-    thumbnail: createText(glyphs.slice(0, 2)),
+    thumbnail: createComposition(100, 100, [
+      createLayer(
+        { ...createText(glyphs.charAt(0)), color: subjectPalettes.tulis.base },
+        [0, 0, 80, 100],
+      ),
+      createLayer({ ...createPicture('pensil'), isMirrored: true }, [62, 42, 38, 38]),
+    ]),
     activities: Object.fromEntries(
       // The prefix keeps digits in this order: an object sorts integer keys.
       [...glyphs].map((glyph) => [`glyph-${glyph.toLowerCase()}`, () => buildActivity(glyph)]),
