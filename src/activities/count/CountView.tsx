@@ -14,6 +14,8 @@ import { ChoiceOptions } from '../choice/ChoiceOptions';
 import { getObjectGroups, getRunningTotals, type CountModel } from './countDefinition';
 import { getObjectId, isAllCounted } from './countLayout';
 
+const VISUAL_FRACTION = 0.84;
+
 export function CountView(props: ActivityViewProps<CountModel>) {
   const { item, state, layout, status, onAction } = props;
   const { gesture } = useBoardGesture(layout.targets, {
@@ -34,7 +36,6 @@ export function CountView(props: ActivityViewProps<CountModel>) {
       </Panel>
       {layout.objectRects.map((rect, index) => {
         const total = totals[state.countedIndexes.indexOf(index)];
-        const visualSize = rect.width * 0.84;
         return (
           <TargetView
             key={index}
@@ -46,8 +47,8 @@ export function CountView(props: ActivityViewProps<CountModel>) {
             {total !== undefined && <View style={styles.halo} />}
             <VisualView
               visual={getElement(objectGroups, index).member}
-              width={visualSize}
-              height={visualSize}
+              width={rect.width * VISUAL_FRACTION}
+              height={rect.height * VISUAL_FRACTION}
             />
             {total !== undefined && <TotalMarker total={total} objectSize={rect.width} />}
           </TargetView>

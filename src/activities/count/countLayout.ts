@@ -77,7 +77,12 @@ function layOutGroupRows(item: CountItem, bounds: Rect, maxSize: number): Rect[]
     bounds.height / rowLengths.length,
   );
   const rows = rowLengths.map((length) => Array<number>(length).fill(size));
-  return layOutRows(rows, size, bounds, 0);
+  const height = Math.min(
+    size / (item.objectAspectRatio ?? 1),
+    bounds.height / rowLengths.length,
+    maxSize,
+  );
+  return layOutRows(rows, height, bounds, 0);
 }
 
 export function layOutCountStage(item: CountItem, state: CountState, stageSize: Size): CountLayout {

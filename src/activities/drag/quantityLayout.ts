@@ -7,7 +7,7 @@ import type { StageLayout, Target } from '../activityDefinition';
 import { getStageScale, splitStage } from '../board/stageRegions';
 
 export const SUBMIT_ID = 'drag-submit';
-/** A single supply fills rows of five, like a ten-frame. */
+/** A single supply of whole fives fills rows like a ten-frame; any other fills two rows. */
 const ROW_LENGTH = 5;
 
 interface SupplyLayout {
@@ -35,7 +35,8 @@ export function getSectionId(supplyIndex: number): string {
 }
 
 function layOutSectionCells(tileCount: number, bounds: Rect, isOnlySection: boolean): Rect[] {
-  const columnCount = isOnlySection ? ROW_LENGTH : Math.ceil(tileCount / 2);
+  const columnCount =
+    isOnlySection && tileCount % ROW_LENGTH === 0 ? ROW_LENGTH : Math.ceil(tileCount / 2);
   const rowCount = Math.ceil(tileCount / columnCount);
   const width = Math.min(bounds.width / columnCount, (1.3 * bounds.height) / rowCount);
   const height = Math.min(bounds.height / rowCount, isOnlySection ? width * 1.15 : Infinity);

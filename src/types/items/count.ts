@@ -15,6 +15,8 @@ export interface CountItem extends Item {
   groups: readonly CountGroup[];
   /** `rows` starts each group on a new row of at most five. */
   arrangement: 'rows' | 'scattered';
+  /** Width ÷ height of the objects in `rows`; 1 by default. */
+  objectAspectRatio?: number;
   backgroundKey?: PictureKey;
   /** One clip per tap, spoken instead of the running total. */
   tapClips?: readonly Clip[];

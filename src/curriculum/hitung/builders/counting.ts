@@ -1,28 +1,34 @@
-import { createLineClip, createNumberClip } from '@/data/narration/clips';
+import { createLineClip } from '@/data/narration/clips';
 import { spellNumber } from '@/data/numberWords';
-import type { PictureKey } from '@/data/pictureKeys.generated';
 import type { ActivityContent } from '@/types/activity';
 import type { ChoiceItem } from '@/types/items/choice';
 import type { CountItem } from '@/types/items/count';
 import type { Card, Slide } from '@/types/items/item';
-import type { Clip } from '@/types/narration';
+import type { Clip, Utterance } from '@/types/narration';
 import type { Visual } from '@/types/visual';
-import { createRange, getElement } from '@/utils/array';
+import { getElement } from '@/utils/array';
 import type { Random } from '@/utils/random';
-import { createNumberCard } from '../../shared/cards';
-import { pickDistractors } from '../../shared/sampling';
-import { createComposition, createLayer, createText } from '../../shared/visuals';
+import { createStillGroup } from '../../shared/math/changingGroups';
+import { createNumeral } from '../../shared/math/parts';
+import { createComposition, createLayer } from '../../shared/visuals';
+import { createQuantitySpeech, type Countable } from './countables';
+import { createNumberOptions, type CardFactory, type NumberRange } from './numberCards';
+import { composeSpeech, createSlide } from './speech';
 
-export interface Countable {
-  noun: string;
-  classifier: 'ekor' | 'buah';
-  visual: Visual;
-  backgroundKey: PictureKey;
-}
-
+/** One clip, for the first units; later ones compose the sentence from shared clips. */
 export function createTotalClip({ noun, classifier }: Countable, count: number): Clip {
   const quantity = count === 1 ? `se${classifier}` : `${spellNumber(count)} ${classifier}`;
   return createLineClip(`Ada ${quantity} ${noun}.`);
+}
+
+export function createCountPrompt({ noun }: Countable): Utterance {
+  return composeSpeech(`Ayo hitung ${noun}!`, 'Sentuh satu per satu.');
+}
+
+function createTotalSpeech(countable: Countable, count: number): Utterance {
+  return count <= 5
+    ? [createTotalClip(countable, count)]
+    : composeSpeech('Ada', createQuantitySpeech(countable, count));
 }
 
 export function createCountItem(
@@ -32,47 +38,37 @@ export function createCountItem(
 ): CountItem {
   return {
     topic: String(count),
-    prompt: [
-      createLineClip(`Ayo hitung ${countable.noun}!`),
-      createLineClip('Sentuh satu per satu.'),
-    ],
-    explanation: [createTotalClip(countable, count)],
-    groups: [{ member: countable.visual, count }],
+    prompt: createCountPrompt(countable),
+    explanation: createTotalSpeech(countable, count),
+    groups: [{ member: countable.member, count }],
     backgroundKey: countable.backgroundKey,
     arrangement,
   };
 }
 
-/** "How many?", with three options from 1 to `maxCount`. */
+/** "How many?", with three options from `optionRange`. */
 export function createTotalQuestion(
   count: number,
-  maxCount: number,
+  optionRange: NumberRange,
   random: Random,
-  createCard: (value: number) => Card = createNumberCard,
+  createCard?: CardFactory,
 ): ChoiceItem {
-  const distractorCounts = pickDistractors(createRange(1, maxCount), count, 2, random);
   return {
-    prompt: [createLineClip('Ada berapa semuanya?')],
-    answer: createCard(count),
-    distractors: distractorCounts.map((value) => createCard(value)),
+    prompt: composeSpeech('Ada berapa semuanya?'),
+    ...createNumberOptions(count, optionRange, random, createCard),
   };
 }
 
 export function createNumeralSlide(countable: Countable, count: number): Slide {
-  return {
-    visual: createComposition(100, 100, [
-      createLayer(createText(String(count)), [0, 0, 100, 52]),
-      createLayer(
-        { kind: 'group', member: countable.visual, count, capacity: 5 },
-        [0, 50, 100, 50],
-      ),
-    ]),
-    speech: [
-      createLineClip('Ini angka'),
-      createNumberClip(count),
-      createTotalClip(countable, count),
-    ],
-  };
+  const group: Visual =
+    count <= 5
+      ? { kind: 'group', member: countable.member, count, capacity: 5 }
+      : createStillGroup(count, { ...countable, capacity: 10 });
+  const visual = createComposition(100, 106, [
+    createLayer(createNumeral(count), [0, 0, 100, 50]),
+    createLayer(group, [0, 50, 100, 56]),
+  ]);
+  return createSlide(visual, 'Ini angka', count, createTotalSpeech(countable, count));
 }
 
 interface OneEachOptions {

@@ -1,28 +1,33 @@
-import { createLineClip, createNumberClip } from '@/data/narration/clips';
+import { createLineClip } from '@/data/narration/clips';
 import { spellNumber } from '@/data/numberWords';
 import type { ActivityContent } from '@/types/activity';
-import type { Card } from '@/types/items/item';
+import type { ChoiceItem } from '@/types/items/choice';
+import type { RowDragItem } from '@/types/items/drag';
+import type { Utterance } from '@/types/narration';
 import type { Visual } from '@/types/visual';
-import { getElement } from '@/utils/array';
-import { shuffleElements, type Random } from '@/utils/random';
-import { createNumberCard, createQuantityCard } from '../../shared/cards';
-import { createWindows, pickDistractors } from '../../shared/sampling';
-import { createComposition, createLayer, createPicture, createText } from '../../shared/visuals';
-
-const FINGER_PICTURES = ['fingers_1', 'fingers_2', 'fingers_3', 'fingers_4', 'fingers_5'] as const;
-
-export function createFingerCard(count: number): Card {
-  return createNumberCard(count, createPicture(getElement(FINGER_PICTURES, count - 1)));
-}
+import { createRange, getElement } from '@/utils/array';
+import type { Random } from '@/utils/random';
+import { addCaption, createNumeral } from '../../shared/math/parts';
+import { pickDistractors } from '../../shared/sampling';
+import { createTotalQuestion } from './counting';
+import {
+  createFingerCard,
+  createFingers,
+  createNumberOptions,
+  createNumeralCard,
+  createSilentCard,
+  type NumberRange,
+} from './numberCards';
+import { composeSpeech } from './speech';
 
 export function buildFingerChoice(random: Random): ActivityContent {
-  const cards = FINGER_PICTURES.map((_, index) => ({
-    ...createFingerCard(index + 1),
-    speech: [createLineClip(`${spellNumber(index + 1)} jari`)],
+  const cards = createRange(1, 5).map((count) => ({
+    ...createFingerCard(count),
+    speech: [createLineClip(`${spellNumber(count)} jari`)],
   }));
   return {
     type: 'choice',
-    thumbnail: createFingerCard(3).visual,
+    thumbnail: createFingers(3),
     introduction: cards.map(({ visual, speech }) => ({ visual, speech })),
     items: cards.map((answer) => ({
       prompt: [createLineClip('Sentuh gambar'), ...answer.speech],
@@ -32,41 +37,83 @@ export function buildFingerChoice(random: Random): ActivityContent {
   };
 }
 
+export function createSpokenNumeralItem(value: number, otherValues: readonly number[]): ChoiceItem {
+  return {
+    prompt: composeSpeech('Sentuh angka', value),
+    answer: createNumeralCard(value),
+    distractors: otherValues.map(createNumeralCard),
+  };
+}
+
 export function buildSpokenNumeralChoice(
   values: readonly number[],
   random: Random,
 ): ActivityContent {
   return {
     type: 'choice',
-    thumbnail: createText(String(Math.max(...values))),
+    thumbnail: createNumeral(Math.max(...values)),
+    items: values.map((value) =>
+      createSpokenNumeralItem(value, pickDistractors(values, value, 2, random)),
+    ),
+  };
+}
+
+/** One way to picture the numbers in `values`. */
+export interface Representation {
+  values: readonly number[];
+  /** The range from which distractors come. */
+  optionRange: NumberRange;
+  createVisual: (value: number) => Visual;
+  createExplanation?: (value: number) => Utterance;
+}
+
+/** Picture → numeral. */
+export function buildHowMany(
+  representation: Representation,
+  random: Random,
+): ActivityContent<'choice'> {
+  const { values, optionRange, createVisual, createExplanation } = representation;
+  return {
+    type: 'choice',
+    thumbnail: createVisual(getElement(values, 1)),
     items: values.map((value) => ({
-      prompt: [createLineClip('Sentuh angka'), createNumberClip(value)],
-      answer: createNumberCard(value),
-      distractors: pickDistractors(values, value, 2, random).map((other) =>
-        createNumberCard(other),
+      ...createTotalQuestion(value, optionRange, random),
+      stimulus: createVisual(value),
+      explanation: createExplanation?.(value),
+    })),
+  };
+}
+
+/** Spoken number → picture. */
+export function buildPictureChoice(
+  representation: Representation,
+  random: Random,
+): ActivityContent<'choice'> {
+  const { values, optionRange, createVisual, createExplanation } = representation;
+  const sampleValue = getElement(values, 2);
+  return {
+    type: 'choice',
+    thumbnail: addCaption(createVisual(sampleValue), createNumeral(sampleValue), 44),
+    items: values.map((value) => ({
+      prompt: composeSpeech('Sentuh gambar yang isinya', value),
+      explanation: createExplanation?.(value),
+      ...createNumberOptions(value, optionRange, random, (option) =>
+        createSilentCard(option, createVisual(option)),
       ),
     })),
   };
 }
 
-export function buildQuantityMatch(
-  values: readonly number[],
-  members: readonly Visual[],
-  random: Random,
-): ActivityContent {
-  const capacity = Math.max(...values);
+/** Writes a two-digit number with digit tiles, among which `spareDigit` is not needed. */
+export function createDigitItem(value: number, stimulus: Visual, spareDigit: number): RowDragItem {
+  const digits = [Math.floor(value / 10), value % 10];
   return {
-    type: 'match',
-    thumbnail: createComposition(100, 100, [
-      createLayer(createQuantityCard(getElement(members, 0), 2, 2).visual, [0, 0, 50, 100]),
-      createLayer(createText('2'), [54, 0, 46, 100]),
-    ]),
-    items: createWindows(shuffleElements(values, random), 3).map((counts, itemIndex) => ({
-      prompt: [createLineClip('Hitung bendanya. Tarik garis ke angka yang cocok.')],
-      pairs: counts.map((count) => ({
-        left: createQuantityCard(getElement(members, itemIndex % members.length), count, capacity),
-        right: createNumberCard(count),
-      })),
-    })),
+    variant: 'row',
+    prompt: composeSpeech('Susun angkanya menjadi', value),
+    explanation: composeSpeech('Ada', value),
+    stimulus,
+    tiles: [...digits, spareDigit].map(createNumeralCard),
+    cells: [null, null],
+    solutions: [digits.map(String)],
   };
 }

@@ -1,28 +1,22 @@
 import type { ActivityContent } from '@/types/activity';
-import { createRange } from '@/utils/array';
+import { createRange, getElement } from '@/utils/array';
 import type { Random } from '@/utils/random';
 import { createQuantityCard, getWordPicture } from '../../shared/cards';
 import { createPicture } from '../../shared/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
+import { getCountable } from '../builders/countables';
 import {
   createCountItem,
   createNumeralSlide,
   createTotalClip,
   createTotalQuestion,
-  type Countable,
 } from '../builders/counting';
-import {
-  buildFingerChoice,
-  buildQuantityMatch,
-  buildSpokenNumeralChoice,
-} from '../builders/numerals';
+import { buildMatch, MATCH_PROMPTS } from '../builders/matching';
+import { createNumeralCard } from '../builders/numberCards';
+import { buildFingerChoice, buildSpokenNumeralChoice } from '../builders/numerals';
 
 const COUNTS = [1, 2, 3, 4, 5];
 const FRUITS = ['apel', 'jeruk', 'mangga'];
-
-function createFruit(noun: string): Countable {
-  return { noun, classifier: 'buah', visual: getWordPicture(noun), backgroundKey: 'field_mat' };
-}
 
 /** Introduces `newNumerals`, then counts up to the largest of them. */
 function buildFruitCount(noun: string, newNumerals: number[], random: Random): ActivityContent {
@@ -30,11 +24,11 @@ function buildFruitCount(noun: string, newNumerals: number[], random: Random): A
   return {
     type: 'count',
     thumbnail: createQuantityCard(getWordPicture(noun), maxCount, maxCount).visual,
-    introduction: newNumerals.map((count) => createNumeralSlide(createFruit(noun), count)),
+    introduction: newNumerals.map((count) => createNumeralSlide(getCountable(noun), count)),
     items: FRUITS.flatMap((fruit) =>
       createRange(maxCount - 3, maxCount).map((count) => ({
-        ...createCountItem(createFruit(fruit), count, fruit === noun ? 'rows' : 'scattered'),
-        question: createTotalQuestion(count, maxCount, random),
+        ...createCountItem(getCountable(fruit), count, fruit === noun ? 'rows' : 'scattered'),
+        question: createTotalQuestion(count, [1, maxCount], random),
       })),
     ),
   };
@@ -53,15 +47,22 @@ export const UP_TO_FIVE: UnitDefinition = {
     five: (random) => buildFruitCount('jeruk', [4, 5], random),
     fingers: buildFingerChoice,
     numerals: (random) => buildSpokenNumeralChoice(COUNTS, random),
-    match: (random) => buildQuantityMatch(COUNTS, FRUITS.map(getWordPicture), random),
+    match: (random) =>
+      buildMatch(MATCH_PROMPTS.numeral, COUNTS, random, (count, itemIndex) => ({
+        left: createQuantityCard(
+          getWordPicture(getElement(FRUITS, itemIndex % FRUITS.length)),
+          count,
+          5,
+        ),
+        right: createNumeralCard(count),
+      })),
     review: (random) => ({
       type: 'choice',
       thumbnail: createQuantityCard(getWordPicture('mangga'), 3, 3).visual,
-      items: FRUITS.map(createFruit).flatMap((fruit) =>
+      items: FRUITS.map(getCountable).flatMap((fruit) =>
         COUNTS.map((count) => ({
-          ...createTotalQuestion(count, 5, random),
-          topic: String(count),
-          stimulus: createQuantityCard(fruit.visual, count, 5).visual,
+          ...createTotalQuestion(count, [1, 5], random),
+          stimulus: createQuantityCard(fruit.member, count, 5).visual,
           explanation: [createTotalClip(fruit, count)],
         })),
       ),

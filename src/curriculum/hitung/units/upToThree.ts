@@ -4,28 +4,20 @@ import type { Card } from '@/types/items/item';
 import { createNamedCard, createPictureCard, getWordPicture } from '../../shared/cards';
 import { createPicture } from '../../shared/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
-import {
-  buildGiveOneEach,
-  createCountItem,
-  createTotalQuestion,
-  type Countable,
-} from '../builders/counting';
-import { createFingerCard } from '../builders/numerals';
+import { getCountable, type Countable } from '../builders/countables';
+import { buildGiveOneEach, createCountItem, createTotalQuestion } from '../builders/counting';
+import { createFingerCard } from '../builders/numberCards';
 
 const COUNTS = [1, 2, 3];
 const RECEIVER_COUNTS = [2, 3, 1, 2, 3];
 const CHILD_FACES = ['child_face_1', 'child_face_2', 'child_face_3'] as const;
 
-function createAnimal(noun: string, backgroundKey: PictureKey): Countable {
-  return { noun, classifier: 'ekor', visual: getWordPicture(noun), backgroundKey };
-}
-
 /** One, two and three in a row, then two and three of a second look, scattered. */
 function buildFirstCount(animal: Countable, secondPictureKey: PictureKey): ActivityContent {
-  const secondAnimal = { ...animal, visual: createPicture(secondPictureKey) };
+  const secondAnimal = { ...animal, member: createPicture(secondPictureKey) };
   return {
     type: 'count',
-    thumbnail: animal.visual,
+    thumbnail: animal.member,
     isOrdered: true,
     items: [
       ...COUNTS.map((count) => createCountItem(animal, count, 'rows')),
@@ -43,8 +35,8 @@ export const UP_TO_THREE: UnitDefinition = {
   homeIdea:
     'Sebelum makan, minta anak meletakkan satu sendok di setiap piring sambil menghitung: satu, dua, tiga.',
   activities: {
-    chickens: () => buildFirstCount(createAnimal('ayam', 'field_grass'), 'chick'),
-    fish: () => buildFirstCount(createAnimal('ikan', 'field_water'), 'tropical_fish'),
+    chickens: () => buildFirstCount(getCountable('ayam'), 'chick'),
+    fish: () => buildFirstCount(getCountable('ikan'), 'tropical_fish'),
     carrots: () =>
       buildGiveOneEach({
         gift: createPictureCard('wortel'),
@@ -67,23 +59,17 @@ export const UP_TO_THREE: UnitDefinition = {
       type: 'count',
       thumbnail: getWordPicture('kupu-kupu'),
       items: ['kupu-kupu', 'lebah', 'kucing'].flatMap((noun) =>
-        COUNTS.map((count) =>
-          createCountItem(createAnimal(noun, 'field_grass'), count, 'scattered'),
-        ),
+        COUNTS.map((count) => createCountItem(getCountable(noun), count, 'scattered')),
       ),
     }),
     review: (random) => ({
       type: 'count',
       thumbnail: createFingerCard(3).visual,
-      items: [
-        createAnimal('ayam', 'field_grass'),
-        createAnimal('ikan', 'field_water'),
-        createAnimal('kucing', 'field_grass'),
-      ].flatMap((animal) =>
+      items: ['ayam', 'ikan', 'kucing'].map(getCountable).flatMap((animal) =>
         COUNTS.map((count) => ({
           ...createCountItem(animal, count, 'scattered'),
           question: {
-            ...createTotalQuestion(count, 3, random, createFingerCard),
+            ...createTotalQuestion(count, [1, 3], random, createFingerCard),
             speaksOptions: true,
           },
         })),

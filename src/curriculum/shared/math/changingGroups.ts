@@ -32,8 +32,21 @@ function layOutMembers(count: number, { capacity = count }: GroupSetting): Rect[
   const columnCount = capacity <= 6 ? 3 : 5;
   const rowCount = Math.max(1, Math.ceil(capacity / columnCount));
   const size = Math.min(MEMBER_BOUNDS.width / columnCount, MEMBER_BOUNDS.height / rowCount) - 4;
-  const grid = { columnCount, cellSize: { width: size, height: size }, gap: 4 };
+  const grid = {
+    columnCount: count === 4 && capacity <= 6 ? 2 : columnCount,
+    cellSize: { width: size, height: size },
+    gap: 4,
+  };
   return layOutCells(count, grid, MEMBER_BOUNDS);
+}
+
+/** A still, leaving or crossed-out group without its ground, so that the members fill a card. */
+export function cropToMembers({ layers }: CompositionVisual, capacity: 6 | 10): CompositionVisual {
+  const [x, y] = capacity === 6 ? [46, 14] : [14, 32];
+  const members = createComposition(WIDTH, HEIGHT, layers.slice(1));
+  return createComposition(WIDTH - 2 * x, HEIGHT - 2 * y, [
+    createLayer(members, [-x, -y, WIDTH, HEIGHT]),
+  ]);
 }
 
 export function createStillGroup(count: number, setting: GroupSetting): CompositionVisual {

@@ -10,15 +10,15 @@ export const STICK = createPicture('math_stick');
 
 const STICK_LENGTH = 80;
 const ROW_STRIDE = 86;
-const BUNDLE_STRIDE = 42;
+const BUNDLE_STRIDE = 47;
 const STICK_STRIDE = 15;
 /** Separates the tens from the ones, and five ones from the rest. */
 const GROUP_GAP = 8;
 
 /** `value` as bundles of ten, then single sticks. An equal `maxValue` gives an equal stick size. */
-export function createSticks(value: number, maxValue: 20 | 50 | 100): CompositionVisual {
+export function createSticks(value: number, maxValue: 15 | 20 | 50 | 100): CompositionVisual {
   if (value > maxValue) throw new RangeError(`value ${value} exceeds maxValue ${maxValue}`);
-  const rowCount = maxValue === 20 ? 1 : 2;
+  const rowCount = maxValue <= 20 ? 1 : 2;
   const bundleColumnCount = Math.ceil(maxValue / 10 / rowCount);
   const stickColumnCount = 10 / rowCount;
   const getStickX = (column: number) => column * STICK_STRIDE + (column >= 5 ? GROUP_GAP : 0);
@@ -29,7 +29,7 @@ export function createSticks(value: number, maxValue: 20 | 50 | 100): Compositio
 
   const [bundleCount, stickCount] = [Math.floor(value / 10), value % 10];
   const hasSecondRow = bundleCount > bundleColumnCount || stickCount > stickColumnCount;
-  const width = getWidth(maxValue - 1);
+  const width = Math.max(getWidth(maxValue - 1), getWidth(maxValue));
   const left = (width - getWidth(value)) / 2;
   const top = hasSecondRow ? 0 : ((rowCount - 1) * ROW_STRIDE) / 2;
   return createComposition(width, (rowCount - 1) * ROW_STRIDE + STICK_LENGTH, [

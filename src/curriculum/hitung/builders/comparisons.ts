@@ -1,0 +1,80 @@
+import { palettes } from '@/theme/tokens';
+import type { ChoiceItem } from '@/types/items/choice';
+import type { Utterance } from '@/types/narration';
+import type { CompositionVisual, Visual } from '@/types/visual';
+import { createRange } from '@/utils/array';
+import { createNumeral } from '../../shared/math/parts';
+import { createComposition, createLayer, createPicture } from '../../shared/visuals';
+import type { CardFactory } from './numberCards';
+import { composeSpeech } from './speech';
+
+/** Asks for the largest of `values` or, unless `isMaximum`, the smallest. */
+export function createExtremeOptions(
+  values: readonly number[],
+  isMaximum: boolean,
+  createCard: CardFactory,
+): Pick<ChoiceItem, 'topic' | 'answer' | 'distractors'> {
+  const extreme = isMaximum ? Math.max(...values) : Math.min(...values);
+  return {
+    topic: isMaximum ? 'maximum' : 'minimum',
+    answer: createCard(extreme),
+    distractors: values.filter((value) => value !== extreme).map((value) => createCard(value)),
+  };
+}
+
+/** "Lima lebih banyak daripada tiga." */
+export function createComparisonSpeech(
+  values: readonly number[],
+  adjective: 'banyak' | 'sedikit' | 'besar' | 'kecil',
+): Utterance {
+  const [min, max] = [Math.min(...values), Math.max(...values)];
+  const relation = `lebih ${adjective} daripada`;
+  return adjective === 'banyak' || adjective === 'besar'
+    ? composeSpeech(max, relation, min)
+    : composeSpeech(min, relation, max);
+}
+
+/** Two rows of up to five, with a line between the members of each pair. */
+export function createPairedRows(
+  topMember: Visual,
+  topCount: number,
+  bottomMember: Visual,
+  bottomCount: number,
+): CompositionVisual {
+  const width = 62 * Math.max(topCount, bottomCount);
+  const createRowLayers = (member: Visual, count: number, y: number) =>
+    createRange(0, count - 1).map((index) => createLayer(member, [index * 62 + 2, y, 58, 58]));
+  const d = createRange(1, Math.min(topCount, bottomCount))
+    .map((position) => `M${position * 62 - 31} 65v22`)
+    .join('');
+  const paths = [{ d, stroke: palettes.success.base, strokeWidth: 5 }];
+  return createComposition(width, 152, [
+    createLayer({ kind: 'drawing', width, height: 152, paths }, [0, 0, width, 152]),
+    ...createRowLayers(topMember, topCount, 0),
+    ...createRowLayers(bottomMember, bottomCount, 94),
+  ]);
+}
+
+function createBlock(index: number): Visual {
+  return createPicture(index < 5 ? 'math_block_red' : 'math_block_blue');
+}
+
+/** The numeral and a bar of up to ten blocks; the bars of stacked cards start at one edge. */
+export function createBlockBar(count: number): CompositionVisual {
+  return createComposition(340, 90, [
+    createLayer(createNumeral(count), [0, 13, 64, 64]),
+    ...createRange(0, count - 1).map((index) =>
+      createLayer(createBlock(index), [68 + index * 27, 31, 28, 28]),
+    ),
+  ]);
+}
+
+/** A tower of up to five blocks above its numeral. */
+export function createBlockTower(count: number): CompositionVisual {
+  return createComposition(60, 196, [
+    ...createRange(0, count - 1).map((index) =>
+      createLayer(createBlock(index), [15, 116 - index * 29, 30, 30]),
+    ),
+    createLayer(createNumeral(count), [0, 146, 60, 50]),
+  ]);
+}

@@ -1,0 +1,40 @@
+import { getAspectRatio } from '@/geometry/visualSize';
+import { palettes } from '@/theme/tokens';
+import type { ActivityContent } from '@/types/activity';
+import type { MatchPair } from '@/types/items/match';
+import type { Utterance } from '@/types/narration';
+import { getElement } from '@/utils/array';
+import { shuffleElements, type Random } from '@/utils/random';
+import { createWindows } from '../../shared/sampling';
+import { createComposition, createLayer } from '../../shared/visuals';
+import { composeSpeech } from './speech';
+
+export const MATCH_PROMPTS = {
+  numeral: 'Hitung bendanya. Tarik garis ke angka yang cocok.',
+  equal: 'Tarik garis ke gambar yang sama banyak.',
+  result: 'Berapa hasilnya? Tarik garis ke angka yang cocok.',
+};
+
+/** Three pairs per item, in which all of `values` occur equally often. */
+export function buildMatch<Value>(
+  prompt: string | Utterance,
+  values: readonly Value[],
+  random: Random,
+  createPair: (value: Value, itemIndex: number) => MatchPair,
+): ActivityContent<'match'> {
+  const { left, right } = createPair(getElement(values, 1), 0);
+  const paths = [{ d: 'M28 58Q28 78 48 78', stroke: palettes.success.base, strokeWidth: 5 }];
+  return {
+    type: 'match',
+    thumbnail: createComposition(100, 100, [
+      createLayer({ kind: 'drawing', width: 100, height: 100, paths }, [0, 0, 100, 100]),
+      createLayer(left.visual, [0, 0, Math.min(100, 54 * getAspectRatio(left.visual)), 54]),
+      createLayer(right.visual, [52, 54, 48, 46]),
+    ]),
+    itemCount: Math.min(values.length, 5),
+    items: createWindows(shuffleElements(values, random), 3).map((itemValues, itemIndex) => ({
+      prompt: composeSpeech(prompt),
+      pairs: itemValues.map((value) => createPair(value, itemIndex)),
+    })),
+  };
+}

@@ -1,0 +1,186 @@
+import { CONTENT_COLORS } from '@/data/colors';
+import type { ChoiceItem } from '@/types/items/choice';
+import type { GroupsDragItem } from '@/types/items/drag';
+import type { Card } from '@/types/items/item';
+import type { Visual } from '@/types/visual';
+import { createRange } from '@/utils/array';
+import { shuffleElements, type Random } from '@/utils/random';
+import { createNumberCard, getWordPicture } from '../../shared/cards';
+import { createDotPattern } from '../../shared/math/dotPatterns';
+import { createEquation } from '../../shared/math/equations';
+import { createNumberLine } from '../../shared/math/numberLines';
+import { addCaption, createNumeral } from '../../shared/math/parts';
+import { createComposition, createLayer, createPicture } from '../../shared/visuals';
+import type { UnitDefinition } from '../../unitDefinition';
+import type { Parts } from '../builders/bonds';
+import {
+  createBlockBar,
+  createComparisonSpeech,
+  createExtremeOptions,
+} from '../builders/comparisons';
+import { createBasket, createMoveThumbnail } from '../builders/containers';
+import { mapWithCountables } from '../builders/countables';
+import {
+  addNumeral,
+  createFrameNumber,
+  createNumeralCard,
+  type CardFactory,
+} from '../builders/numberCards';
+import { createSortItem } from '../builders/sorting';
+import { composeSpeech, createSlide } from '../builders/speech';
+
+const VALUE_PAIRS: readonly Parts[] = [
+  [2, 5],
+  [3, 7],
+  [6, 8],
+  [4, 5],
+  [9, 10],
+  [0, 3],
+  [6, 9],
+  [7, 8],
+];
+const VALUE_TRIPLES = [
+  [1, 4, 8],
+  [0, 5, 10],
+  [3, 6, 9],
+  [5, 6, 7],
+  [2, 9, 10],
+];
+
+function createPairItem(values: Parts, isMaximum: boolean, createCard: CardFactory): ChoiceItem {
+  const adjective = isMaximum ? 'besar' : 'kecil';
+  return {
+    ...createExtremeOptions(values, isMaximum, createCard),
+    prompt: composeSpeech(`Mana bilangan yang lebih ${adjective}?`),
+    explanation: createComparisonSpeech(values, adjective),
+  };
+}
+
+function createBarPair(topCount: number, bottomCount: number): Visual {
+  return addCaption(createBlockBar(topCount), createBlockBar(bottomCount), 27);
+}
+
+/** `pivot` with an arrow towards the smaller or the larger numbers of a number line. */
+function createSideLabel(pivot: number, isLarger: boolean): Card {
+  const d = isLarger ? 'M60 30H112M96 14L112 30L96 46' : 'M60 30H8M24 14L8 30L24 46';
+  const paths = [{ d, stroke: CONTENT_COLORS[isLarger ? 'blue' : 'red'].fill, strokeWidth: 8 }];
+  const relation = `lebih ${isLarger ? 'besar' : 'kecil'} daripada`;
+  return {
+    value: relation,
+    speech: composeSpeech(relation, pivot),
+    visual: createComposition(120, 60, [
+      createLayer({ kind: 'drawing', width: 120, height: 60, paths }, [0, 0, 120, 60]),
+      createLayer(createNumeral(pivot), [isLarger ? 0 : 64, 0, 56, 60]),
+    ]),
+  };
+}
+
+function createSideSortItem(pivot: number, random: Random): GroupsDragItem {
+  const groups = [-1, 1].map((direction) => ({
+    label: createSideLabel(pivot, direction > 0),
+    members: shuffleElements([1, 2, 3], random)
+      .slice(0, 2)
+      .map((distance) => createNumeralCard(pivot + direction * distance)),
+  }));
+  const prompt = composeSpeech(
+    'Pisahkan bilangan yang',
+    'lebih kecil daripada',
+    pivot,
+    'dan yang',
+    'lebih besar daripada',
+    pivot,
+  );
+  return {
+    ...createSortItem(prompt, groups),
+    stimulus: createNumberLine({ start: pivot - 3, end: pivot + 3, highlightedValues: [pivot] }),
+  };
+}
+
+export const NUMERAL_COMPARISON: UnitDefinition = {
+  slug: 'compare',
+  titleId: 'Membandingkan Bilangan',
+  tier: 'core',
+  skillIds: ['numeral-comparison'],
+  thumbnail: createPicture('math_balance'),
+  homeIdea:
+    'Buat kartu angka 0 sampai 10. Anda dan anak masing-masing membuka satu kartu. Bilangan siapa yang lebih besar? Buktikan dengan dua baris tutup botol.',
+  activities: {
+    larger: () => ({
+      type: 'choice',
+      thumbnail: createPicture('math_block_red'),
+      introduction: [
+        createSlide(
+          createBarPair(8, 3),
+          'Makin banyak baloknya, makin besar bilangannya.',
+          createComparisonSpeech([8, 3], 'besar'),
+        ),
+      ],
+      items: VALUE_PAIRS.map((values) =>
+        createPairItem(values, true, (value) => createNumberCard(value, createBlockBar(value))),
+      ),
+    }),
+    smaller: () => ({
+      type: 'choice',
+      thumbnail: createFrameNumber(3),
+      introduction: [createSlide(createBarPair(2, 6), createComparisonSpeech([2, 6], 'kecil'))],
+      items: VALUE_PAIRS.map((values) =>
+        createPairItem(values, false, (value) =>
+          createNumberCard(value, addNumeral(createFrameNumber(value), value)),
+        ),
+      ),
+    }),
+    'one-more': () => ({
+      type: 'drag',
+      thumbnail: createMoveThumbnail(getWordPicture('kelereng')),
+      introduction: [
+        createSlide(createBarPair(5, 4), 5, 'itu', 'satu lebih banyak daripada', 4),
+        createSlide(createBarPair(3, 4), 3, 'itu', 'satu lebih sedikit daripada', 4),
+      ],
+      items: [-1, 1].flatMap((offset) =>
+        mapWithCountables(createRange(3, 6), ['kelereng'], (value, countable) => {
+          const relation = `satu lebih ${offset > 0 ? 'banyak' : 'sedikit'} daripada`;
+          return {
+            ...createBasket(countable, value + offset),
+            prompt: composeSpeech('Ambil', relation, value),
+            explanation: composeSpeech(value + offset, 'itu', relation, value),
+            stimulus: addNumeral(createDotPattern(value, 0, countable.member), value),
+          };
+        }),
+      ),
+    }),
+    line: () => ({
+      type: 'choice',
+      thumbnail: createNumberLine({ start: 4, end: 6, highlightedValues: [4, 6] }),
+      introduction: [
+        createSlide(
+          createNumberLine({ start: 0, end: 6, highlightedValues: [2, 5] }),
+          'Ini garis bilangan. Makin ke kanan, makin besar.',
+          createComparisonSpeech([2, 5], 'besar'),
+        ),
+      ],
+      items: VALUE_PAIRS.flatMap((values) => {
+        const start = Math.max(0, Math.min(4, values[0] - 1));
+        const stimulus = createNumberLine({ start, end: start + 6, highlightedValues: values });
+        return [true, false].map((isMaximum) => ({
+          ...createPairItem(values, isMaximum, createNumeralCard),
+          stimulus,
+        }));
+      }),
+    }),
+    sort: (random) => ({
+      type: 'drag',
+      thumbnail: createSideLabel(5, true).visual,
+      items: createRange(3, 7).map((pivot) => createSideSortItem(pivot, random)),
+    }),
+    extremes: () => ({
+      type: 'choice',
+      thumbnail: createEquation([3, 9, 6]),
+      items: VALUE_TRIPLES.flatMap((values) =>
+        [true, false].map((isMaximum) => ({
+          ...createExtremeOptions(values, isMaximum, createNumeralCard),
+          prompt: composeSpeech(`Mana bilangan yang paling ${isMaximum ? 'besar' : 'kecil'}?`),
+        })),
+      ),
+    }),
+  },
+};

@@ -1,0 +1,122 @@
+import { composeFace } from '@/data/scenes/composeScene';
+import type { QuantityDragItem } from '@/types/items/drag';
+import type { Visual } from '@/types/visual';
+import { createRange } from '@/utils/array';
+import { getWordPicture } from '../../shared/cards';
+import { createStillGroup } from '../../shared/math/changingGroups';
+import { createDotPattern } from '../../shared/math/dotPatterns';
+import { createNumeral } from '../../shared/math/parts';
+import { createComposition, createLayer, createPicture } from '../../shared/visuals';
+import type { UnitDefinition } from '../../unitDefinition';
+import type { Parts } from '../builders/bonds';
+import { createBasket, createMoveThumbnail } from '../builders/containers';
+import {
+  createQuantitySpeech,
+  getCountable,
+  mapWithCountables,
+  type Countable,
+} from '../builders/countables';
+import { addNumeral, createFingers } from '../builders/numberCards';
+import { createDealItem } from '../builders/sorting';
+import { composeSpeech, createSlide } from '../builders/speech';
+
+function createTakeItem(count: number, countable: Countable, stimulus?: Visual): QuantityDragItem {
+  const quantity = createQuantitySpeech(countable, count);
+  return {
+    ...createBasket(countable, count),
+    prompt: composeSpeech('Ambil', quantity),
+    explanation: composeSpeech('Ada', quantity),
+    stimulus,
+  };
+}
+
+const WRONG_AND_EXPECTED_COUNTS: readonly Parts[] = [
+  [3, 5],
+  [7, 6],
+  [5, 8],
+  [6, 4],
+  [9, 7],
+  [8, 10],
+];
+
+export const SET_PRODUCTION: UnitDefinition = {
+  slug: 'take',
+  titleId: 'Ambil Sejumlah Benda',
+  tier: 'core',
+  skillIds: ['set-production'],
+  thumbnail: createPicture('keranjang'),
+  homeIdea:
+    'Saat memasak, minta tolong: “Ambilkan enam siung bawang.” Sediakan lebih banyak daripada yang diminta, dan biarkan anak memutuskan kapan berhenti.',
+  activities: {
+    five: () => ({
+      type: 'drag',
+      thumbnail: createMoveThumbnail(getWordPicture('apel')),
+      introduction: [
+        createSlide(
+          createStillGroup(3, getCountable('apel')),
+          'Hitung sambil mengambil. Berhenti kalau sudah cukup.',
+        ),
+      ],
+      items: mapWithCountables([1, 2, 3, 4, 5], ['apel', 'stroberi'], (count, countable) =>
+        createTakeItem(count, countable, addNumeral(createDotPattern(count), count)),
+      ),
+    }),
+    fingers: () => ({
+      type: 'drag',
+      thumbnail: createFingers(4),
+      items: mapWithCountables(createRange(3, 8), ['telur'], (count, countable) => ({
+        ...createTakeItem(count, countable, createFingers(count)),
+        prompt: composeSpeech('Hitung jarinya. Ambil telur sebanyak itu.'),
+      })),
+    }),
+    market: () => ({
+      type: 'drag',
+      thumbnail: getWordPicture('warung'),
+      items: mapWithCountables(createRange(5, 9), ['donat', 'jeruk'], (count, countable) => {
+        const customer = composeFace({
+          character: count % 2 === 0 ? 'nenek' : 'ayah',
+          expression: 'happy',
+        });
+        const order = createComposition(270, 100, [
+          createLayer(customer, [0, 0, 100, 100]),
+          createLayer(createPicture('math_speech_bubble'), [100, 0, 170, 100]),
+          createLayer(createNumeral(count), [122, 6, 140, 88]),
+        ]);
+        return createTakeItem(count, countable, order);
+      }),
+    }),
+    boxes: () => ({
+      type: 'drag',
+      thumbnail: getWordPicture('kardus'),
+      items: [
+        [1, 3],
+        [4, 2],
+        [2, 3],
+        [3, 4],
+        [4, 1],
+        [2, 1, 3],
+      ].map((counts) => createDealItem('donat', counts, 1)),
+    }),
+    read: () => ({
+      type: 'drag',
+      thumbnail: createMoveThumbnail(getWordPicture('ikan')),
+      items: mapWithCountables(createRange(4, 9), ['ikan', 'bebek'], (count, countable) => ({
+        ...createTakeItem(count, countable, createNumeral(count)),
+        prompt: composeSpeech('Lihat angkanya. Isi kolam sebanyak itu.'),
+      })),
+    }),
+    correct: () => ({
+      type: 'drag',
+      thumbnail: createMoveThumbnail(getWordPicture('jeruk')),
+      items: mapWithCountables(
+        WRONG_AND_EXPECTED_COUNTS,
+        ['jeruk', 'kelereng', 'apel'],
+        ([initialCount, count], countable) => ({
+          ...createTakeItem(count, countable, createNumeral(count)),
+          ...createBasket(countable, count, initialCount),
+          prompt: composeSpeech('Isinya belum pas. Tambah atau kurangi sampai', count),
+        }),
+      ),
+    }),
+  },
+};
