@@ -116,3 +116,18 @@ test('a maze stops a swipe at its walls, and is solved along its corridors', asy
   await solveRound(0);
   await waitForRound(1);
 });
+
+test('the child traces their own name', async ({ page }) => {
+  const driver = await openTracing(page, 'tulis.name.whole', { name: "M. Ma'ré-A" });
+  await expect(page.getByTestId('trace-board')).toHaveAccessibleName('Tulis M');
+  for (const path of driver.getSolutionPaths(0))
+    await driver.touchscreen.followPath(thinPath(path));
+  await expect(page.getByTestId('result-stars')).toHaveAccessibleName('3 bintang');
+});
+
+test('a left-handed child sees the arrow to the right of the stroke', async ({ page }) => {
+  await openTracing(page, 'tulis.vowels.glyph-i', { handedness: 'left' });
+  const start = await page.getByTestId('trace-start').boundingBox();
+  const arrows = await page.getByTestId('trace-arrows').boundingBox();
+  expect(arrows.x + arrows.width / 2).toBeGreaterThan(start.x + start.width / 2);
+});

@@ -10,10 +10,10 @@ import { createTouchscreen } from './touchscreen';
  * Plays the open activity by touch. It rebuilds the attempt from the dev entry's seed, and takes
  * each pointer path from the activity type's solver.
  */
-export async function createActivityDriver(page, activityId) {
+export async function createActivityDriver(page, activityId, childName = 'Sari') {
   await expect(page.getByTestId('activity-player')).toBeVisible();
   const seed = await page.evaluate(() => globalThis.kunangLastSeed);
-  const activity = getActivity(activityId);
+  const activity = getActivity(activityId, childName);
   const definition = getDefinition(activity.type);
   const rounds = createRounds(activity, createRandom(seed), false);
   const touchscreen = await createTouchscreen(page);

@@ -49,5 +49,5 @@ export async function openActivity(page, activityId, profileOptions = {}) {
     ...profileOptions,
   });
   await openUnit(page, unit);
-  return createActivityDriver(page, activityId);
+  return createActivityDriver(page, activityId, profileOptions.name);
 }

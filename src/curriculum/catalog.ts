@@ -56,14 +56,14 @@ export function getUnitOfActivity(activityId: string): Unit {
 }
 
 /** Builds the activity anew, with the same content on every call, so memory does not grow. */
-export function getActivity(activityId: string): Activity {
+export function getActivity(activityId: string, childName?: string): Activity {
   const entry = getActivityEntry(activityId);
   const seed = [...activityId].reduce((hash, letter) => (hash * 31 + letter.charCodeAt(0)) | 0, 0);
-  const { type, thumbnail, ...contentJson } = entry.build(createRandom(seed));
+  const { type, thumbnail, ...contentJson } = entry.build(createRandom(seed), childName);
   // Destructuring loses the correlation between type and items.
   return { id: activityId, unitId: entry.unit.id, type, thumbnail, contentJson } as Activity;
 }
 
 export function getAllActivities(): Activity[] {
-  return [...activityEntries.keys()].map(getActivity);
+  return [...activityEntries.keys()].map((activityId) => getActivity(activityId));
 }

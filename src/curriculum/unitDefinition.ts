@@ -3,7 +3,7 @@ import type { Unit } from '@/types/catalog';
 import type { Random } from '@/utils/random';
 
 /** Runs when the activity is first needed. `random` is seeded by the activity's id. */
-export type ActivityBuilder = (random: Random) => ActivityContent;
+export type ActivityBuilder = (random: Random, childName?: string) => ActivityContent;
 
 export interface UnitDefinition extends Pick<
   Unit,

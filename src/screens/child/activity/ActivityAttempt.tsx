@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ActivityPlayer } from '@/activityPlayer/ActivityPlayer';
 import { getActivity, getUnit } from '@/curriculum/catalog';
+import { useActiveProfile } from '@/hooks/useActiveProfile';
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { useNarrator } from '@/hooks/useNarrator';
 import { useServices } from '@/hooks/useServices';
@@ -31,7 +32,8 @@ export function ActivityAttempt({
 }: ActivityAttemptProps) {
   const { clock, seedSource } = useServices();
   const progressStore = useStores().progress;
-  const [activity] = useState(() => getActivity(activityId));
+  const { name, handedness } = useActiveProfile();
+  const [activity] = useState(() => getActivity(activityId, name));
   const [seed] = useState(() => seedSource.createSeed());
   const [bestStars] = useState(() =>
     getActivityStars(progressStore.getState().progress, activityId),
@@ -44,6 +46,7 @@ export function ActivityAttempt({
       <ActivityPlayer
         activity={activity}
         seed={seed}
+        isLeftHanded={handedness === 'left'}
         hasDemonstration={bestStars < STARS_TO_SKIP_DEMONSTRATION}
         palette={subjectPalettes[unit.subjectId]}
         narrator={useNarrator()}

@@ -6,6 +6,7 @@ import { RoundButton } from '@/components/RoundButton';
 import { StarRow } from '@/components/StarRow';
 import { VisualView } from '@/components/visuals/VisualView';
 import { getActivity } from '@/curriculum/catalog';
+import { useActiveProfile } from '@/hooks/useActiveProfile';
 import { useProgress } from '@/hooks/useProgress';
 import { getActivityStars } from '@/progress/stars';
 import { getUnitProgress } from '@/progress/unitProgress';
@@ -26,6 +27,7 @@ interface ActivityGridProps {
 
 /** A modal picture grid of the unit's activities, shown while mounted. */
 export function ActivityGrid({ unit, onSelect, onClose }: ActivityGridProps) {
+  const childName = useActiveProfile().name;
   const progress = useProgress();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -79,7 +81,7 @@ export function ActivityGrid({ unit, onSelect, onClose }: ActivityGridProps) {
                   testID={`activity-grid-item-${index}`}
                 >
                   <VisualView
-                    visual={getActivity(activityId).thumbnail}
+                    visual={getActivity(activityId, childName).thumbnail}
                     width={cellWidth * 0.8}
                     height={cellWidth * 0.62}
                   />
