@@ -4,6 +4,8 @@ import type { Rect, Size } from '@/types/geometry';
 import type { Card, Item } from '@/types/items/item';
 
 const REFERENCE_STAGE_WIDTH = 336;
+/** In design pixels. */
+export const STIMULUS_GAP = 16;
 
 /** Length of one design pixel: about 1 on a phone, about 2 on a tablet. */
 export function getStageScale({ width, height }: Size): number {
@@ -26,7 +28,7 @@ export function splitStage(item: Item, stageSize: Size, maxFraction: number): St
 
   const { width, height } = stageSize;
   const scale = getStageScale(stageSize);
-  const gap = 16 * scale;
+  const gap = STIMULUS_GAP * scale;
   const aspectRatio = getAspectRatio(item.stimulus);
   const isText = item.stimulus.kind === 'text';
   if (width > height && (aspectRatio < 2 || isText)) {

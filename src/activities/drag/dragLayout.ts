@@ -6,7 +6,13 @@ import { getElement } from '@/utils/array';
 import type { StageLayout, Target } from '../activityDefinition';
 import { getMaxAspectRatio, getStageScale, splitStage } from '../board/stageRegions';
 import { getSlotId, getTileId, isTilePlaced, type DragState } from './dragState';
-import { layOutGroupSlots, layOutRowSlots, type SlotArrangement } from './slotLayout';
+import {
+  arrangeRowCells,
+  layOutGroupSlots,
+  layOutRowSlots,
+  type SlotArrangement,
+} from './slotLayout';
+import { isWordRow, layOutWordRow } from './wordRowLayout';
 
 /** Square tiles that fit on one row of the tray. */
 const TRAY_ROW_CAPACITY = 4.5;
@@ -17,6 +23,12 @@ export interface DragLayout extends StageLayout, SlotArrangement {
 }
 
 export function layOutDragStage(item: SlotDragItem, state: DragState, stageSize: Size): DragLayout {
+  if (item.variant === 'row' && isWordRow(item)) {
+    const { stimulusRect, panelRect, cellRects, trayRects } = layOutWordRow(item, stageSize);
+    const wordArrangement = arrangeRowCells(item, panelRect, cellRects);
+    return { ...layOutTiles(item, state, wordArrangement, trayRects), stimulusRect };
+  }
+
   const scale = getStageScale(stageSize);
   const aspectRatio = getMaxAspectRatio(state.tiles);
   const hasOneTrayRow = state.tiles.length * aspectRatio <= TRAY_ROW_CAPACITY;

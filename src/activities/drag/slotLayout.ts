@@ -51,15 +51,22 @@ export function layOutRowSlots(item: RowDragItem, bounds: Rect, scale: number): 
   const cellRects = diagram
     ? layOutDiagramCells(diagram, innerRect)
     : layOutLineCells(item, innerRect, scale);
-  const givenCells = item.cells.flatMap((visual, index) =>
-    visual ? [{ visual, rect: getElement(cellRects, index) }] : [],
-  );
+  const arrangement = arrangeRowCells(item, bounds, cellRects);
+  if (!diagram) return arrangement;
+  const backdrop = { visual: diagram.backdrop, rect: innerRect };
+  return { ...arrangement, fixedVisuals: [backdrop, ...arrangement.fixedVisuals] };
+}
 
+export function arrangeRowCells(
+  item: RowDragItem,
+  panelRect: Rect,
+  cellRects: readonly Rect[],
+): SlotArrangement {
   return {
-    panelRects: [bounds],
-    fixedVisuals: diagram
-      ? [{ visual: diagram.backdrop, rect: innerRect }, ...givenCells]
-      : givenCells,
+    panelRects: [panelRect],
+    fixedVisuals: item.cells.flatMap((visual, index) =>
+      visual ? [{ visual, rect: getElement(cellRects, index) }] : [],
+    ),
     slots: cellRects
       .filter((_, index) => !item.cells[index])
       .map((rect) => ({ rect, outlineRect: rect, tileRects: [rect] })),
