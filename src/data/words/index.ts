@@ -5,7 +5,7 @@ import { getEntryText, parseWordEntry } from './parseWordEntry';
 import { SENTENCE_WORD_GROUPS } from './sentenceWords';
 
 export { getDecodableUnitOrder } from './decodability';
-export { hasRegularFinalSound } from './phonology';
+export { hasRegularFinalSound, splitGraphemes } from './phonology';
 
 interface IndexRecord {
   entry: string;

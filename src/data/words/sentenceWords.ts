@@ -59,7 +59,7 @@ export const SENTENCE_WORD_GROUPS: readonly WordGroup[] = [
       be-ra-pa, ber-sa-ma+, bo-léh, bu, bu-kan, da-lam, dan, da-ri, de-ngan, de-pan, di, di-a,
       du-lu, hai, ha-lo, héi, ho-ré, i-a, i-ni, i-tu, i-ya, ju-ga, ka-lau, ka-mi, ka-mu, ka-nan,
       ka-pan, ka-re-na, ke, ki-ni, ki-ri, ki-ta, la-gi, la-lu, lu-ar, ma-af, ma-na, ma-ri, ma-sih,
-      me-nga-pa*, me-ré-ka, pa-da, pak, sa-at, sa-ja, sa-ma, sam-pai, sam-ping, sa-na, sa-ngat,
+      me-nga-pa*, me-ré-ka, pa-da, pak, pun, sa-at, sa-ja, sa-ma, sam-pai, sam-ping, sa-na, sa-ngat,
       sa-ya, se-dang, se-ka-li, se-ka-rang, se-la-mat, se-le-sai, se-mu-a, si, si-a-pa, si-ni,
       si-tu, su-dah, ta-di, ta-pi, te-ri-ma ka-sih, te-ta-pi, ti-dak, un-tuk, wah, ya, yang`,
   },

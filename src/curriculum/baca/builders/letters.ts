@@ -6,14 +6,18 @@ import {
   createWordClip,
 } from '@/data/narration/clips';
 import type { ActivityContent } from '@/types/activity';
+import type { ChoiceItem } from '@/types/items/choice';
 import type { Card, Slide } from '@/types/items/item';
 import type { Utterance } from '@/types/narration';
-import type { Visual } from '@/types/visual';
+import type { TextVisual, Visual } from '@/types/visual';
 import { getElement } from '@/utils/array';
 import { pickElement, type Random } from '@/utils/random';
 import { createPictureCard, getWordPicture } from '../../shared/cards';
 import { createWindows, pickDistractors } from '../../shared/sampling';
 import { createComposition, createLayer, createPicture, createText } from '../../shared/visuals';
+import { mapContrastSets } from './contrast';
+import { createCaptionedPicture } from './printVisuals';
+import { TAP_SOUND_LINE } from './syllables';
 
 /** A letter and pictured words that start with its sound. */
 export interface LetterWords {
@@ -21,7 +25,7 @@ export interface LetterWords {
   words: readonly string[];
 }
 
-function createLetterCard(letter: string): Card {
+export function createLetterCard(letter: string): Card {
   return { value: letter, visual: createText(letter), speech: [createLetterNameClip(letter)] };
 }
 
@@ -29,20 +33,20 @@ function createSoundAndWord(letter: Letter, word: string): Utterance {
   return [createLetterSoundClip(ALPHABET[letter].soundSpelling), createWordClip(word)];
 }
 
-/** The word's picture above its spelling, with the first letter highlighted. */
-function createCaptionedPicture(word: string): Visual {
-  return createComposition(100, 100, [
-    createLayer(getWordPicture(word), [0, 0, 100, 72]),
-    createLayer({ ...createText(word), highlightRange: [0, 1] }, [0, 72, 100, 28]),
-  ]);
+function createExamplePicture(word: string): Visual {
+  return createCaptionedPicture(word, [0, 1]);
+}
+
+export function createCasePairText(letter: Letter): TextVisual {
+  return createText(`${letter.toUpperCase()}${letter}`);
 }
 
 export function createLetterSlide(letter: Letter): Slide {
   const { exampleWord } = ALPHABET[letter];
   return {
     visual: createComposition(100, 130, [
-      createLayer(createText(`${letter.toUpperCase()}${letter}`), [0, 0, 100, 54]),
-      createLayer(createCaptionedPicture(exampleWord), [0, 54, 100, 76], {
+      createLayer(createCasePairText(letter), [0, 0, 100, 54]),
+      createLayer(createExamplePicture(exampleWord), [0, 54, 100, 76], {
         delayMs: 700,
         durationMs: 400,
         from: { opacity: 0, offsetY: 10 },
@@ -51,30 +55,66 @@ export function createLetterSlide(letter: Letter): Slide {
     speech: [
       createLineClip('Ini huruf'),
       createLetterNameClip(letter),
+      // The name of a vowel is its sound.
+      ...('aiueo'.includes(letter) ? [] : [createLineClip('Bunyinya')]),
       ...createSoundAndWord(letter, exampleWord),
     ],
   };
 }
 
-/** Hear a letter and tap it; the gift then opens into the letter's picture. */
+/** Once the letter is tapped, the gift opens into the letter's picture. */
+function createLetterItem(letter: Letter, distractors: readonly Letter[]): ChoiceItem {
+  return {
+    topic: letter,
+    prompt: [createLineClip('Sentuh huruf'), createLetterNameClip(letter)],
+    explanation: createSoundAndWord(letter, ALPHABET[letter].exampleWord),
+    stimulus: createPicture('kado'),
+    solvedStimulus: createExamplePicture(ALPHABET[letter].exampleWord),
+    answer: createLetterCard(letter),
+    distractors: distractors.map(createLetterCard),
+  };
+}
+
+/** Hear a letter's name and tap it, out of two. */
 export function buildSpokenLetterChoice(letters: readonly Letter[]): ActivityContent {
   return {
     type: 'choice',
     thumbnail: createText(getElement(letters, 0)),
     introduction: letters.map(createLetterSlide),
-    items: letters.flatMap((letter) =>
-      letters
-        .filter((distractor) => distractor !== letter)
-        .map((distractor) => ({
-          topic: letter,
-          prompt: [createLineClip('Sentuh huruf'), createLetterNameClip(letter)],
-          explanation: createSoundAndWord(letter, ALPHABET[letter].exampleWord),
-          stimulus: createPicture('kado'),
-          solvedStimulus: createCaptionedPicture(ALPHABET[letter].exampleWord),
-          answer: createLetterCard(letter),
-          distractors: [createLetterCard(distractor)],
-        })),
-    ),
+    items: mapContrastSets([letters], (letter, distractors) =>
+      distractors.map((distractor) => createLetterItem(letter, [distractor])),
+    ).flat(),
+  };
+}
+
+/** Introduces `letters`, then asks for each once by its name and once by its sound. */
+export function buildLetterLesson(letters: readonly Letter[]): ActivityContent {
+  return {
+    type: 'choice',
+    thumbnail: createText(letters.join(' ')),
+    introduction: letters.map(createLetterSlide),
+    items: mapContrastSets([letters], (letter, distractors) => {
+      const item = createLetterItem(letter, distractors);
+      const soundClip = createLetterSoundClip(ALPHABET[letter].soundSpelling);
+      return [item, { ...item, prompt: [TAP_SOUND_LINE, soundClip] }];
+    }).flat(),
+  };
+}
+
+/** `description` says how the shape of `letter` differs from its look-alikes. */
+export function createLetterShapeSlide(letter: Letter, description: string): Slide {
+  const { exampleWord } = ALPHABET[letter];
+  return {
+    visual: createComposition(100, 130, [
+      createLayer(createText(letter), [0, 0, 100, 76]),
+      createLayer(createExamplePicture(exampleWord), [0, 78, 100, 52]),
+    ]),
+    speech: [
+      createLineClip('Ini huruf'),
+      createLetterNameClip(letter),
+      createLineClip(description),
+      ...createSoundAndWord(letter, exampleWord),
+    ],
   };
 }
 
@@ -89,7 +129,7 @@ export function buildInitialLetterChoice(
       prompt: [createWordClip(word), createLineClip('Apa huruf pertamanya?'), createWordClip(word)],
       explanation: createSoundAndWord(letter, word),
       stimulus: getWordPicture(word),
-      solvedStimulus: createCaptionedPicture(word),
+      solvedStimulus: createExamplePicture(word),
       answer: createLetterCard(letter),
       distractors: pickDistractors(optionLetters, letter, 2, random).map(createLetterCard),
     })),
@@ -103,27 +143,12 @@ export function buildLetterPictureMatch(
 ): ActivityContent {
   return {
     type: 'match',
-    thumbnail: createCaptionedPicture(ALPHABET[getElement(entries, 1).letter].exampleWord),
+    thumbnail: createExamplePicture(ALPHABET[getElement(entries, 1).letter].exampleWord),
     items: createWindows(entries, 3).map((windowEntries) => ({
       prompt: [createLineClip('Dengarkan nama gambarnya. Tarik garis ke huruf pertamanya.')],
       pairs: windowEntries.map(({ letter, words }) => ({
         left: createPictureCard(pickElement(words, random)),
         right: createLetterCard(letter),
-      })),
-    })),
-  };
-}
-
-export function buildLetterCaseMatch(letters: readonly Letter[]): ActivityContent {
-  const createPairText = (letter: Letter) => createText(`${letter.toUpperCase()}${letter}`);
-  return {
-    type: 'match',
-    thumbnail: createPairText(getElement(letters, 0)),
-    items: createWindows(letters, 3).map((windowLetters) => ({
-      prompt: [createLineClip('Tarik garis dari huruf besar ke huruf kecilnya.')],
-      pairs: windowLetters.map((letter) => ({
-        left: createLetterCard(letter.toUpperCase()),
-        right: { ...createLetterCard(letter), isSilent: true },
       })),
     })),
   };

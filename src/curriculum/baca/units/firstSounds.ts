@@ -8,10 +8,10 @@ import {
   buildClapSorting,
   buildSyllableClapping,
 } from '../builders/clapping';
+import { buildLetterCaseMatch } from '../builders/letterForms';
 import {
   buildInitialLetterChoice,
   buildInitialPictureChoice,
-  buildLetterCaseMatch,
   buildLetterPictureMatch,
   buildSpokenLetterChoice,
   createLetterSlide,
@@ -22,7 +22,9 @@ import {
   createSyllableSlide,
   getOpenSyllables,
 } from '../builders/syllables';
-import { buildWordPictureMatch, createWordBuildingItem } from '../builders/words';
+import { createWordBuildingItem } from '../builders/wordBuilding';
+import { createPartCard } from '../builders/wordParts';
+import { buildWordPictureMatch } from '../builders/wordReading';
 
 const VOWEL_WORDS: readonly LetterWords[] = [
   { letter: 'a', words: ['ayam', 'apel', 'api', 'awan'] },
@@ -79,13 +81,10 @@ export const FIRST_SOUND_UNITS: readonly UnitDefinition[] = [
       build: () => ({
         type: 'drag',
         thumbnail: createPicture('susu'),
-        items: [
-          createWordBuildingItem('mama', ['su']),
-          createWordBuildingItem('susu', ['mi']),
-          createWordBuildingItem('ibu', ['sa']),
-          createWordBuildingItem('ubi', ['mo']),
-          createWordBuildingItem('bumi', ['sa']),
-        ],
+        items: Object.entries({ mama: 'su', susu: 'mi', ibu: 'sa', ubi: 'mo', bumi: 'sa' }).map(
+          ([word, distractor]) =>
+            createWordBuildingItem(word, 'syllable', [createPartCard(distractor, 'syllable')]),
+        ),
       }),
       // The pictures of mama and ibu fit both words, so the two never share an item.
       read: () =>
