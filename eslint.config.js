@@ -11,6 +11,7 @@ const LAYERS = [
     'activities',
     'activityPlayer',
     'audio',
+    'books',
     'curriculum',
     'dailySession',
     'entitlements',

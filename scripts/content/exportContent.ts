@@ -1,4 +1,13 @@
-import { getAllActivities, getAllSkills, getAllUnits, getUnit } from '@/curriculum/catalog';
+import { getBookActivityId } from '@/books/bookUnits';
+import {
+  getActivity,
+  getAllActivities,
+  getAllSkills,
+  getAllUnits,
+  getUnit,
+} from '@/curriculum/catalog';
+import { BOOK_LEVELS } from '@/data/books';
+import type { BookLevel } from '@/data/books/types';
 import { GLYPH_IDS } from '@/data/glyphs/font';
 import { getStrokeTemplate } from '@/data/glyphs/strokeTemplates';
 import { getAudioKey } from '@/data/narration/audioKey';
@@ -18,10 +27,21 @@ function describeActivity({ id, unitId, type, contentJson }: Activity) {
   return { id, unitId, type, contentJson, audioKey: getAudioKey(instruction), homeIdea };
 }
 
+function describeBooks({ order, unitOrder, skillIds, books }: BookLevel) {
+  return books.map((book) => ({
+    ...book,
+    level: order,
+    unitOrder,
+    skillIds,
+    activity: describeActivity(getActivity(getBookActivityId(book))),
+  }));
+}
+
 async function exportContent(): Promise<void> {
   const content = {
     units: getAllUnits(),
     activities: getAllActivities().map(describeActivity),
+    books: BOOK_LEVELS.flatMap(describeBooks),
     skills: getAllSkills(),
     strokeTemplates: GLYPH_IDS.map(getStrokeTemplate),
     words: getAllWords(),

@@ -1,6 +1,8 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
+import { buildQuestions } from '@/books/bookUnits';
 import { getAllActivities, getAllUnits } from '@/curriculum/catalog';
+import { getAllBooks } from '@/data/books';
 import { getAudioKey, normalizeClip } from '@/data/narration/audioKey';
 import { createLineClip } from '@/data/narration/clips';
 import type { Clip } from '@/types/narration';
@@ -49,6 +51,11 @@ async function loadLineExports(): Promise<unknown[]> {
 /** Every clip that the app can play. */
 export async function collectClips(): Promise<PronouncedClip[]> {
   const titleClips = getAllUnits().map((unit) => createLineClip(unit.titleId));
-  const clipsByKey = findClips([await loadLineExports(), getAllActivities(), titleClips]);
+  const clipsByKey = findClips([
+    await loadLineExports(),
+    getAllActivities(),
+    getAllBooks().map(buildQuestions),
+    titleClips,
+  ]);
   return pronounceClips(clipsByKey, loadLexicon());
 }

@@ -4,6 +4,7 @@ import { printList, runCommand } from './command';
 import { assertFfmpegInstalled } from './ffmpeg';
 import { installRecordings } from './installRecordings';
 import { updateClips } from './updateClips';
+import { updateWordTimings } from './wordTimings';
 
 const REJECTION_HEADINGS = {
   unknown: 'Unknown: the file name is not an audio key',
@@ -34,6 +35,7 @@ runCommand(async () => {
     rejectedCount += getFilePaths(status).length;
   }
   await updateClips(clips, '.');
+  await updateWordTimings();
   const installedCount = getFilePaths('installed').length;
   console.log(
     `${installedCount} installed, ${rejectedCount} rejected, ${missingKeys.length} missing`,

@@ -1,8 +1,9 @@
+import { createBookUnits } from '@/books/bookUnits';
 import type { Activity } from '@/types/activity';
 import type { Skill, SubjectId, Unit } from '@/types/catalog';
 import { createRandom } from '@/utils/random';
 import { SUBJECT_DEFINITIONS } from './subjectDefinitions';
-import type { ActivityBuilder } from './unitDefinition';
+import type { ActivityBuilder, UnitDefinition } from './unitDefinition';
 
 interface ActivityEntry {
   unit: Unit;
@@ -12,8 +13,8 @@ interface ActivityEntry {
 const unitsById = new Map<string, Unit>();
 const activityEntries = new Map<string, ActivityEntry>();
 
-for (const [subjectId, { units }] of SUBJECT_DEFINITIONS) {
-  units.forEach(({ slug, activities, ...fields }, index) => {
+function registerUnits(subjectId: SubjectId, units: readonly UnitDefinition[]): Unit[] {
+  return units.map(({ slug, activities, ...fields }, index) => {
     const id = `${subjectId}.${slug}`;
     const activityIds: string[] = [];
     const unit = { id, subjectId, order: index + 1, activityIds, ...fields };
@@ -22,11 +23,18 @@ for (const [subjectId, { units }] of SUBJECT_DEFINITIONS) {
       activityIds.push(`${id}.${activitySlug}`);
       activityEntries.set(`${id}.${activitySlug}`, { unit, build });
     }
+    return unit;
   });
 }
 
+const mapUnits = SUBJECT_DEFINITIONS.flatMap(([subjectId, { units }]) =>
+  registerUnits(subjectId, units),
+);
+// A book is found by id like any activity, but its unit is on no map and in no list.
+registerUnits('baca', createBookUnits());
+
 export function getAllUnits(): Unit[] {
-  return [...unitsById.values()];
+  return [...mapUnits];
 }
 
 export function getUnits(subjectId: SubjectId): Unit[] {
@@ -65,5 +73,5 @@ export function getActivity(activityId: string, childName?: string): Activity {
 }
 
 export function getAllActivities(): Activity[] {
-  return [...activityEntries.keys()].map((activityId) => getActivity(activityId));
+  return mapUnits.flatMap((unit) => unit.activityIds).map((activityId) => getActivity(activityId));
 }

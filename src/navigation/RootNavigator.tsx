@@ -17,6 +17,8 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 const ActivityScreen = createDeferredScreen((screens) => screens.ActivityScreen);
 const DailySessionScreen = createDeferredScreen((screens) => screens.DailySessionScreen);
+const BookScreen = createDeferredScreen((screens) => screens.BookScreen);
+const BookshelfScreen = createDeferredScreen((screens) => screens.BookshelfScreen);
 const GameListScreen = createDeferredScreen((screens) => screens.GameListScreen);
 const LegalDocumentScreen = createDeferredScreen((screens) => screens.LegalDocumentScreen);
 const ParentHomeScreen = createDeferredScreen((screens) => screens.ParentHomeScreen);
@@ -85,6 +87,8 @@ export function RootNavigator() {
         <Stack.Screen name="ParentHome" component={ParentHomeScreen} />
         <Stack.Screen name="ParentTabs" component={ParentTabNavigator} />
         <Stack.Screen name="DailySession" component={DailySessionScreen} />
+        <Stack.Screen name="Bookshelf" component={BookshelfScreen} />
+        <Stack.Screen name="Book" component={BookScreen} />
         <Stack.Screen name="GameList" component={GameListScreen} />
         <Stack.Screen name="SubjectMap" component={SubjectMapScreen} />
         <Stack.Screen name="Activity" component={ActivityScreen} />

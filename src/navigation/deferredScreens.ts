@@ -2,6 +2,8 @@
 // share into the start-up bundle, so every screen after Child Home is re-exported here.
 export { ActivityScreen } from '@/screens/child/ActivityScreen';
 export { DailySessionScreen } from '@/screens/child/DailySessionScreen';
+export { BookScreen } from '@/screens/child/BookScreen';
+export { BookshelfScreen } from '@/screens/child/BookshelfScreen';
 export { GameListScreen } from '@/screens/child/GameListScreen';
 export { SubjectMapScreen } from '@/screens/child/SubjectMapScreen';
 export { LegalDocumentScreen } from '@/screens/parent/LegalDocumentScreen';

@@ -33,6 +33,8 @@ export type RootStackParamList = ParentRouteParams & {
   ParentLock: ParentDestination | undefined;
   ChildHome: undefined;
   DailySession: undefined;
+  Bookshelf: undefined;
+  Book: { slug: string };
   GameList: undefined;
   /** With `gameId`, the map shows the levels of that game. */
   SubjectMap: { subjectId: SubjectId; gameId?: GameId };

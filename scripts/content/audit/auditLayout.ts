@@ -6,7 +6,7 @@ import type { Item } from '@/types/items/item';
 import { SCREEN_SIZES } from '../../screenSizes';
 
 /** Android's status bar and gesture bar. */
-const INSETS = { top: 24, right: 0, bottom: 16, left: 0 };
+export const INSETS = { top: 24, right: 0, bottom: 16, left: 0 };
 const EPSILON = 0.5;
 
 function isOverlapping(first: Rect, second: Rect): boolean {

@@ -14,7 +14,7 @@ const LONG_VOWEL_SECONDS = 0.25;
 const GLIDE_SECONDS = 0.18;
 const RELEASE_SECONDS = 0.06;
 
-function createSegments(pronunciation: string): LabeledSegment[] {
+export function createSegments(pronunciation: string): LabeledSegment[] {
   const phrases = parsePhrases(pronunciation).map(segmentPhrase);
   // A monosyllable that ends a phrase is the letter or syllable being taught, so it is lengthened.
   for (const { words } of phrases) {

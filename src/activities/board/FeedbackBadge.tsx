@@ -6,7 +6,13 @@ import type { StageStatus } from '../activityViewProps';
 const BADGE_SIZE = 36;
 
 /** Marks the top right corner of its parent once `targetId` has solved the item or was wrong. */
-export function FeedbackBadge({ targetId, status }: { targetId: string; status: StageStatus }) {
+export function FeedbackBadge({
+  targetId,
+  status,
+}: {
+  targetId: string;
+  status: Pick<StageStatus, 'feedback' | 'isExample'>;
+}) {
   const outcome = status.feedback?.targetId === targetId ? status.feedback.outcome : null;
   if (outcome !== 'solved' && outcome !== 'wrong') return null;
 

@@ -1,5 +1,6 @@
 import { PICTURE_KEYS, type PictureKey } from '@/data/pictureKeys.generated';
 import type { PicturedWord, Word, WordGroup } from '@/types/word';
+import { BOOK_WORD_GROUPS } from './bookWords';
 import { NOUN_GROUPS } from './nouns';
 import { getEntryText, parseWordEntry } from './parseWordEntry';
 import { SENTENCE_WORD_GROUPS } from './sentenceWords';
@@ -17,7 +18,7 @@ let cachedIndex: Map<string, IndexRecord> | undefined;
 
 function buildIndex(): Map<string, IndexRecord> {
   const index = new Map<string, IndexRecord>();
-  for (const group of [...NOUN_GROUPS, ...SENTENCE_WORD_GROUPS]) {
+  for (const group of [...NOUN_GROUPS, ...SENTENCE_WORD_GROUPS, ...BOOK_WORD_GROUPS]) {
     for (const entry of group.entries.split(/,\s*/)) {
       const key = getEntryText(entry).toLowerCase();
       if (index.has(key)) throw new Error(`Duplicate word entry: "${entry}"`);

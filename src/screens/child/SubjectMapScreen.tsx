@@ -21,6 +21,7 @@ import { getUnitProgress } from '@/progress/unitProgress';
 import { subjectPalettes } from '@/theme/tokens';
 import type { Unit } from '@/types/catalog';
 import type { ScreenProps } from '@/types/navigation';
+import { ShelfButton } from './books/ShelfButton';
 import { HOME_IDEA_CARD_HEIGHT, HomeIdeaCard } from './games/HomeIdeaCard';
 import { ActivityGrid } from './map/ActivityGrid';
 import { MapHeader, useMapHeaderHeight } from './map/MapHeader';
@@ -77,7 +78,9 @@ export function SubjectMapScreen({ route }: ScreenProps<'SubjectMap'>) {
         backDestination={gameId ? 'games' : 'home'}
         hasCaption={!gridUnit}
         testIDPrefix="map"
-      />
+      >
+        {subjectId === 'baca' && <ShelfButton />}
+      </MapHeader>
       <UnitPath
         subjectId={subjectId}
         units={units}

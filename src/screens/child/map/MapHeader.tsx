@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
@@ -14,6 +15,7 @@ import { ScreenCaption } from '../ScreenCaption';
 const BACK_BUTTONS = {
   home: { icon: 'home', accessibilityLabel: 'Kembali ke beranda' },
   games: { icon: 'back', accessibilityLabel: 'Kembali ke daftar permainan' },
+  map: { icon: 'back', accessibilityLabel: 'Kembali ke peta' },
 } as const;
 
 interface MapHeaderProps {
@@ -22,6 +24,8 @@ interface MapHeaderProps {
   backDestination: keyof typeof BACK_BUTTONS;
   hasCaption: boolean;
   testIDPrefix: string;
+  /** A further button, beside the star count. */
+  children?: ReactNode;
 }
 
 /** The header's height without a caption, including the top inset. */
@@ -35,6 +39,7 @@ export function MapHeader({
   backDestination,
   hasCaption,
   testIDPrefix,
+  children,
 }: MapHeaderProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -64,6 +69,7 @@ export function MapHeader({
         >
           {title}
         </AppText>
+        {children}
         <CounterPill
           pictureKey="ui_star"
           count={starCount}

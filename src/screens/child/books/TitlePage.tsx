@@ -1,0 +1,130 @@
+import { useReducer } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layOutPlayer } from '@/activityPlayer/playerLayout';
+import type { PlayerEvent } from '@/activityPlayer/playerReducer';
+import type { Step } from '@/activityPlayer/playerState';
+import { useStepPlayback } from '@/activityPlayer/useStepPlayback';
+import type { ReadingMode } from '@/books/readerReducer';
+import { COVER_ASPECT_RATIO } from '@/books/shelfLayout';
+import { AppText } from '@/components/AppText';
+import { Glow } from '@/components/Glow';
+import { RaisedButton } from '@/components/RaisedButton';
+import { getRectStyle } from '@/components/rectStyle';
+import { RoundButton } from '@/components/RoundButton';
+import { VisualView } from '@/components/visuals/VisualView';
+import { createPicture } from '@/curriculum/shared/visuals';
+import { getLevelOfBook, isNarratedBook } from '@/data/books';
+import type { BookDefinition } from '@/data/books/types';
+import { createLineClip } from '@/data/narration/clips';
+import { BOOK_LINES } from '@/data/narration/lines/books';
+import { composeFigure } from '@/data/scenes/composeScene';
+import { useIsForeground } from '@/hooks/useIsForeground';
+import { useNarrator } from '@/hooks/useNarrator';
+import { getLevelPalette } from '@/theme/books';
+import { getTextSize } from '@/theme/textSize';
+import { palettes, radii, spacing } from '@/theme/tokens';
+import { ActivityBackground } from '../activity/ActivityBackground';
+import { BookCover } from './BookCover';
+import { ReaderHeader } from './ReaderHeader';
+
+const MODES = ['listen', 'readAlone'] as const;
+const MODE_LABELS = { listen: 'Dibacakan', readAlone: 'Baca sendiri' };
+
+interface TitlePageProps {
+  book: BookDefinition;
+  onStart: (mode: ReadingMode) => void;
+  onExit: () => void;
+}
+
+function createIntroduction(book: BookDefinition): Step {
+  const modeCues = isNarratedBook(book)
+    ? []
+    : MODES.map((mode) => ({ speech: [BOOK_LINES[mode]], targetId: mode }));
+  return { cues: [{ speech: [createLineClip(book.title)] }, ...modeCues], minDurationMs: 0 };
+}
+
+/** Speaks the title, then names and lights each way to read the book. */
+export function TitlePage({ book, onStart, onExit }: TitlePageProps) {
+  const [step, dispatch] = useReducer(
+    (_: Step | null, event: PlayerEvent) =>
+      event.type === 'replayRequested' ? createIntroduction(book) : null,
+    book,
+    createIntroduction,
+  );
+  const namedMode = useStepPlayback(useIsForeground() ? step : null, useNarrator(), dispatch);
+  const { headerRect, stageRect, footerRect } = layOutPlayer(
+    useWindowDimensions(),
+    useSafeAreaInsets(),
+  );
+  const level = getLevelOfBook(book);
+  const bodyRect = { ...stageRect, height: footerRect.y + footerRect.height - stageRect.y };
+  const buttonHeight = Math.min(bodyRect.height * 0.26, bodyRect.width * 0.42, 220);
+  const coverWidth = Math.min(bodyRect.width * 0.92, bodyRect.height * 0.66 * COVER_ASPECT_RATIO);
+
+  return (
+    <ActivityBackground subjectId="baca">
+      <ReaderHeader
+        rect={headerRect}
+        title={level.title}
+        onExit={onExit}
+        onReplay={() => dispatch({ type: 'replayRequested' })}
+      />
+      <View testID="book-title-page" style={[styles.body, getRectStyle(bodyRect)]}>
+        <BookCover book={book} palette={getLevelPalette(level.order)} width={coverWidth} />
+        <View style={[styles.buttons, { height: buttonHeight }]}>
+          {isNarratedBook(book) ? (
+            <>
+              <Glow size={headerRect.height * 2.6} />
+              <RoundButton
+                testID="book-start-listen"
+                icon="play"
+                palette={palettes.highlight}
+                scale={1.6}
+                accessibilityLabel="Mulai membaca"
+                onPress={() => onStart('listen')}
+              />
+            </>
+          ) : (
+            MODES.map((mode) => (
+              <RaisedButton
+                key={mode}
+                testID={`book-start-${mode}`}
+                accessibilityLabel={MODE_LABELS[mode]}
+                palette={mode === namedMode ? palettes.highlight : palettes.neutral}
+                radius={radii.card}
+                depth={6}
+                style={{ flex: 1, maxWidth: buttonHeight * 1.3, height: buttonHeight }}
+                onPress={() => onStart(mode)}
+              >
+                <VisualView
+                  visual={
+                    mode === 'listen'
+                      ? createPicture('ui_listen')
+                      : composeFigure({ character: 'sari', pose: 'read' })
+                  }
+                  width={buttonHeight}
+                  height={buttonHeight * 0.66}
+                />
+                <AppText variant="childTitle" style={getTextSize(buttonHeight * 0.14)}>
+                  {MODE_LABELS[mode]}
+                </AppText>
+              </RaisedButton>
+            ))
+          )}
+        </View>
+      </View>
+    </ActivityBackground>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { alignItems: 'center', justifyContent: 'space-evenly' },
+  buttons: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.gutter,
+  },
+});
