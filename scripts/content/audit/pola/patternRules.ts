@@ -59,7 +59,7 @@ export const PATTERN_RULES: readonly AnswerRule[] = [
       completePattern(getAppearances(readCells(stimulus)))[cellIndex] === getAppearance(tile),
   },
   {
-    promptPattern: /berikutnya|tertutup awan|gerbong kosong|(Lanjutkan|Lengkapi|sesuai) polanya/,
+    promptPattern: /berikutnya|tertutup awan|hilang dari rak|(Lanjutkan|Lengkapi|sesuai) polanya/,
     isAnswer(option, { stimulus }) {
       const cells = getAppearances(readCells(stimulus));
       const missingCells = completePattern(cells).filter((_, index) => cells[index] === null);

@@ -3,6 +3,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { getRectStyle } from '@/components/rectStyle';
 import { centerRect, getCenter } from '@/geometry/rect';
 import { colors, radii } from '@/theme/tokens';
+import type { Rect } from '@/types/geometry';
 import type { ActivityViewProps } from '../../activityViewProps';
 import { Panel } from '../../board/Panel';
 import { SlotDragView } from '../../drag/SlotDragView';
@@ -33,21 +34,35 @@ function DirectionArrow({ layout: { arrow, trackRect }, status }: OrderingViewPr
   );
 }
 
+/** A bar from the baseline of a tall or wide slot, or else a circle. */
+function getMarkRect(slotRect: Rect, length: number): Rect {
+  const { x, y, width, height } = slotRect;
+  const thickness = Math.min(width, height) * 0.2;
+  if (height > width * 1.3) {
+    return {
+      x: x + 2 * thickness,
+      y: y + height - thickness - length,
+      width: thickness,
+      height: length,
+    };
+  }
+  if (width > height * 1.3)
+    return { x: x + thickness, y: y + 2 * thickness, width: length, height: thickness };
+  return centerRect(getCenter(slotRect), { width: length, height: length });
+}
+
 /** A mark in each empty slot, whose size follows `item.sizeTrend`. */
 function TrendMarks({ item, state, layout }: OrderingViewProps) {
   return layout.slots.map(({ rect }, index) => {
     if (state.slots[index]?.length) return null;
     const rank = item.sizeTrend === 'increasing' ? index + 1 : layout.slots.length - index;
     const length = (Math.max(rect.width, rect.height) * 0.66 * rank) / layout.slots.length;
-    const size = {
-      width: rect.height > rect.width * 1.3 ? rect.width * 0.2 : length,
-      height: rect.width > rect.height * 1.3 ? rect.height * 0.2 : length,
-    };
+
     return (
       <View
         key={index}
         style={{
-          ...getRectStyle(centerRect(getCenter(rect), size)),
+          ...getRectStyle(getMarkRect(rect, length)),
           borderRadius: radii.full,
           backgroundColor: colors.starEdge,
           opacity: 0.3,

@@ -41,7 +41,13 @@ export function ProgramStrip({ state, layout, status }: ActivityViewProps<Progra
             {direction ? (
               <Picture pictureKey={`arrow_${direction}`} size={rect.width * 0.68} />
             ) : (
-              <AppText variant="childTitle" style={appearance === 'empty' && styles.emptyNumber}>
+              <AppText
+                variant="childTitle"
+                style={[
+                  { fontSize: rect.width * 0.36, lineHeight: rect.width * 0.48 },
+                  appearance === 'empty' && styles.emptyNumber,
+                ]}
+              >
                 {slotIndex + 1}
               </AppText>
             )}

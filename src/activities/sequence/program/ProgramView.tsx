@@ -38,8 +38,13 @@ function GridView({ item: { grid }, state, layout: { gridRect }, status }: Progr
             borderRadius: cellSize * 0.14,
             borderWidth: cellSize * 0.06,
             borderColor: colors.starEdge,
+            backgroundColor: palettes.highlight.tint,
+            alignItems: 'center',
+            justifyContent: 'center',
           }}
-        />
+        >
+          {state.phase !== 'solved' && <Picture pictureKey={grid.goalKey} size={cellSize * 0.76} />}
+        </View>
         <Robot
           state={state}
           rect={getCellRect(getEndCell(grid, state.moves), scale)}

@@ -15,7 +15,8 @@ import { createSortItem } from './classification';
 export type Attribute = 'color' | 'shape';
 
 export const ATTRIBUTES: readonly Attribute[] = ['color', 'shape'];
-const COLOR_IDS: readonly ColorId[] = ['red', 'blue', 'yellow', 'green', 'pink'];
+/** Without pink: its name, "merah muda", would make it a kind of "merah". */
+const COLOR_IDS: readonly ColorId[] = ['red', 'blue', 'yellow', 'green', 'purple'];
 const SHAPE_IDS: readonly ShapeId[] = ['circle', 'triangle', 'square', 'star', 'heart'];
 /** One index per color, and per shape. Larger indexes wrap around. */
 export const VALUE_INDEXES = [0, 1, 2, 3, 4];

@@ -12,8 +12,8 @@ import { createDrawing } from '../visuals/paths';
 /** The size of each stage; `null` is the stage that the child must find. */
 type StageCounts = readonly (number | null)[];
 
-/** A square shape fills 80 of its 100 units, so blocks at this pitch touch. */
-const BLOCK_PITCH = 82;
+/** A square shape fills 80 of its 100 units, so a thin gap keeps the blocks countable. */
+const BLOCK_PITCH = 90;
 
 /** The top `addedCount` blocks are yellow. An equal `capacity` gives an equal block size. */
 export function createTower(count: number, capacity: number, colorId: ColorId, addedCount = 0) {

@@ -44,8 +44,8 @@ export function createShapeCards(): Card[] {
 export function createMovementCards(): Card[] {
   return [
     createNamedCard('tepuk', createPicture('clapping_hands')),
+    createPictureCard('senyum'),
     createNamedCard('injak', createPicture('sepatu')),
-    createNamedCard('senyum', createPicture('senyum')),
-    createNamedCard('kedip', createPicture('mata')),
+    createPictureCard('nyanyi'),
   ];
 }

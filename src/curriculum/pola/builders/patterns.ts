@@ -1,4 +1,5 @@
 import { createLineClip } from '@/data/narration/clips';
+import { colors } from '@/theme/tokens';
 import type { ChoiceItem } from '@/types/items/choice';
 import type { RowDragItem } from '@/types/items/drag';
 import type { Card, Slide } from '@/types/items/item';
@@ -6,7 +7,9 @@ import type { Visual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
 import { createPictureCard } from '../../shared/cards';
 import { createWindows } from '../../shared/sampling';
+import { createComposition, createLayer } from '../../shared/visuals';
 import { createCollage } from '../visuals/arrangements';
+import { createDrawing } from '../visuals/paths';
 import { createTrack, createTrackVisual, type TrackTheme } from '../visuals/tracks';
 
 /** A straight `line` or `skewer` holds up to six cells; longer patterns need a track. */
@@ -152,7 +155,17 @@ export function createHiddenCellItem(motif: readonly Card[], hiddenIndex: number
   };
 }
 
-/** Two adjacent wagons are empty. `motif` has three different cards. */
+/** Ten cells on two shelves. Both read from left to right, as the options do. */
+function createShelves(cards: readonly (Card | null)[]): Visual {
+  const boards = { d: 'M8 112H512M8 248H512', stroke: colors.wood, strokeWidth: 16 };
+  return createComposition(520, 256, [
+    createLayer(createDrawing(520, 256, [boards]), [0, 0, 520, 256]),
+    createLayer(createPatternVisual(cards.slice(0, 5), 'line'), [10, 6, 500, 100]),
+    createLayer(createPatternVisual(cards.slice(5), 'line'), [10, 142, 500, 100]),
+  ]);
+}
+
+/** Two adjacent toys are missing from the shelves. `motif` has three different cards. */
 export function createMissingPairItem(motif: readonly Card[], gapIndex: number): ChoiceItem {
   const cards = repeatMotif(motif, 10);
   const followingCards = cards.slice(gapIndex, gapIndex + 3);
@@ -162,12 +175,11 @@ export function createMissingPairItem(motif: readonly Card[], gapIndex: number):
   return {
     prompt: [
       ...getSpeech(cards.slice(0, gapIndex)),
-      createLineClip('Dua gerbong kosong. Apa saja isinya?'),
+      createLineClip('Dua mainan hilang dari rak. Apa saja?'),
     ],
-    stimulus: createPatternVisual(visibleCards, 'train'),
-    solvedStimulus: createPatternVisual(cards, 'train'),
+    stimulus: createShelves(visibleCards),
+    solvedStimulus: createShelves(cards),
     answer: createRowCard(createMotif('AB', followingCards)),
-    // The gaps lie where the track runs leftwards, so the reversed pair would also look right.
     distractors: ['AC', 'BC'].map((form) => createRowCard(createMotif(form, followingCards))),
   };
 }
@@ -214,7 +226,7 @@ export function createTranslationItems(
 /** Three alternating rows, one of which breaks its pattern after two repeats. */
 export function createBrokenPatternItem(cards: readonly Card[], brokenForm: string): ChoiceItem {
   return {
-    prompt: [createLineClip('Satu barisan polanya keliru. Yang mana?')],
+    prompt: [createLineClip('Barisan mana yang polanya keliru?')],
     answer: createRowCard(createMotif(brokenForm, cards)),
     distractors: [2, 4].map((offset) => createRowCard(createMotif('ABABAB', cards.slice(offset)))),
   };

@@ -6,7 +6,7 @@ import { getWordPicture } from '../../shared/cards';
 
 const SETTINGS = {
   garden: { terrain: 'grass', obstacleKey: 'batu', goalWords: ['apel', 'bola', 'balon'] },
-  forest: { terrain: 'grass', obstacleKey: 'pohon', goalWords: ['rumah', 'tenda', 'sepeda'] },
+  forest: { terrain: 'grass', obstacleKey: 'pohon', goalWords: ['rumah', 'kado', 'mobil'] },
   beach: { terrain: 'sand', obstacleKey: 'kepiting', goalWords: ['kelapa', 'ember', 'topi'] },
   moon: { terrain: 'moon', obstacleKey: 'batu', goalWords: ['roket', 'bintang', 'bendera'] },
 } as const;

@@ -80,9 +80,9 @@ export const PATTERN_GAPS: UnitDefinition = {
         createFillItem(pattern, 'train', { cellCount: 10, gapIndexes: [6, 8] }),
       ),
     }),
-    wagons: () => ({
+    shelves: () => ({
       type: 'choice',
-      thumbnail: createPicture('kereta'),
+      thumbnail: createPicture('boneka'),
       items: createWindows(createToyCards(), 3).map((motif, index) =>
         createMissingPairItem(motif, 6 + (index % 2)),
       ),

@@ -77,7 +77,9 @@ export const ROBOT_ADVENTURE: UnitDefinition = {
       items: createWindows(createPuzzles('beach', ['S./.G >v', 'S./.G v>']), 3).map((puzzles) => ({
         prompt: [createLineClip('Tarik garis dari jalan Robo ke panahnya.')],
         pairs: puzzles.map(({ grid, program }) => {
-          const right = createProgramCard(program);
+          const card = createProgramCard(program);
+          // A square card leaves half of the width to the grids.
+          const right = { ...card, visual: createCollage([card.visual], 1) };
           return {
             left: { ...right, visual: createRobotScene(grid, program), isSilent: true },
             right,

@@ -85,8 +85,8 @@ export const TWIN_PATTERNS: UnitDefinition = {
       introduction: [
         createPatternSlide(createMotif('AABB', createBeadCards()), 'caterpillar', TWIN_LINE),
       ],
-      items: createMotifs(['AABB'], BEAD_COLOR_IDS).map((pattern, index) =>
-        createColorPatternItem(pattern, createCaterpillar, getTrailingGaps(4, 3 + (index % 2))),
+      items: createMotifs(['AABB'], BEAD_COLOR_IDS).map((pattern) =>
+        createColorPatternItem(pattern, createCaterpillar, getTrailingGaps(4, 3)),
       ),
     }),
     kite: () => ({

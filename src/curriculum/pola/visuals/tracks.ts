@@ -13,17 +13,19 @@ export type TrackTheme = 'caterpillar' | 'train' | 'kite';
 const PITCH = 100;
 const CELL_SIZE = { width: 86, height: 86 };
 const HEAD_CENTER: Point = [54, 72];
-/** How far the cell in the bend sticks out to the right. */
+/** How far the cells in the bend stick out to the right. */
 const BEND_OFFSET = 30;
-const TRACK_HEIGHT = 336;
+const MAX_COLUMN_COUNT = 5;
 
 /** Position 0 is the head. The track runs right, bends down and returns to the left. */
-function getTrackPoint(position: number, columnCount: number): Point {
+function getTrackPoint(position: number, columnCount: number, bendCount: number): Point {
   const [x, y] = HEAD_CENTER;
   if (position < columnCount) return [x + position * PITCH, y];
-  return position === columnCount
-    ? [x + (columnCount - 1) * PITCH + BEND_OFFSET, y + PITCH]
-    : [x + (2 * columnCount - position) * PITCH, y + 2 * PITCH];
+  const rightX = x + (columnCount - 1) * PITCH;
+  const returnIndex = position - columnCount - bendCount;
+  return returnIndex < 0
+    ? [rightX + BEND_OFFSET, y + (position - columnCount + 1) * PITCH]
+    : [rightX - returnIndex * PITCH, y + (bendCount + 1) * PITCH];
 }
 
 function formatLine(centers: readonly Point[]): string {
@@ -62,7 +64,7 @@ function drawTrain(centers: readonly Point[]): DrawingPath[] {
 
 function drawKiteTail(centers: readonly Point[]): DrawingPath[] {
   return [
-    { d: formatLine(centers), stroke: '#DDF0FE', strokeWidth: 106 },
+    { d: formatLine(centers), stroke: '#B5DEFA', strokeWidth: 106 },
     { d: formatLine(centers), stroke: colors.textSecondary, strokeWidth: 4 },
   ];
 }
@@ -73,26 +75,31 @@ const THEMES = {
   kite: { drawBody: drawKiteTail, headKeys: ['layang_layang'] },
 } as const;
 
-/** A winding line, on which up to ten cells stay as large as five in a row. */
+/** A winding line, on which up to eleven cells stay as large as five in a row. */
 export function createTrack(
   cellCount: number,
   theme: TrackTheme,
 ): CellDiagram & { paths: DrawingPath[] } {
-  const columnCount = Math.max(4, Math.ceil(cellCount / 2));
-  const centers = createRange(1, cellCount).map((position) => getTrackPoint(position, columnCount));
+  const columnCount = cellCount > 8 ? MAX_COLUMN_COUNT : MAX_COLUMN_COUNT - 1;
+  const bendCount = Math.max(1, cellCount + 1 - 2 * columnCount);
+  const centers = createRange(1, cellCount).map((position) =>
+    getTrackPoint(position, columnCount, bendCount),
+  );
   const [bendX, bendY] = getElement(centers, columnCount - 1);
   const width = bendX + 58;
+  const height = bendY + bendCount * PITCH + 64;
+  const arrowY = bendY + ((bendCount - 1) * PITCH) / 2 - 18;
   const { drawBody, headKeys } = THEMES[theme];
   const directionArrow = {
-    d: `M${bendX - 210} ${bendY - 18}h110a20 20 0 0 1 0 40h-80m14 -12l-14 12l14 12`,
+    d: `M${bendX - 210} ${arrowY}h110a20 20 0 0 1 0 40h-80m14 -12l-14 12l14 12`,
     stroke: subjectPalettes.pola.base,
     strokeWidth: 7,
   };
   const paths = [...drawBody(centers), directionArrow];
   return {
     paths,
-    backdrop: createComposition(width, TRACK_HEIGHT, [
-      createLayer(createDrawing(width, TRACK_HEIGHT, paths), [0, 0, width, TRACK_HEIGHT]),
+    backdrop: createComposition(width, height, [
+      createLayer(createDrawing(width, height, paths), [0, 0, width, height]),
       ...headKeys.map((key) => createLayer(createPicture(key), [0, 22, 108, 108])),
     ]),
     cellRects: centers.map((center) => centerRect(center, CELL_SIZE)),
