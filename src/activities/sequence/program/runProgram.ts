@@ -25,11 +25,11 @@ export interface Move {
   blocker?: 'obstacle' | 'edge';
 }
 
-export function isSameCell([column, row]: Point, otherCell: Point): boolean {
+function isSameCell([column, row]: Point, otherCell: Point): boolean {
   return column === otherCell[0] && row === otherCell[1];
 }
 
-export function getNeighborCell([column, row]: Point, direction: Direction): Point {
+function getNeighborCell([column, row]: Point, direction: Direction): Point {
   const [columnOffset, rowOffset] = DIRECTION_OFFSETS[direction];
   return [column + columnOffset, row + rowOffset];
 }

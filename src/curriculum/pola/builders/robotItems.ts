@@ -39,7 +39,7 @@ export function createRobotScene(grid: ProgramGrid, program: Program = []): Comp
   };
 }
 
-export function createSolvedScene(grid: ProgramGrid): CompositionVisual {
+function createSolvedScene(grid: ProgramGrid): CompositionVisual {
   return createRobotScene(grid, getRoute(grid));
 }
 
