@@ -30,7 +30,7 @@ import {
 import { readNumbers, type Reading } from './readNumbers';
 import { findFalseStatements, findNumbers, transcribeSpeech, transcribeTask } from './readSpeech';
 
-type AnyItem = ItemByType[ActivityType];
+export type AnyItem = ItemByType[ActivityType];
 
 const ALTERNATE_PICTURE_KEYS: Readonly<Record<string, string>> = {
   ayam: 'chick',
@@ -50,7 +50,7 @@ function applyRules<RuleItem extends Item>(
 }
 
 /** The faults of the answer key, or `undefined` if no rule can recompute it. */
-function checkAnswerKey(item: AnyItem): string[] | undefined {
+export function checkAnswerKey(item: AnyItem): string[] | undefined {
   if ('answer' in item)
     return applyRules(item, [
       checkExtremeChoice,

@@ -26,7 +26,7 @@ function isUniform(lengths: readonly number[]): boolean {
 }
 
 /** The distinct end points of the segments of `pathData`; an arc contributes one per quadrant. */
-function getVertices(pathData: string): Point[] {
+export function getVertices(pathData: string): Point[] {
   const vertices = new Map<string, Point>();
   // The trailing move makes the last end point the start of a segment.
   svgpath(`${pathData}m0 0`)

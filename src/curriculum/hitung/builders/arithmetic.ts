@@ -42,10 +42,16 @@ export function listOperations(
     .map(([left, right]) => [operator === '+' ? left : left + right, operator, right]);
 }
 
+/** The end of the number range that `operation` belongs to. */
+function getNumberLimit(operation: Operation): number {
+  const largestTerm = Math.max(operation[0], calculateResult(operation));
+  return [5, 10].find((limit) => largestTerm <= limit) ?? 20;
+}
+
 /** The options and the spoken equation of a question about the result of `operation`. */
 export function createResultFields(operation: Operation, random: Random, createCard?: CardFactory) {
   const result = calculateResult(operation);
-  const max = Math.max(operation[0], result) <= 5 ? 5 : 10;
+  const max = getNumberLimit(operation);
   return {
     ...createNumberOptions(result, [Math.min(result, 1), max], random, createCard),
     explanation: createEquationSpeech(operation),
@@ -135,7 +141,7 @@ export function createEquationItem(
 
 function createJumpLine(operation: Operation, isSolved: boolean): Visual {
   const [from, to] = [operation[0], calculateResult(operation)];
-  const start = Math.max(0, Math.min(4, Math.min(from, to) - 1));
+  const start = Math.max(0, Math.min(getNumberLimit(operation) - 6, Math.min(from, to) - 1));
   const jump = { from, to, delayMs: isSolved ? undefined : SENTENCE_DELAY_MS };
   const line = createNumberLine({ start, end: start + 6, frogValue: isSolved ? to : from, jump });
   return addCaption(line, createEquation([...operation, '=', isSolved ? to : null]), 16);

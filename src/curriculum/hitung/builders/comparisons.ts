@@ -1,5 +1,7 @@
+import { CONTENT_COLORS } from '@/data/colors';
 import { palettes } from '@/theme/tokens';
 import type { ChoiceItem } from '@/types/items/choice';
+import type { Card } from '@/types/items/item';
 import type { Utterance } from '@/types/narration';
 import type { CompositionVisual, Visual } from '@/types/visual';
 import { createRange } from '@/utils/array';
@@ -77,4 +79,32 @@ export function createBlockTower(count: number): CompositionVisual {
     ),
     createLayer(createNumeral(count), [0, 146, 60, 50]),
   ]);
+}
+
+export function createPairItem(
+  values: readonly [number, number],
+  isMaximum: boolean,
+  createCard: CardFactory,
+): ChoiceItem {
+  const adjective = isMaximum ? 'besar' : 'kecil';
+  return {
+    ...createExtremeOptions(values, isMaximum, createCard),
+    prompt: composeSpeech(`Mana bilangan yang lebih ${adjective}?`),
+    explanation: createComparisonSpeech(values, adjective),
+  };
+}
+
+/** `pivot` with an arrow towards the smaller or the larger numbers of a number line. */
+export function createSideLabel(pivot: number, isLarger: boolean): Card {
+  const d = isLarger ? 'M60 30H112M96 14L112 30L96 46' : 'M60 30H8M24 14L8 30L24 46';
+  const paths = [{ d, stroke: CONTENT_COLORS[isLarger ? 'blue' : 'red'].fill, strokeWidth: 8 }];
+  const relation = `lebih ${isLarger ? 'besar' : 'kecil'} daripada`;
+  return {
+    value: relation,
+    speech: composeSpeech(relation, pivot),
+    visual: createComposition(120, 60, [
+      createLayer({ kind: 'drawing', width: 120, height: 60, paths }, [0, 0, 120, 60]),
+      createLayer(createNumeral(pivot), [isLarger ? 0 : 64, 0, 56, 60]),
+    ]),
+  };
 }

@@ -1,7 +1,4 @@
-import { CONTENT_COLORS } from '@/data/colors';
-import type { ChoiceItem } from '@/types/items/choice';
 import type { GroupsDragItem } from '@/types/items/drag';
-import type { Card } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
 import { createRange } from '@/utils/array';
 import { shuffleElements, type Random } from '@/utils/random';
@@ -9,23 +6,20 @@ import { createNumberCard, getWordPicture } from '../../shared/cards';
 import { createDotPattern } from '../../shared/math/dotPatterns';
 import { createEquation } from '../../shared/math/equations';
 import { createNumberLine } from '../../shared/math/numberLines';
-import { addCaption, createNumeral } from '../../shared/math/parts';
-import { createComposition, createLayer, createPicture } from '../../shared/visuals';
+import { addCaption } from '../../shared/math/parts';
+import { createPicture } from '../../shared/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import type { Parts } from '../builders/bonds';
 import {
   createBlockBar,
   createComparisonSpeech,
   createExtremeOptions,
+  createPairItem,
+  createSideLabel,
 } from '../builders/comparisons';
 import { createBasket, createMoveThumbnail } from '../builders/containers';
 import { mapWithCountables } from '../builders/countables';
-import {
-  addNumeral,
-  createFrameNumber,
-  createNumeralCard,
-  type CardFactory,
-} from '../builders/numberCards';
+import { addNumeral, createFrameNumber, createNumeralCard } from '../builders/numberCards';
 import { createSortItem } from '../builders/sorting';
 import { composeSpeech, createSlide } from '../builders/speech';
 
@@ -47,32 +41,8 @@ const VALUE_TRIPLES = [
   [2, 9, 10],
 ];
 
-function createPairItem(values: Parts, isMaximum: boolean, createCard: CardFactory): ChoiceItem {
-  const adjective = isMaximum ? 'besar' : 'kecil';
-  return {
-    ...createExtremeOptions(values, isMaximum, createCard),
-    prompt: composeSpeech(`Mana bilangan yang lebih ${adjective}?`),
-    explanation: createComparisonSpeech(values, adjective),
-  };
-}
-
 function createBarPair(topCount: number, bottomCount: number): Visual {
   return addCaption(createBlockBar(topCount), createBlockBar(bottomCount), 27);
-}
-
-/** `pivot` with an arrow towards the smaller or the larger numbers of a number line. */
-function createSideLabel(pivot: number, isLarger: boolean): Card {
-  const d = isLarger ? 'M60 30H112M96 14L112 30L96 46' : 'M60 30H8M24 14L8 30L24 46';
-  const paths = [{ d, stroke: CONTENT_COLORS[isLarger ? 'blue' : 'red'].fill, strokeWidth: 8 }];
-  const relation = `lebih ${isLarger ? 'besar' : 'kecil'} daripada`;
-  return {
-    value: relation,
-    speech: composeSpeech(relation, pivot),
-    visual: createComposition(120, 60, [
-      createLayer({ kind: 'drawing', width: 120, height: 60, paths }, [0, 0, 120, 60]),
-      createLayer(createNumeral(pivot), [isLarger ? 0 : 64, 0, 56, 60]),
-    ]),
-  };
 }
 
 function createSideSortItem(pivot: number, random: Random): GroupsDragItem {
