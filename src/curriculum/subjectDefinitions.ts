@@ -1,6 +1,7 @@
 import type { SubjectId } from '@/types/catalog';
 import { BACA } from './baca';
 import { HITUNG } from './hitung';
+import { KELAS1 } from './kelas1';
 import { PERMAINAN } from './permainan';
 import { POLA } from './pola';
 import { TULIS } from './tulis';
@@ -12,4 +13,5 @@ export const SUBJECT_DEFINITIONS: readonly [SubjectId, SubjectDefinition][] = [
   ['hitung', HITUNG],
   ['pola', POLA],
   ['permainan', PERMAINAN],
+  ['kelas1', KELAS1],
 ];

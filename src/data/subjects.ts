@@ -16,4 +16,5 @@ export const HOME_SUBJECT_IDS: readonly SubjectId[] = [
   'hitung',
   'pola',
   'permainan',
+  'kelas1',
 ];

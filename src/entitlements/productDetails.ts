@@ -1,3 +1,4 @@
+import { KELAS1_PARENT_NOTICE } from '@/data/kelas1/trial';
 import type { PictureKey } from '@/data/pictureKeys.generated';
 import { SUBJECTS } from '@/data/subjects';
 import type { Subject, Unit } from '@/types/catalog';
@@ -58,10 +59,7 @@ export function getProductDetails(
           `${units.length} pelajaran dengan ${countActivities(units)} aktivitas, termasuk ${freeCount} pelajaran yang gratis dicoba`,
           'Cerita sehari-hari, instruksi, bilangan sampai 100, setengah dan seperempat, pengukuran, piktogram',
         ],
-        notes: [
-          'Ini bukan tes masuk sekolah. Dampingi anak saat mempelajari materi baru.',
-          'Terpisah dari Paket Lengkap.',
-        ],
+        notes: [KELAS1_PARENT_NOTICE, 'Terpisah dari Paket Lengkap.'],
         unitGroups: groupUnits(units),
       };
     }

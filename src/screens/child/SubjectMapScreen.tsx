@@ -25,7 +25,9 @@ import { ShelfButton } from './books/ShelfButton';
 import { HOME_IDEA_CARD_HEIGHT, HomeIdeaCard } from './games/HomeIdeaCard';
 import { ActivityGrid } from './map/ActivityGrid';
 import { MapHeader, useMapHeaderHeight } from './map/MapHeader';
+import { PARENT_NOTICE_HEIGHT, ParentNotice } from './map/ParentNotice';
 import { UnitPath } from './map/UnitPath';
+import { useOpeningInstruction } from './map/useOpeningInstruction';
 
 export function SubjectMapScreen({ route }: ScreenProps<'SubjectMap'>) {
   const { subjectId, gameId } = route.params;
@@ -39,15 +41,18 @@ export function SubjectMapScreen({ route }: ScreenProps<'SubjectMap'>) {
   const headerHeight = useMapHeaderHeight();
   const [gridUnit, setGridUnit] = useState<Unit>();
   const title = gameId ? GAME_TITLES[gameId] : SUBJECTS[subjectId].titleId;
+  const instruction = useOpeningInstruction(subjectId);
   useNarrationOnFocus([
     gameId ? createLineClip(title) : SUBJECT_TITLE_CLIPS[subjectId],
-    NEXT_STEP_CLIP,
+    ...instruction,
   ]);
 
   const units = getUnits(subjectId).filter((unit) => unit.gameId === gameId);
   const openUnits = units.filter((unit) => canAccessTier(unit.tier));
   const currentLevel = gameId && findNextUnit(progress, openUnits);
-  const footerHeight = currentLevel ? HOME_IDEA_CARD_HEIGHT + insets.bottom : 0;
+  const hasParentNotice = subjectId === 'kelas1';
+  const cardHeight = hasParentNotice ? PARENT_NOTICE_HEIGHT : HOME_IDEA_CARD_HEIGHT;
+  const footerHeight = currentLevel || hasParentNotice ? cardHeight + insets.bottom : 0;
 
   function startActivity(activityId: string) {
     narrator.playEffect('tap');
@@ -92,6 +97,7 @@ export function SubjectMapScreen({ route }: ScreenProps<'SubjectMap'>) {
         onOpenActivities={openGrid}
       />
       {currentLevel && <HomeIdeaCard levels={units} currentLevel={currentLevel} />}
+      {hasParentNotice && <ParentNotice />}
       {gridUnit && <ActivityGrid unit={gridUnit} onSelect={startActivity} onClose={closeGrid} />}
     </View>
   );

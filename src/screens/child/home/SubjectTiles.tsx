@@ -1,4 +1,5 @@
 import { SUBJECTS } from '@/data/subjects';
+import { useKelas1Status } from '@/hooks/useKelas1Status';
 import { subjectPalettes } from '@/theme/tokens';
 import type { SubjectId } from '@/types/catalog';
 import type { Size } from '@/types/geometry';
@@ -13,6 +14,7 @@ interface SubjectTilesProps {
 }
 
 export function SubjectTiles({ subjectIds, area, gap, onSelect }: SubjectTilesProps) {
+  const kelas1Status = useKelas1Status();
   return (
     <TileRows
       tileIds={subjectIds}
@@ -25,6 +27,7 @@ export function SubjectTiles({ subjectIds, area, gap, onSelect }: SubjectTilesPr
           pictureKey={`tile_${subjectId}`}
           palette={subjectPalettes[subjectId]}
           nominalHeight={nominalHeight}
+          badge={subjectId === 'kelas1' && kelas1Status !== 'owned' ? kelas1Status : undefined}
           onPress={() => onSelect(subjectId)}
           testID={`subject-tile-${subjectId}`}
         />

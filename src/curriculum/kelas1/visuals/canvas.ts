@@ -1,0 +1,50 @@
+import type { Point, Rect } from '@/types/geometry';
+import type { CompositionVisual, DrawingPath, Layer, Visual } from '@/types/visual';
+import { createComposition, createLayer, createPicture } from '../../shared/visuals';
+
+export type Box = readonly [x: number, y: number, width: number, height: number];
+
+/** `layers` over `paths`, in one coordinate system. */
+export function createCanvas(
+  width: number,
+  height: number,
+  paths: readonly DrawingPath[],
+  layers: readonly Layer[],
+): CompositionVisual {
+  return createComposition(width, height, [
+    createLayer({ kind: 'drawing', width, height, paths }, [0, 0, width, height]),
+    ...layers,
+  ]);
+}
+
+export function createBoxRect([x, y, width, height]: Box): Rect {
+  return { x, y, width, height };
+}
+
+export function createBoxPolygon([x, y, width, height]: Box): Point[] {
+  return [
+    [x, y],
+    [x + width, y],
+    [x + width, y + height],
+    [x, y + height],
+  ];
+}
+
+/** SVG path data. */
+export function formatBox(...[x, y, width, height]: Box): string {
+  return `M${x} ${y}h${width}v${height}h${-width}Z`;
+}
+
+/** `visuals` from left to right, with an arrow between each two. */
+export function createSteps(visuals: readonly Visual[]): CompositionVisual {
+  return createComposition(
+    visuals.length * 130 - 30,
+    120,
+    visuals.flatMap((visual, index) => [
+      ...(index > 0
+        ? [createLayer(createPicture('arrow_right'), [index * 130 - 28, 47, 26, 26])]
+        : []),
+      createLayer(visual, [index * 130, 0, 100, 120]),
+    ]),
+  );
+}
