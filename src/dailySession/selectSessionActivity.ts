@@ -4,7 +4,7 @@ import type { Progress } from '@/progress/progressDocument';
 import { getDueRatio } from '@/progress/reviewSchedule';
 import type { SubjectId, Unit } from '@/types/catalog';
 import { getElement } from '@/utils/array';
-import { getNextActivityIds, sortByLastPlayed } from './subjectPosition';
+import { getEasierActivityIds, getNextActivityIds, sortByLastPlayed } from './subjectPosition';
 
 const CORE_SUBJECT_IDS: readonly SubjectId[] = ['baca', 'hitung', 'tulis', 'pola'];
 
@@ -57,6 +57,12 @@ function listNewActivities(context: SessionContext): string[] {
       ];
 }
 
+function listEasierActivities({ progress, unlockedUnits }: SessionContext): string[] {
+  return CORE_SUBJECT_IDS.flatMap((subjectId) =>
+    getEasierActivityIds(progress, getSubjectUnits(unlockedUnits, subjectId)),
+  );
+}
+
 /** Those with the shortest interval, which is to say the latest errors, come first. */
 function listDueReviews({ progress, today }: SessionContext): string[] {
   return Object.entries(progress.activities)
@@ -81,7 +87,7 @@ const SESSION_PLAN = [
   [listNewActivities, listDueReviews],
   [listFindingActivities, listDueReviews, listNewActivities],
   [listNewActivities, listDueReviews],
-  [listDueReviews, listNewActivities],
+  [listEasierActivities, listDueReviews, listNewActivities],
   [listNewActivities, listDueReviews],
 ];
 

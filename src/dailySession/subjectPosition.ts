@@ -1,6 +1,7 @@
 import type { Progress } from '@/progress/progressDocument';
 import { getActivityStars } from '@/progress/stars';
 import type { Unit } from '@/types/catalog';
+import { getElement } from '@/utils/array';
 
 const ONE_STAR_RESULTS_BEFORE_STEP_BACK = 2;
 
@@ -20,18 +21,18 @@ export function sortByLastPlayed(progress: Progress, activityIds: readonly strin
   );
 }
 
-/** The unit before the one in which the subject's latest results were all one star. */
-function findEasierUnit({ attempts }: Progress, units: readonly Unit[]): Unit | undefined {
+/** After repeated one-star results in a subject's `units`, the activities of the unit before. */
+export function getEasierActivityIds(progress: Progress, units: readonly Unit[]): string[] {
   const subjectActivityIds = new Set(units.flatMap((unit) => unit.activityIds));
-  const failedAttempts = attempts
+  const failedAttempts = progress.attempts
     .filter(({ activityId, completed }) => completed && subjectActivityIds.has(activityId))
     .slice(-ONE_STAR_RESULTS_BEFORE_STEP_BACK)
     .filter(({ stars }) => stars === 1);
-  if (failedAttempts.length < ONE_STAR_RESULTS_BEFORE_STEP_BACK) return undefined;
+  if (failedAttempts.length < ONE_STAR_RESULTS_BEFORE_STEP_BACK) return [];
   const unitIndex = units.findIndex(({ activityIds }) =>
     failedAttempts.some(({ activityId }) => activityIds.includes(activityId)),
   );
-  return units[Math.max(unitIndex - 1, 0)];
+  return sortByLastPlayed(progress, getElement(units, Math.max(unitIndex - 1, 0)).activityIds);
 }
 
 /**
@@ -43,8 +44,8 @@ export function getNextActivityIds(
   units: readonly Unit[],
   firstUnitOrder: number,
 ): string[] {
-  const easierUnit = findEasierUnit(progress, units);
-  if (easierUnit) return sortByLastPlayed(progress, easierUnit.activityIds);
+  const easierIds = getEasierActivityIds(progress, units);
+  if (easierIds.length > 0) return easierIds;
 
   const skippedUnits = units.filter(({ order }) => order < firstUnitOrder).reverse();
   for (const unit of [...units.filter(({ order }) => order >= firstUnitOrder), ...skippedUnits]) {
