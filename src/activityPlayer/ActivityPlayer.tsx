@@ -1,4 +1,4 @@
-import { useEffect, useReducer, type ReactNode } from 'react';
+import { useEffect, useReducer, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Mascot } from '@/components/Mascot';
@@ -31,6 +31,8 @@ import { useStepPlayback } from './useStepPlayback';
 import { VisualPanel } from './VisualPanel';
 
 const MAX_SLIDE_ASPECT_RATIO = 1.3;
+/** The second half of a double tap that opened the player must not answer the first item. */
+const OPENING_DELAY_MS = 300;
 
 interface ActivityPlayerProps extends AttemptReportOptions {
   activity: Activity;
@@ -80,7 +82,14 @@ export function ActivityPlayer(props: ActivityPlayerProps) {
     if (state.phase === 'finished') onFinish();
   }, [state.phase, onFinish]);
 
+  const [isOpened, setIsOpened] = useState(false);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsOpened(true), OPENING_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
   function handleInput(event: PlayerEvent) {
+    if (!isOpened && event.type === 'acted') return;
     recordInteraction();
     dispatch(event);
   }
@@ -131,7 +140,7 @@ export function ActivityPlayer(props: ActivityPlayerProps) {
 
       <View
         testID={slide || round.isExample ? 'activity-demonstration' : 'activity-stage'}
-        aria-busy={!isAcceptingInput(state)}
+        aria-busy={!isOpened || !isAcceptingInput(state)}
         style={getRectStyle(stageRect)}
       >
         {slide ? (

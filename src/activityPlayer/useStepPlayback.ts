@@ -1,3 +1,4 @@
+import { selectionAsync } from 'expo-haptics';
 import { useEffect, useState } from 'react';
 import type { Narrator } from '@/types/narration';
 import type { PlayerEvent } from './playerReducer';
@@ -21,6 +22,7 @@ export function useStepPlayback(
 
     const playStep = async () => {
       if (step.effectId) narrator.playEffect(step.effectId);
+      if (step.effectId === 'correct') void selectionAsync();
       for (const { speech, targetId } of step.cues) {
         if (isCancelled) return;
         if (targetId) setNamedTarget({ step, targetId });
