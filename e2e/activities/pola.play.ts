@@ -1,0 +1,3 @@
+import { defineSubjectTests } from './defineSubjectTests';
+
+defineSubjectTests('pola');
