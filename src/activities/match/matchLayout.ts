@@ -38,8 +38,14 @@ export function layOutMatchStage(item: MatchItem, state: MatchState, stageSize: 
   const totalWidth = Math.min(boardRect.width, 460 * scale);
   const height = Math.min((boardRect.height - gap * (rowCount - 1)) / rowCount, totalWidth * 0.42);
 
+  // The low cards of a long column may be wider, so that wide content stays legible.
+  const maxAspectRatio = Math.max(2, (totalWidth * 0.58) / height);
   const getPreferredWidth = (side: MatchSide) =>
-    height * Math.max(1.15, Math.min(2, getMaxAspectRatio(item.pairs.map((pair) => pair[side]))));
+    height *
+    Math.max(
+      1.15,
+      Math.min(maxAspectRatio, getMaxAspectRatio(item.pairs.map((pair) => pair[side]))),
+    );
   // At least a quarter of the width stays free for the lines.
   const shrinkFactor = Math.min(
     1,

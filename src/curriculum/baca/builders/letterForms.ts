@@ -40,11 +40,11 @@ export function createCaseSlide(letter: Letter): Slide {
   };
 }
 
-export function buildLetterCaseMatch(letters: readonly Letter[]): ActivityContent {
+export function buildLetterCaseMatch(letters: readonly Letter[], pairCount = 3): ActivityContent {
   return {
     type: 'match',
     thumbnail: createCasePairText(getElement(letters, 0)),
-    items: createWindows(letters, 3).map((windowLetters) => ({
+    items: createWindows(letters, pairCount).map((windowLetters) => ({
       prompt: [createLineClip('Tarik garis dari huruf besar ke huruf kecilnya.')],
       pairs: windowLetters.map((letter) => ({
         left: createLetterCard(letter.toUpperCase()),

@@ -15,12 +15,13 @@ export const MATCH_PROMPTS = {
   result: 'Berapa hasilnya? Tarik garis ke angka yang cocok.',
 };
 
-/** Three pairs per item, in which all of `values` occur equally often. */
+/** `pairCount` pairs per item, in which all of `values` occur equally often. */
 export function buildMatch<Value>(
   prompt: string | Utterance,
   values: readonly Value[],
   random: Random,
   createPair: (value: Value, itemIndex: number) => MatchPair,
+  pairCount = 3,
 ): ActivityContent<'match'> {
   const { left, right } = createPair(getElement(values, 1), 0);
   const paths = [{ d: 'M28 58Q28 78 48 78', stroke: palettes.success.base, strokeWidth: 5 }];
@@ -32,9 +33,11 @@ export function buildMatch<Value>(
       createLayer(right.visual, [52, 54, 48, 46]),
     ]),
     itemCount: Math.min(values.length, 5),
-    items: createWindows(shuffleElements(values, random), 3).map((itemValues, itemIndex) => ({
-      prompt: composeSpeech(prompt),
-      pairs: itemValues.map((value) => createPair(value, itemIndex)),
-    })),
+    items: createWindows(shuffleElements(values, random), pairCount).map(
+      (itemValues, itemIndex) => ({
+        prompt: composeSpeech(prompt),
+        pairs: itemValues.map((value) => createPair(value, itemIndex)),
+      }),
+    ),
   };
 }
