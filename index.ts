@@ -5,6 +5,7 @@ import { App } from '@/App';
 import { VERIFY_PURCHASE_URL } from '@/config';
 import { createHttpPurchaseVerifier } from '@/services/httpPurchaseVerifier';
 import { nativeFileStorage } from '@/services/nativeFileStorage';
+import { nativePrinter } from '@/services/nativePrinter';
 import { nativeVolumeMonitor } from '@/services/nativeVolumeMonitor';
 import { randomSeedSource } from '@/services/randomSeedSource';
 import { systemClock } from '@/services/systemClock';
@@ -17,6 +18,7 @@ const services: Services = {
   volumeMonitor: nativeVolumeMonitor,
   billing: unavailableBilling,
   purchaseVerifier: createHttpPurchaseVerifier(VERIFY_PURCHASE_URL),
+  printer: nativePrinter,
   clock: systemClock,
   seedSource: randomSeedSource,
 };

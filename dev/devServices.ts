@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { nativeFileStorage } from '@/services/nativeFileStorage';
+import { nativePrinter } from '@/services/nativePrinter';
 import { randomSeedSource } from '@/services/randomSeedSource';
 import type { Services } from '@/types/services';
 import { browserFileStorage } from './browserFileStorage';
+import { browserPrinter } from './browserPrinter';
 import { devClock } from './devClock';
 import { devStore } from './devStore';
 import { fakeVolumeMonitor } from './volumeMonitor.fake';
@@ -19,6 +21,7 @@ export const devServices: Services = {
   volumeMonitor: fakeVolumeMonitor,
   billing: devStore.billing,
   purchaseVerifier: devStore.purchaseVerifier,
+  printer: Platform.OS === 'web' ? browserPrinter : nativePrinter,
   clock: devClock,
   seedSource: { createSeed: () => (globalThis.kunangLastSeed = randomSeedSource.createSeed()) },
 };

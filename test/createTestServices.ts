@@ -35,6 +35,11 @@ export function createTestServices() {
     },
     billing: unavailableBilling,
     purchaseVerifier: { verifyReceipt: async () => ({ status: 'unreachable' }) },
+    printer: {
+      printDocument: async () => {},
+      shareDocument: async () => {},
+      deleteDocuments: async () => {},
+    },
     clock: { getTime: () => Date.now() + clockOffsetMs },
     seedSource: { createSeed: () => ++seed },
   };

@@ -16,6 +16,7 @@ import { getAllWords } from '@/data/words';
 import type { Activity } from '@/types/activity';
 import type { Item } from '@/types/items/item';
 import { getElement } from '@/utils/array';
+import { getAllWorksheets } from '@/worksheets/catalog';
 import { getClipPath } from '../narration/clipLibrary';
 import { collectClips } from '../narration/collectClips';
 
@@ -44,6 +45,7 @@ async function exportContent(): Promise<void> {
     books: BOOK_LEVELS.flatMap(describeBooks),
     skills: getAllSkills(),
     strokeTemplates: GLYPH_IDS.map(getStrokeTemplate),
+    worksheets: getAllWorksheets(),
     words: getAllWords(),
     clips: (await collectClips()).map((clip) => ({
       audioKey: clip.audioKey,

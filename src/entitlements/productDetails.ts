@@ -3,6 +3,7 @@ import type { PictureKey } from '@/data/pictureKeys.generated';
 import { SUBJECTS } from '@/data/subjects';
 import type { Subject, Unit } from '@/types/catalog';
 import { PRODUCT_IDS, type ProductId, type Tier } from '@/types/purchases';
+import { getAllWorksheets } from '@/worksheets/catalog';
 import { PRODUCT_TIERS } from './canAccessTier';
 
 export const PRODUCT_TITLES: Record<ProductId, string> = {
@@ -29,7 +30,7 @@ export function orderProductIds(requestedTier?: Tier): ProductId[] {
   return [...new Set([...requestedIds, ...PRODUCT_IDS])];
 }
 
-/** What the Store says about a product. Every count and unit title comes from `catalogUnits`. */
+/** What the Store says about a product. Counts and unit titles come from the catalogs. */
 export function getProductDetails(
   productId: ProductId,
   catalogUnits: readonly Unit[],
@@ -63,11 +64,14 @@ export function getProductDetails(
         unitGroups: groupUnits(units),
       };
     }
-    case 'worksheets_monthly':
+    case 'worksheets_monthly': {
+      const worksheets = getAllWorksheets().filter(({ tier }) => tier === 'subscription');
+      const categoryCount = new Set(worksheets.map(({ category }) => category)).size;
       return {
         pictureKey: 'tile_tulis',
         benefits: [
-          'Lembar A4 untuk menebalkan semua huruf, angka, kata, dan nama anak',
+          `${worksheets.length} lembar A4 tambahan dalam ${categoryCount} kategori`,
+          'Menebalkan semua huruf, angka, kata, dan nama anak',
           'Berhitung, mencocokkan, labirin, sambung titik, dan mewarnai',
           'Paket bertema baru setiap bulan',
         ],
@@ -77,6 +81,7 @@ export function getProductDetails(
         ],
         unitGroups: [],
       };
+    }
   }
 }
 

@@ -24,12 +24,16 @@ const LegalDocumentScreen = createDeferredScreen((screens) => screens.LegalDocum
 const ParentHomeScreen = createDeferredScreen((screens) => screens.ParentHomeScreen);
 const ParentTabNavigator = createDeferredScreen((screens) => screens.ParentTabNavigator);
 const SubjectMapScreen = createDeferredScreen((screens) => screens.SubjectMapScreen);
+const WorksheetListScreen = createDeferredScreen((screens) => screens.WorksheetListScreen);
+const WorksheetPreviewScreen = createDeferredScreen((screens) => screens.WorksheetPreviewScreen);
 
 const PARENT_ROUTES: Record<keyof ParentRouteParams, true> = {
   ChildName: true,
   LegalDocument: true,
   ParentHome: true,
   ParentTabs: true,
+  WorksheetList: true,
+  WorksheetPreview: true,
 };
 
 /** Leaves the first screen time to draw its pictures. */
@@ -43,6 +47,8 @@ export function RootNavigator() {
 
   function finishStartup() {
     audio.startMusic();
+    // After a failure, the next launch deletes the PDFs.
+    services.printer.deleteDocuments().catch(() => {});
     loadDeferredScreens().then(
       ({ openPurchaseStore }) => openPurchaseStore(stores, services),
       // A screen that needs the module loads it again and reports the failure.
@@ -86,6 +92,8 @@ export function RootNavigator() {
         <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
         <Stack.Screen name="ParentHome" component={ParentHomeScreen} />
         <Stack.Screen name="ParentTabs" component={ParentTabNavigator} />
+        <Stack.Screen name="WorksheetList" component={WorksheetListScreen} />
+        <Stack.Screen name="WorksheetPreview" component={WorksheetPreviewScreen} />
         <Stack.Screen name="DailySession" component={DailySessionScreen} />
         <Stack.Screen name="Bookshelf" component={BookshelfScreen} />
         <Stack.Screen name="Book" component={BookScreen} />

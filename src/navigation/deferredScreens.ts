@@ -8,5 +8,7 @@ export { GameListScreen } from '@/screens/child/GameListScreen';
 export { SubjectMapScreen } from '@/screens/child/SubjectMapScreen';
 export { LegalDocumentScreen } from '@/screens/parent/LegalDocumentScreen';
 export { ParentHomeScreen } from '@/screens/parent/ParentHomeScreen';
+export { WorksheetListScreen } from '@/screens/parent/WorksheetListScreen';
+export { WorksheetPreviewScreen } from '@/screens/parent/WorksheetPreviewScreen';
 export { openPurchaseStore } from '@/stores/purchaseStore';
 export { ParentTabNavigator } from './ParentTabNavigator';

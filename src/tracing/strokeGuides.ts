@@ -11,7 +11,7 @@ import { getElement } from '@/utils/array';
 import { isDotStroke } from './checkStroke';
 
 // Lengths are in box units.
-const DOT_INTERVAL = 0.05;
+export const DOT_INTERVAL = 0.05;
 const SAMPLE_SPACING = 0.04;
 const SHAFT_SAMPLE_COUNT = 5;
 /** Samples from one arrow to the next along a leg without corners. */

@@ -26,7 +26,7 @@ export function getGlyphIds(text: string): GlyphId[] {
   return splitCharacters(text).filter(isGlyphId);
 }
 
-export function layOutText(text: string): TextLayout {
+export function layOutText(text: string, letterSpacing = 0): TextLayout {
   const glyphs: PositionedGlyph[] = [];
   let x = 0;
   let width = 0;
@@ -42,7 +42,7 @@ export function layOutText(text: string): TextLayout {
       strokePaths: strokePaths.map((path) => transformPath(path, 1, [x, 0])),
     });
     width = x + bounds.x + bounds.width;
-    x += advanceWidth;
+    x += advanceWidth + letterSpacing;
   }
   return { width, glyphs };
 }

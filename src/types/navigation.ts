@@ -3,6 +3,7 @@ import type { GameId } from '@/data/games';
 import type { LegalDocumentId } from '@/data/legalDocuments';
 import type { SubjectId } from './catalog';
 import type { Tier } from './purchases';
+import type { WorksheetSource } from './worksheets';
 
 export type ParentTabParamList = {
   Report: undefined;
@@ -18,6 +19,8 @@ export type ParentRouteParams = {
   LegalDocument: { documentId: LegalDocumentId };
   ParentHome: undefined;
   ParentTabs: NavigatorScreenParams<ParentTabParamList>;
+  WorksheetList: { source: WorksheetSource };
+  WorksheetPreview: { source: WorksheetSource; worksheetIds: readonly string[] };
 };
 
 type ParentDestination = {

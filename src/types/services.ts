@@ -1,4 +1,5 @@
 import type { Billing, PurchaseVerifier } from './purchases';
+import type { Printer } from './worksheets';
 
 interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -38,6 +39,7 @@ export interface Services {
   volumeMonitor: VolumeMonitor;
   billing: Billing;
   purchaseVerifier: PurchaseVerifier;
+  printer: Printer;
   clock: Clock;
   seedSource: SeedSource;
 }

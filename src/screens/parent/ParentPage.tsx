@@ -15,13 +15,15 @@ interface ParentPageProps {
   title: string;
   /** Fixed below the scrolling content. */
   footer?: ReactNode;
+  /** Set it if `children` is a virtualized list, which scrolls itself. */
+  isList?: boolean;
   /** The back button gets `<testID>-back`. */
   testID: string;
   children: ReactNode;
 }
 
 /** The frame of a parent screen, in a tab or in the stack: a header above a scrolling column. */
-export function ParentPage({ title, footer, testID, children }: ParentPageProps) {
+export function ParentPage({ title, footer, isList, testID, children }: ParentPageProps) {
   const navigation = useNavigation();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   return (
@@ -51,13 +53,17 @@ export function ParentPage({ title, footer, testID, children }: ParentPageProps)
           {title}
         </AppText>
       </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.column, styles.content]}
-        testID={`${testID}-scroll`}
-      >
-        {children}
-      </ScrollView>
+      {isList ? (
+        children
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.column, styles.content]}
+          testID={`${testID}-scroll`}
+        >
+          {children}
+        </ScrollView>
+      )}
       {footer && <View style={styles.column}>{footer}</View>}
     </SafeAreaView>
   );

@@ -33,12 +33,6 @@ export function StoreScreen() {
     return clearOutcome;
   }, [isFocused, loadProducts, clearOutcome]);
 
-  function returnToContent() {
-    if (requestedId === SUBSCRIPTION_ID)
-      navigation.navigate('ParentTabs', { screen: 'Worksheets' });
-    else navigation.goBack();
-  }
-
   return (
     // The key resets the scroll position when other locked content leads here.
     <ParentPage key={lockedContent?.title} title="Toko" testID="store-screen">
@@ -60,7 +54,19 @@ export function StoreScreen() {
         >
           <PurchasePanel productId={productId} />
           {productId === requestedId && canAccessTier(PRODUCT_TIERS[productId]) && (
-            <TextButton label="Lanjutkan" onPress={returnToContent} testID="store-continue" />
+            <TextButton
+              label="Lanjutkan"
+              onPress={() => navigation.goBack()}
+              testID="store-continue"
+            />
+          )}
+          {productId === SUBSCRIPTION_ID && productId !== requestedId && (
+            <TextButton
+              variant="secondary"
+              label="Lihat lembar kerja"
+              onPress={() => navigation.navigate('ParentTabs', { screen: 'Worksheets' })}
+              testID="store-worksheets"
+            />
           )}
         </ProductCard>
       ))}

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { ParentIconName } from '@/components/parent/ParentIcon';
 import type { ParentTabParamList } from '@/types/navigation';
 import { StoreScreen } from './StoreScreen';
+import { WorksheetsScreen } from './WorksheetsScreen';
 
 type FilledIconName<Name = ParentIconName> = Name extends `${infer Base}-outline` ? Base : never;
 
@@ -17,5 +18,12 @@ function defineTab(
 
 /** Each entry is a bottom tab and a link on Parent Home, in display order. */
 export const PARENT_TABS = [
+  defineTab(
+    'Worksheets',
+    WorksheetsScreen,
+    'print',
+    'Lembar Kerja',
+    'Cetak latihan A4 dan paket bulanan',
+  ),
   defineTab('Store', StoreScreen, 'bag-handle', 'Toko', 'Buka materi atau pulihkan pembelian'),
 ];

@@ -1,0 +1,7 @@
+import type { PageOptions } from '@/types/worksheets';
+import { useActiveProfile } from './useActiveProfile';
+
+export function usePageOptions(): PageOptions {
+  const { name, handedness } = useActiveProfile();
+  return { childName: name, isLeftHanded: handedness === 'left' };
+}

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { useTierAccess } from '@/hooks/useTierAccess';
+import { CATEGORY_IDS } from '@/worksheets/catalog';
+import { ParentPage } from './ParentPage';
+import { CategoryTile } from './worksheets/CategoryTile';
+import { TILE_GAP, useTileGrid } from './worksheets/useTileGrid';
+
+export function WorksheetsScreen() {
+  const isSubscribed = useTierAccess()('subscription');
+  const { tileWidth } = useTileGrid();
+  return (
+    <ParentPage title="Lembar Kerja" testID="worksheets-screen">
+      <AppText variant="overline" accessibilityRole="header">
+        Latihan A4 siap cetak
+      </AppText>
+      <View style={styles.grid}>
+        {CATEGORY_IDS.map((category) => (
+          <CategoryTile
+            key={category}
+            category={category}
+            width={tileWidth}
+            isSubscribed={isSubscribed}
+          />
+        ))}
+      </View>
+    </ParentPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
+});

@@ -1,0 +1,143 @@
+import { getGlyphBounds } from '@/data/glyphs/font';
+import { WRITING_LINES } from '@/data/glyphs/glyph';
+import { formatPolyline } from '@/geometry/path';
+import type { Polyline } from '@/geometry/polyline';
+import { layOutText, type TextLayout } from '@/tracing/textLayout';
+import type { Point } from '@/types/geometry';
+import { getArrowLines, getGuideDots, getStartPoints, isContinuous } from './glyphGuides';
+import { createElement, drawStroke, formatTransform, INKS, roundLength } from './svgMarkup';
+
+const DOT_SPACING_MM = 2;
+/** In font units. Keeps a small letter recognizable. */
+const MAX_DOT_SPACING = 9;
+const TRACING_LETTER_SPACING = 9;
+
+export type LetteringLayer = 'solid' | 'model' | 'dots' | 'faintDots' | 'startDots' | 'arrows';
+
+/** A line of glyphs at one size. Lengths are in millimeters. */
+export interface Lettering {
+  layout: TextLayout;
+  /** Millimeters per font unit. */
+  scale: number;
+  width: number;
+  /** From the ascender line to the baseline. */
+  letterHeight: number;
+  /** Includes descenders. */
+  height: number;
+}
+
+/** Shrinks `maxLetterHeight` as far as `layout` needs to fit `maxWidth`. */
+export function fitLettering(
+  layout: TextLayout,
+  maxLetterHeight: number,
+  maxWidth = Infinity,
+): Lettering {
+  const scale = Math.min(maxLetterHeight / WRITING_LINES.baseline, maxWidth / layout.width);
+  const bottoms = layout.glyphs
+    .map(({ glyphId }) => getGlyphBounds(glyphId))
+    .map(({ y, height }) => y + height);
+  return {
+    layout,
+    scale,
+    width: layout.width * scale,
+    letterHeight: WRITING_LINES.baseline * scale,
+    height: Math.max(WRITING_LINES.baseline, ...bottoms) * scale,
+  };
+}
+
+/** `text` with room for a child's pencil between its letters. */
+export function fitTracingText(
+  text: string,
+  maxLetterHeight: number,
+  maxWidth?: number,
+): Lettering {
+  return fitLettering(layOutText(text, TRACING_LETTER_SPACING), maxLetterHeight, maxWidth);
+}
+
+function shiftPoints(points: Polyline, offsetX: number): Polyline {
+  return points.map(([x, y]) => [x + offsetX, y]);
+}
+
+/** A round line cap turns each short segment into a dot. */
+function formatDots(points: Polyline): string {
+  return points.map(([x, y]) => `M${x.toFixed(1)} ${y.toFixed(1)}h.1`).join('');
+}
+
+function drawLayer(
+  { layout: { glyphs }, scale }: Lettering,
+  layer: LetteringLayer,
+  isLeftHanded: boolean,
+): string {
+  const dotSpacing = Math.min(Math.round(DOT_SPACING_MM / scale), MAX_DOT_SPACING);
+  switch (layer) {
+    case 'solid':
+    case 'model': {
+      const pathData = glyphs.flatMap(({ strokePaths }) => strokePaths).join('');
+      return layer === 'solid' ? drawStroke(pathData, 11) : drawStroke(pathData, 8, INKS.light);
+    }
+    case 'dots':
+    case 'faintDots': {
+      const dots = glyphs.flatMap(({ glyphId, x }) =>
+        shiftPoints(getGuideDots(glyphId, dotSpacing).flat(), x),
+      );
+      return layer === 'dots'
+        ? drawStroke(formatDots(dots), dotSpacing * 0.42, INKS.dark)
+        : drawStroke(formatDots(dots), dotSpacing * 0.32, INKS.medium);
+    }
+    case 'startDots': {
+      const dots = glyphs
+        .filter(({ glyphId }, index) => index === 0 || !isContinuous(glyphId))
+        .flatMap(({ glyphId, x }) => shiftPoints(getStartPoints(glyphId), x));
+      return drawStroke(formatDots(dots), dotSpacing * 1.05);
+    }
+    case 'arrows': {
+      const lines = glyphs.flatMap(({ glyphId, x }) =>
+        getArrowLines(glyphId, isLeftHanded).map((line) => formatPolyline(shiftPoints(line, x))),
+      );
+      return drawStroke(lines.join(''), 1.4);
+    }
+  }
+}
+
+/** Draws `layers` back to front, once for each origin: a left end on the ascender line. */
+export function drawLettering(
+  lettering: Lettering,
+  layers: readonly LetteringLayer[],
+  origins: readonly Point[],
+  isLeftHanded = false,
+): string {
+  if (layers.length === 0 || origins.length === 0 || lettering.layout.glyphs.length === 0)
+    return '';
+  const markup = layers.map((layer) => drawLayer(lettering, layer, isLeftHanded)).join('');
+  return origins
+    .map((origin) =>
+      createElement('g', { transform: formatTransform(origin, lettering.scale) }, markup),
+    )
+    .join('');
+}
+
+/** Text for the child, in the letter shapes that the child writes, centered on a point. */
+export function drawLabel(
+  text: string,
+  [x, y]: Point,
+  maxLetterHeight: number,
+  maxWidth?: number,
+): string {
+  const lettering = fitLettering(layOutText(text), maxLetterHeight, maxWidth);
+  return drawLettering(
+    lettering,
+    ['solid'],
+    [[x - lettering.width / 2, y - lettering.letterHeight / 2]],
+  );
+}
+
+/** The ascender line at `y`, the dashed middle line and the baseline. */
+export function drawWritingLines([x, y]: Point, width: number, letterHeight: number): string {
+  const formatLine = (fontY: number) =>
+    `M${roundLength(x)} ${roundLength(y + (fontY / WRITING_LINES.baseline) * letterHeight)}h${roundLength(width)}`;
+  return (
+    drawStroke(formatLine(WRITING_LINES.ascender), 0.2, INKS.medium) +
+    drawStroke(formatLine(WRITING_LINES.xHeight), 0.15, INKS.medium, '2 2') +
+    drawStroke(formatLine(WRITING_LINES.baseline), 0.3, INKS.medium)
+  );
+}
