@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from '@/App';
-import { VERIFY_PURCHASE_URL } from '@/config';
+import { PACKS_BASE_URL, VERIFY_PURCHASE_URL } from '@/config';
+import { createHttpPackStore } from '@/services/httpPackStore';
 import { createHttpPurchaseVerifier } from '@/services/httpPurchaseVerifier';
 import { nativeFileStorage } from '@/services/nativeFileStorage';
 import { nativePrinter } from '@/services/nativePrinter';
@@ -18,6 +19,7 @@ const services: Services = {
   volumeMonitor: nativeVolumeMonitor,
   billing: unavailableBilling,
   purchaseVerifier: createHttpPurchaseVerifier(VERIFY_PURCHASE_URL),
+  packStore: createHttpPackStore(PACKS_BASE_URL),
   printer: nativePrinter,
   clock: systemClock,
   seedSource: randomSeedSource,

@@ -8,6 +8,7 @@ import { browserFileStorage } from './browserFileStorage';
 import { browserPrinter } from './browserPrinter';
 import { devClock } from './devClock';
 import { devStore } from './devStore';
+import { fakePackStore } from './packStore.fake';
 import { fakeVolumeMonitor } from './volumeMonitor.fake';
 
 declare global {
@@ -21,6 +22,7 @@ export const devServices: Services = {
   volumeMonitor: fakeVolumeMonitor,
   billing: devStore.billing,
   purchaseVerifier: devStore.purchaseVerifier,
+  packStore: fakePackStore,
   printer: Platform.OS === 'web' ? browserPrinter : nativePrinter,
   clock: devClock,
   seedSource: { createSeed: () => (globalThis.kunangLastSeed = randomSeedSource.createSeed()) },

@@ -6,7 +6,7 @@ import { createHttpPurchaseVerifier } from '@/services/httpPurchaseVerifier';
 import { getVerifyPurchaseUrl } from '../functions/dev/emulatorUrls';
 import { createFakeStore, type OrderStorage } from './billing.fake';
 import { devClock } from './devClock';
-import { devSettings } from './devSettings';
+import { devSettings, isDeviceOffline } from './devSettings';
 
 const ORDERS_KEY = 'dev.orders';
 const isBrowser = Platform.OS === 'web';
@@ -28,9 +28,9 @@ const emulatorHostname = isBrowser ? undefined : Constants.expoConfig?.hostUri?.
 export const devStore = createFakeStore({
   orderStorage: isBrowser ? browserOrderStorage : phoneOrderStorage,
   clock: devClock,
-  getSettings() {
-    const { billingOutcome, isOffline } = devSettings.getState();
-    return { billingOutcome, isOffline: isOffline || (isBrowser && !navigator.onLine) };
-  },
+  getSettings: () => ({
+    billingOutcome: devSettings.getState().billingOutcome,
+    isOffline: isDeviceOffline(),
+  }),
   serverVerifier: createHttpPurchaseVerifier(getVerifyPurchaseUrl(emulatorHostname)),
 });

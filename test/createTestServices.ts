@@ -1,3 +1,4 @@
+import { createPackStore } from '@/monthlyPacks/createPackStore';
 import { unavailableBilling } from '@/services/unavailableBilling';
 import type { Services } from '@/types/services';
 
@@ -35,6 +36,7 @@ export function createTestServices() {
     },
     billing: unavailableBilling,
     purchaseVerifier: { verifyReceipt: async () => ({ status: 'unreachable' }) },
+    packStore: createPackStore(async () => null),
     printer: {
       printDocument: async () => {},
       shareDocument: async () => {},

@@ -7,6 +7,7 @@ import { BillingSection } from './BillingSection';
 import { ClockSection } from './ClockSection';
 import { NetworkSection } from './NetworkSection';
 import { OrderSections } from './OrderSections';
+import { PackSection } from './PackSection';
 import { ReinstallSection } from './ReinstallSection';
 import { VolumeSection } from './VolumeSection';
 
@@ -30,6 +31,7 @@ export function DevControls({ onClose, onRestart }: DevControlsProps) {
           <NetworkSection />
           <BillingSection />
           <OrderSections />
+          <PackSection />
           <ReinstallSection onRestart={onRestart} />
         </ScrollView>
       </SafeAreaView>

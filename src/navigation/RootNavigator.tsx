@@ -21,6 +21,7 @@ const BookScreen = createDeferredScreen((screens) => screens.BookScreen);
 const BookshelfScreen = createDeferredScreen((screens) => screens.BookshelfScreen);
 const GameListScreen = createDeferredScreen((screens) => screens.GameListScreen);
 const LegalDocumentScreen = createDeferredScreen((screens) => screens.LegalDocumentScreen);
+const MonthlyPacksScreen = createDeferredScreen((screens) => screens.MonthlyPacksScreen);
 const ParentHomeScreen = createDeferredScreen((screens) => screens.ParentHomeScreen);
 const ParentTabNavigator = createDeferredScreen((screens) => screens.ParentTabNavigator);
 const SubjectMapScreen = createDeferredScreen((screens) => screens.SubjectMapScreen);
@@ -30,6 +31,7 @@ const WorksheetPreviewScreen = createDeferredScreen((screens) => screens.Workshe
 const PARENT_ROUTES: Record<keyof ParentRouteParams, true> = {
   ChildName: true,
   LegalDocument: true,
+  MonthlyPacks: true,
   ParentHome: true,
   ParentTabs: true,
   WorksheetList: true,
@@ -92,6 +94,7 @@ export function RootNavigator() {
         <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
         <Stack.Screen name="ParentHome" component={ParentHomeScreen} />
         <Stack.Screen name="ParentTabs" component={ParentTabNavigator} />
+        <Stack.Screen name="MonthlyPacks" component={MonthlyPacksScreen} />
         <Stack.Screen name="WorksheetList" component={WorksheetListScreen} />
         <Stack.Screen name="WorksheetPreview" component={WorksheetPreviewScreen} />
         <Stack.Screen name="DailySession" component={DailySessionScreen} />

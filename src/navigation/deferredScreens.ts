@@ -7,6 +7,7 @@ export { BookshelfScreen } from '@/screens/child/BookshelfScreen';
 export { GameListScreen } from '@/screens/child/GameListScreen';
 export { SubjectMapScreen } from '@/screens/child/SubjectMapScreen';
 export { LegalDocumentScreen } from '@/screens/parent/LegalDocumentScreen';
+export { MonthlyPacksScreen } from '@/screens/parent/MonthlyPacksScreen';
 export { ParentHomeScreen } from '@/screens/parent/ParentHomeScreen';
 export { WorksheetListScreen } from '@/screens/parent/WorksheetListScreen';
 export { WorksheetPreviewScreen } from '@/screens/parent/WorksheetPreviewScreen';

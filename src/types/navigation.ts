@@ -17,6 +17,7 @@ export type ParentTabParamList = {
 export type ParentRouteParams = {
   ChildName: undefined;
   LegalDocument: { documentId: LegalDocumentId };
+  MonthlyPacks: undefined;
   ParentHome: undefined;
   ParentTabs: NavigatorScreenParams<ParentTabParamList>;
   WorksheetList: { source: WorksheetSource };

@@ -1,3 +1,4 @@
+import type { PackStore } from './monthlyPacks';
 import type { Billing, PurchaseVerifier } from './purchases';
 import type { Printer } from './worksheets';
 
@@ -39,6 +40,7 @@ export interface Services {
   volumeMonitor: VolumeMonitor;
   billing: Billing;
   purchaseVerifier: PurchaseVerifier;
+  packStore: PackStore;
   printer: Printer;
   clock: Clock;
   seedSource: SeedSource;

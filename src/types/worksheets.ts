@@ -72,7 +72,7 @@ export interface Worksheet {
   createPage(): PageDefinition;
 }
 
-export type WorksheetSource = { category: WorksheetCategory };
+export type WorksheetSource = { category: WorksheetCategory } | { packId: string };
 
 export interface PrintDocument {
   html: string;

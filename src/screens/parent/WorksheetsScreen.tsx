@@ -4,6 +4,7 @@ import { useTierAccess } from '@/hooks/useTierAccess';
 import { CATEGORY_IDS } from '@/worksheets/catalog';
 import { ParentPage } from './ParentPage';
 import { CategoryTile } from './worksheets/CategoryTile';
+import { PackSummary } from './worksheets/PackSummary';
 import { TILE_GAP, useTileGrid } from './worksheets/useTileGrid';
 
 export function WorksheetsScreen() {
@@ -11,6 +12,7 @@ export function WorksheetsScreen() {
   const { tileWidth } = useTileGrid();
   return (
     <ParentPage title="Lembar Kerja" testID="worksheets-screen">
+      <PackSummary isSubscribed={isSubscribed} />
       <AppText variant="overline" accessibilityRole="header">
         Latihan A4 siap cetak
       </AppText>
