@@ -32,10 +32,12 @@ export const LEGAL_DOCUMENTS: Record<LegalDocumentId, { title: string; sections:
         [
           'Kapan internet dipakai',
           'Internet hanya dipakai untuk pembelian dan paket lembar kerja bulanan. Jika Anda belum pernah memulai pembelian, Kunang tidak memakai internet sampai Anda membuka Toko atau Paket Bulanan.',
+          'Saat Anda membuka Paket Bulanan atau mengunduh paket, server paket hanya melihat alamat IP, data teknis sambungan, dan paket yang diminta.',
         ],
         [
           'Mencetak dan membagikan',
-          'Nama anak hanya keluar dari Kunang pada halaman yang Anda cetak atau bagikan sendiri.',
+          'Nama anak hanya keluar dari Kunang pada halaman yang Anda cetak atau bagikan sendiri. Nama itu bisa diubah atau dikosongkan di Pratinjau, dan tidak pernah dipakai sebagai nama berkas.',
+          'PDF yang dibuat disimpan sementara, lalu dihapus saat Kunang dijalankan lagi.',
         ],
         [
           'Menghapus data',
