@@ -243,12 +243,7 @@ export const PACK_SOURCES: Record<string, PackSource> = {
   },
   '2027-06': {
     createPages: () => [
-      createScenePage(
-        'Berkemah',
-        'Liburan seru',
-        ['matahari', 'layang-layang'],
-        ['tas', 'tenda', 'jamur'],
-      ),
+      createScenePage('Berkemah', 'Liburan seru', ['bintang', 'awan'], ['tas', 'tenda', 'jamur']),
       createLinesPage('Mendaki Gunung', 'largeZigzag', 'anak', 'tenda'),
       createWordsPage('Lambang Pancasila', 'bintang', 'rantai', 'banteng', 'padi'),
       createCountPage('Siap Berlibur', 10, 'koper', 'topi', 'sandal', 'kamera', 'baju', 'kerang'),

@@ -77,6 +77,9 @@ export function createDotsPage(title: string, word: keyof typeof DOT_OUTLINES) {
   return createPage(title, { kind: 'dots', points, art, word });
 }
 
+/** These end at the chest, so they rest on the lower edge of a scene. */
+const PORTRAIT_KEYS: ArtKey[] = ['guru', 'pahlawan'];
+
 /** A coloring page: two pictures in the sky, and a large one between two others on the ground. */
 export function createScenePage(
   title: string,
@@ -92,7 +95,9 @@ export function createScenePage(
     { art: backdrop, x: 0, y: 0, size: 100 },
     positionArt(leftSky, 5, 5, 21),
     positionArt(rightSky, 74, 5, 21),
-    positionArt(center, 22, 19, 56),
+    PORTRAIT_KEYS.includes(center)
+      ? positionArt(center, 9, 18.4, 82)
+      : positionArt(center, 22, 19, 56),
     positionArt(left, 4, 70, 26),
     positionArt(right, 70, 70, 26),
   ];

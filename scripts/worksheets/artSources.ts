@@ -4,13 +4,14 @@ import { DRAWINGS } from './drawings';
 /** Maps the Indonesian word for a picture to a drawing or a Fluent Emoji icon name. */
 export type ArtSources = Record<string, Art | string>;
 
-const { anak, awan, daun, mata, matahari, qila, xilofon } = DRAWINGS;
+const { anak, awan, daun, gunung, mata, matahari, qila, xilofon } = DRAWINGS;
 
 /** Bundled with the app. */
 export const APP_ART_SOURCES: ArtSources = {
   anak,
   awan,
   daun,
+  gunung,
   mata,
   matahari,
   qila,
@@ -37,7 +38,6 @@ export const APP_ART_SOURCES: ArtSources = {
   gajah: 'elephant',
   gawang: 'goal-net',
   gunting: 'scissors',
-  gunung: 'mountain',
   hidung: 'nose',
   ikan: 'fish',
   jagung: 'ear-of-corn',

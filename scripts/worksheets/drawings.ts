@@ -147,6 +147,14 @@ export const DRAWINGS = {
     ...drawShapes('M20 80C2 38 40 10 92 8C92 60 62 98 20 80Z'),
     drawLines('M7 93L76 24M34 66L32 42M34 66L58 69M50 50L49 29M50 50L71 52'),
   ],
+  gunung: [
+    ...drawShapes(
+      formatEllipse(66, 30, 11),
+      'M48 86L73 43Q77 37 81 43L98 86Z',
+      'M2 86L32 22Q40 26 47 22L80 86Z',
+    ),
+    drawLines('M22 43L30 51L38 42L47 52L57 41'),
+  ],
   guru: drawPortrait(drawShapes('M24 60C16-6 84-6 76 60Q50 68 24 60Z'), [
     ...drawShapes(
       'M29 38C24 4 76 4 71 38Q62 33 58 23Q48 33 29 38Z',
@@ -328,9 +336,8 @@ export const DRAWINGS = {
       'M4 88L14 78L22 86L12 96Z',
       'M13 77Q44 44 49 17L83 51Q56 56 23 87Z',
       movePath(formatEllipse(0, 0, 25, 8), 66, 34, 45),
-      movePath(STAR, 88, 12, 10, 0.8),
     ),
-    drawLines('M26 61Q29 71 39 74M39 42Q44 56 58 61M68 14l2-9M87 32l9-2'),
+    drawLines('M26 61Q29 71 39 74M39 42Q44 56 58 61M68 14l2-9M80 21l8-8M87 32l9-2'),
   ],
   xilofon: [
     ...drawShapes(

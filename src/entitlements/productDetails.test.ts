@@ -19,6 +19,9 @@ test('counts and unit lists follow the catalog', () => {
   expect(getProductDetails('kelas1', UNITS).benefits[0]).toMatch(
     /^2 pelajaran dengan 24 aktivitas, termasuk 1 /,
   );
+  expect(getProductDetails('worksheets_monthly', UNITS).benefits[0]).toBe(
+    '170 lembar A4 tambahan dalam 9 kategori',
+  );
   expect(describeFreeContent(UNITS)).toMatch(/^2 unit dengan 18 aktivitas/);
 });
 

@@ -23,10 +23,11 @@ function defineList<Item extends v.GenericSchema>(
 export function createPageSchema(): v.GenericSchema<unknown, PageDefinition> {
   // The characters of the handwriting font.
   const handwriting = v.pipe(v.string(), v.regex(/^[A-Za-z0-9][A-Za-z0-9 '.-]{0,39}$/));
-  // Malformed path data throws in react-native-svg's native parser. svgpath returns '' for it.
+  // Malformed path data throws in react-native-svg's native parser.
   const pathData = v.pipe(
     v.string(),
-    v.check((d) => svgpath(d).toString() !== '', 'Invalid path data'),
+    v.regex(/^[MLHVCSQTAZ\d .,-]+$/i),
+    v.check((d) => !svgpath(d).err, 'Invalid path data'),
   );
   const art = defineList(v.tuple([v.picklist(ART_STYLES), pathData]), 1, 80);
   const artWord = v.object({ word: handwriting, art });

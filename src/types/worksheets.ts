@@ -1,8 +1,11 @@
 import type { PatternId } from '@/data/glyphs/patterns';
 import type { Point } from './geometry';
 
-/** `shape` is white with an outline, `solid` is black, `line` has no fill, and `mask` is plain white. */
-export const ART_STYLES = ['shape', 'solid', 'line', 'mask'] as const;
+/**
+ * `shape` is white with an outline, `solid` is black, `line` has no fill, `guide` is a faint dotted
+ * line, and `mask` is plain white.
+ */
+export const ART_STYLES = ['shape', 'solid', 'line', 'guide', 'mask'] as const;
 
 export type ArtPath = readonly [style: (typeof ART_STYLES)[number], pathData: string];
 

@@ -1,8 +1,9 @@
 import { COLORING_PICTURES } from '@/data/coloringPictures';
 import { drawColoring } from '@/data/coloringPictures/drawColoring';
 import { DOT_PICTURES } from '@/data/dotPictures';
-import { drawUnjoinedPicture, getDotPoints } from '@/data/dotPictures/dotGeometry';
+import { drawUnjoinedPicture, getDotPoints, getOutlinePath } from '@/data/dotPictures/dotGeometry';
 import { INK_COLOR, LINE_ART_SIZE, PAPER_COLOR } from '@/data/lineArt';
+import type { DotPicture } from '@/types/items/dots';
 import type { DrawingVisual } from '@/types/visual';
 import type { Art, ArtPath } from '@/types/worksheets';
 import { capitalizeWords, type SheetDefinition } from './sheetDefinition';
@@ -15,6 +16,14 @@ function convertDrawing({ paths }: DrawingVisual): Art {
   });
 }
 
+/** With so few dots, straight lines would turn a round outline into a polygon. */
+const MAX_GUIDED_DOT_COUNT = 10;
+
+function createDotArt(picture: DotPicture, dotCount: number): Art {
+  const art = convertDrawing(drawUnjoinedPicture(picture));
+  return dotCount > MAX_GUIDED_DOT_COUNT ? art : [...art, ['guide', getOutlinePath(picture)]];
+}
+
 export function defineDotSheets(): SheetDefinition[] {
   return Object.entries(DOT_PICTURES).flatMap(([dotCount, pictures]) =>
     pictures.map((picture): SheetDefinition => ({
@@ -23,7 +32,7 @@ export function defineDotSheets(): SheetDefinition[] {
       createBody: () => ({
         kind: 'dots',
         points: getDotPoints(picture),
-        art: convertDrawing(drawUnjoinedPicture(picture)),
+        art: createDotArt(picture, Number(dotCount)),
         word: picture.name,
       }),
     })),

@@ -81,8 +81,8 @@ function drawLayer(
         shiftPoints(getGuideDots(glyphId, dotSpacing).flat(), x),
       );
       return layer === 'dots'
-        ? drawStroke(formatDots(dots), dotSpacing * 0.42, INKS.dark)
-        : drawStroke(formatDots(dots), dotSpacing * 0.32, INKS.medium);
+        ? drawStroke(formatDots(dots), dotSpacing * 0.46)
+        : drawStroke(formatDots(dots), dotSpacing * 0.36, INKS.dark);
     }
     case 'startDots': {
       const dots = glyphs

@@ -78,11 +78,12 @@ const ART_ATTRIBUTES: Record<ArtPath[0], Attributes> = {
   shape: { fill: INKS.white, stroke: INKS.black },
   solid: { fill: INKS.black },
   line: { stroke: INKS.black },
+  guide: { stroke: INKS.medium, 'stroke-width': 0.3, 'stroke-dasharray': '0.05 1.5' },
   mask: { fill: INKS.white },
 };
 
 function getShadowAttributes(style: ArtPath[0]): Attributes {
-  return { stroke: INKS.medium, ...(style !== 'line' && { fill: INKS.medium }) };
+  return { stroke: INKS.medium, ...('fill' in ART_ATTRIBUTES[style] && { fill: INKS.medium }) };
 }
 
 /** Draws `art` in the largest square within `bounds`. Its lines thicken more slowly than it grows. */

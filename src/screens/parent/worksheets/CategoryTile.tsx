@@ -23,7 +23,7 @@ const COVERS: Record<
   count: { subjectId: 'hitung', sheetIndex: 1 },
   match: { subjectId: 'kelas1', sheetIndex: 0 },
   maze: { subjectId: 'pola', sheetIndex: 13 },
-  dots: { subjectId: 'hitung', sheetIndex: 6 },
+  dots: { subjectId: 'hitung', sheetIndex: 13 },
   colour: { subjectId: 'permainan', sheetIndex: 18 },
 };
 

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { ParentIcon } from '@/components/parent/ParentIcon';
@@ -18,10 +17,10 @@ interface WorksheetTileProps {
   onToggle: () => void;
 }
 
+/** A component of its own, so that selecting a tile does not render its page again. */
 function Thumbnail({ worksheet, width }: Pick<WorksheetTileProps, 'worksheet' | 'width'>) {
   const options = usePageOptions();
-  const isShown = useDeferredValue(true, false);
-  return isShown && <PageView page={worksheet.createPage()} options={options} width={width} />;
+  return <PageView page={worksheet.createPage()} options={options} width={width} />;
 }
 
 export function WorksheetTile({
