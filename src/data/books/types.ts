@@ -13,7 +13,7 @@ export interface BookPage extends SceneDefinition {
 export type QuestionOption =
   string | { word: string; pictureKey: PictureKey } | { character: CharacterId };
 
-export interface BookQuestion {
+interface BookQuestion {
   /** Only spoken, so it need not be decodable. */
   prompt: string;
   answer: QuestionOption;
