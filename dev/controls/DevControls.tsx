@@ -9,6 +9,7 @@ import { NetworkSection } from './NetworkSection';
 import { OrderSections } from './OrderSections';
 import { PackSection } from './PackSection';
 import { ReinstallSection } from './ReinstallSection';
+import { SampleHistorySection } from './SampleHistorySection';
 import { VolumeSection } from './VolumeSection';
 
 interface DevControlsProps {
@@ -32,6 +33,7 @@ export function DevControls({ onClose, onRestart }: DevControlsProps) {
           <BillingSection />
           <OrderSections />
           <PackSection />
+          <SampleHistorySection onRestart={onRestart} />
           <ReinstallSection onRestart={onRestart} />
         </ScrollView>
       </SafeAreaView>

@@ -1,3 +1,4 @@
+import { BOOK_COUNT } from '@/data/books/bookCount';
 import { KELAS1_PARENT_NOTICE } from '@/data/kelas1/trial';
 import type { PictureKey } from '@/data/pictureKeys.generated';
 import { SUBJECTS } from '@/data/subjects';
@@ -45,6 +46,7 @@ export function getProductDetails(
         benefits: [
           `${units.length} unit lanjutan dengan ${countActivities(units)} aktivitas`,
           `Seluruh materi ${subjectTitles}`,
+          `Semua ${BOOK_COUNT} buku cerita berjenjang`,
           'Tanpa batas waktu, bisa dimainkan tanpa internet',
         ],
         notes: ['Paket Kelas 1 dan Langganan Lembar Kerja dijual terpisah.'],

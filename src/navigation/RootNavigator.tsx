@@ -20,6 +20,7 @@ const DailySessionScreen = createDeferredScreen((screens) => screens.DailySessio
 const BookScreen = createDeferredScreen((screens) => screens.BookScreen);
 const BookshelfScreen = createDeferredScreen((screens) => screens.BookshelfScreen);
 const GameListScreen = createDeferredScreen((screens) => screens.GameListScreen);
+const HomeActivitiesScreen = createDeferredScreen((screens) => screens.HomeActivitiesScreen);
 const LegalDocumentScreen = createDeferredScreen((screens) => screens.LegalDocumentScreen);
 const MonthlyPacksScreen = createDeferredScreen((screens) => screens.MonthlyPacksScreen);
 const ParentHomeScreen = createDeferredScreen((screens) => screens.ParentHomeScreen);
@@ -30,6 +31,7 @@ const WorksheetPreviewScreen = createDeferredScreen((screens) => screens.Workshe
 
 const PARENT_ROUTES: Record<keyof ParentRouteParams, true> = {
   ChildName: true,
+  HomeActivities: true,
   LegalDocument: true,
   MonthlyPacks: true,
   ParentHome: true,
@@ -91,6 +93,7 @@ export function RootNavigator() {
         <Stack.Screen name="ChildHome" component={ChildHomeScreen} />
         <Stack.Screen name="ParentLock" component={ParentLockScreen} />
         <Stack.Screen name="ChildName" component={ChildNameScreen} />
+        <Stack.Screen name="HomeActivities" component={HomeActivitiesScreen} />
         <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
         <Stack.Screen name="ParentHome" component={ParentHomeScreen} />
         <Stack.Screen name="ParentTabs" component={ParentTabNavigator} />

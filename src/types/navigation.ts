@@ -16,6 +16,7 @@ export type ParentTabParamList = {
 /** Routes that render only while the parent lock is open. */
 export type ParentRouteParams = {
   ChildName: undefined;
+  HomeActivities: undefined;
   LegalDocument: { documentId: LegalDocumentId };
   MonthlyPacks: undefined;
   ParentHome: undefined;

@@ -44,6 +44,13 @@ export function ParentHomeScreen() {
           />
         ))}
         <LinkRow
+          icon="home-outline"
+          title="Main di Rumah"
+          description="Ide bermain bersama tanpa layar"
+          onPress={() => navigation.navigate('HomeActivities')}
+          testID="parent-link-home-activities"
+        />
+        <LinkRow
           icon="person-outline"
           title="Nama anak"
           description={childName}

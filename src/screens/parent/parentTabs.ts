@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { ParentIconName } from '@/components/parent/ParentIcon';
 import type { ParentTabParamList } from '@/types/navigation';
+import { ReportScreen } from './ReportScreen';
 import { StoreScreen } from './StoreScreen';
 import { WorksheetsScreen } from './WorksheetsScreen';
 
@@ -18,6 +19,7 @@ function defineTab(
 
 /** Each entry is a bottom tab and a link on Parent Home, in display order. */
 export const PARENT_TABS = [
+  defineTab('Report', ReportScreen, 'bar-chart', 'Laporan', 'Menit, bintang, dan keterampilan'),
   defineTab(
     'Worksheets',
     WorksheetsScreen,

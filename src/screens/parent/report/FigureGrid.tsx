@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { ParentIcon } from '@/components/parent/ParentIcon';
+import type { Totals } from '@/progress/report';
+import { colors, radii, spacing } from '@/theme/tokens';
+
+export function FigureGrid({ totals, activeDayCount }: { totals: Totals; activeDayCount: number }) {
+  const figures = [
+    ['minutes', 'time-outline', totals.minutes, 'menit belajar'],
+    ['stars', 'star-outline', totals.stars, 'bintang'],
+    ['activities', 'checkmark-circle-outline', totals.completedCount, 'kegiatan selesai'],
+    ['days', 'calendar-outline', activeDayCount, 'hari aktif'],
+  ] as const;
+  return (
+    <View style={styles.grid}>
+      {figures.map(([id, icon, value, label]) => (
+        <Card
+          key={id}
+          accessible
+          accessibilityLabel={`${value} ${label}`}
+          role="group"
+          style={styles.figure}
+        >
+          <View style={styles.valueRow}>
+            <AppText variant="title" maxFontSizeMultiplier={1.3} testID={`report-${id}`}>
+              {value}
+            </AppText>
+            <ParentIcon name={icon} color={colors.textSecondary} />
+          </View>
+          <AppText variant="caption">{label}</AppText>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.inner },
+  figure: { flexGrow: 1, flexBasis: '40%', gap: 0, borderRadius: radii.answer },
+  valueRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});
