@@ -8,11 +8,11 @@ import type { Size } from '@/types/geometry';
 import type { Visual } from '@/types/visual';
 import { createRandom } from '@/utils/random';
 import { SCREEN_SIZES } from '../../../screenSizes';
+import { INSETS } from '../auditLayout';
 import { getOptionSets, type BacaItem } from './questions';
 
 const MIN_FONT_SIZE = 18;
 const PANEL_PADDING = 10;
-const INSETS = { top: 24, right: 0, bottom: 16, left: 0 };
 
 function findSmallTexts(visual: Visual, size: Size): string[] {
   if (visual.kind === 'composition') {

@@ -12,7 +12,7 @@ import { observeVisual, type Observation } from './observation';
 export type BacaItem = ChoiceItem | MatchItem | SlotDragItem | CountItem | OrderingItem;
 
 /** A response that the child can give. */
-export interface Candidate extends Observation {
+interface Candidate extends Observation {
   /** For fault messages only. */
   label: string;
   /** The item's answer key accepts it. */

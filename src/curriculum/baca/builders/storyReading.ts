@@ -46,13 +46,13 @@ export function buildStoryQuestions(story: Story): ActivityContent {
   return buildPagedStory(story, (page) => createQuestionItem(page, createPrintedWordCard));
 }
 
-/** The distractor is two pages away, because neighboring pages can share an action. */
+/** The distractor is the page at the same distance from the other end of the story. */
 export function buildStoryIllustration(story: Story): ActivityContent {
   return buildPagedStory(story, (page, pageIndex) => ({
     prompt: [READ_LINE, createLineClip('Mana gambarnya?')],
     stimulus: createTextStrip(page.text, 28),
     answer: createPageCard(page),
-    distractors: [createPageCard(getElement(story.pages, (pageIndex + 2) % story.pages.length))],
+    distractors: [createPageCard(getElement(story.pages, story.pages.length - 1 - pageIndex))],
   }));
 }
 

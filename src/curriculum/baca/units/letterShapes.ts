@@ -29,9 +29,10 @@ export const LETTER_CASE_UNIT: UnitDefinition = {
       ...buildLetterCaseMatch(['c', 'k', 'o', 'v', 's', 'p', 'w', 'z', 'u', 'x', 'j', 'y']),
       introduction: (['c', 'k', 'o', 's'] as const).map(createCaseSlide),
     }),
-    small: (random) => buildLetterCaseChoice(['a', 'b', 'd', 'e', 'f', 'g', 'h'], 'lower', random),
+    small: (random) => buildLetterCaseChoice(['a', 'b', 'd', 'e', 'f', 'g', 'i'], 'lower', random),
+    // A small l looks like a handwritten capital I, so the two are in different activities.
     capital: (random) =>
-      buildLetterCaseChoice(['m', 'i', 'l', 'n', 'q', 'r', 't'], 'upper', random),
+      buildLetterCaseChoice(['m', 'h', 'l', 'n', 'q', 'r', 't'], 'upper', random),
     sort: () => buildLetterCaseSorting(['AGer', 'BRat', 'DEgh', 'HTmb', 'MQfa', 'NFde']),
     names: () => buildNameCompletion(['budi', 'edo', 'lina', 'qila', 'sari']),
     missing: (random) =>
