@@ -62,7 +62,7 @@ export const INSTRUCTIONS = defineLesson({
   slug: 'instructions',
   titleId: 'Ikuti Petunjuk',
   skillIds: ['instruction-following'],
-  thumbnail: createPicture('telinga'),
+  thumbnail: createPicture('tas'),
   homeIdea:
     'Ucapkan dua petunjuk sekaligus, misalnya “Ambil sendok, lalu taruh di meja.” Jika sudah lancar, tambah menjadi tiga, lalu biarkan anak yang memberi petunjuk.',
   guided: {

@@ -199,6 +199,7 @@ export const NUMBERS_TO_HUNDRED = defineLesson({
         left: createOperationCard(expandNumber(value)),
         right: createNumeralCard(value),
       })),
+      thumbnail: createEquation(expandNumber(73)),
       itemCount: 4,
     }),
     'review-numbers': ['read-sticks', 'listen', 'expanded', 'find-sticks'],

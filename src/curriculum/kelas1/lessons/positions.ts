@@ -103,7 +103,11 @@ export const SPATIAL_LANGUAGE = defineLesson({
   slug: 'positions',
   titleId: 'Di Mana Letaknya?',
   skillIds: ['spatial-language'],
-  thumbnail: createPicture('peta'),
+  thumbnail: createComposition(100, 100, [
+    createLayer(createPicture('school_box_back'), [0, 0, 100, 100]),
+    createLayer(createPicture('kucing'), [16, 2, 70, 70]),
+    createLayer(createPicture('school_box_front'), [0, 0, 100, 100]),
+  ]),
   homeIdea:
     'Sembunyikan mainan, lalu beri petunjuk letaknya: di bawah kursi, di belakang pintu, di sebelah kiri lemari. Setelah ketemu, anak menyebutkan letaknya dengan kalimat lengkap.',
   guided: {

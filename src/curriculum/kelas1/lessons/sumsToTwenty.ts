@@ -314,6 +314,7 @@ export const SUMS_TO_TWENTY = defineLesson({
         ],
         random,
       ),
+      thumbnail: createEquation([9, '+', 2]),
       itemCount: 4,
     }),
     'review-stories': (random) => ({

@@ -5,7 +5,7 @@ import { RaisedButton } from '@/components/RaisedButton';
 import type { PictureKey } from '@/data/pictureKeys.generated';
 import { measureText } from '@/geometry/textLayout';
 import { getTextSize } from '@/theme/textSize';
-import { colors, radii, shadows, type Palette } from '@/theme/tokens';
+import { palettes, radii, shadows, type Palette } from '@/theme/tokens';
 
 const BADGE_DESCRIPTIONS = { trial: 'coba', locked: 'terkunci' };
 
@@ -61,14 +61,17 @@ export function PictureTile(props: PictureTileProps) {
           style={[badgeStyle, { paddingHorizontal: 2 * frameWidth }]}
           testID={`${testID}-trial`}
         >
-          <AppText variant="childTitle" style={[getTextSize(fontSize), { color: palette.edge }]}>
+          <AppText
+            variant="childTitle"
+            style={[getTextSize(fontSize * 1.2), { color: palettes.action.text }]}
+          >
             Coba
           </AppText>
         </View>
       )}
       {badge === 'locked' && (
         <View style={[badgeStyle, { padding: frameWidth }]} testID={`${testID}-padlock`}>
-          <Picture pictureKey="ui_padlock" size={nominalHeight * 0.2} />
+          <Picture pictureKey="ui_padlock" size={nominalHeight * 0.24} />
         </View>
       )}
     </RaisedButton>
@@ -80,7 +83,7 @@ const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
     borderRadius: radii.full,
-    backgroundColor: colors.card,
+    backgroundColor: palettes.action.base,
     boxShadow: shadows.scenery,
   },
   content: { borderWidth: 0 },
