@@ -1,0 +1,166 @@
+import { OPPOSITE_SETS, type OppositePair, type OppositeWord } from '@/data/opposites';
+import type { ActivityContent } from '@/types/activity';
+import type { ChoiceItem } from '@/types/items/choice';
+import type { Card, Slide } from '@/types/items/item';
+import type { Utterance } from '@/types/narration';
+import type { Visual } from '@/types/visual';
+import { getElement } from '@/utils/array';
+import { pickElement, type Random } from '@/utils/random';
+import { buildMatch } from '../hitung/builders/matching';
+import { composeSpeech } from '../hitung/builders/speech';
+import { createNamedCard } from '../shared/cards';
+import { addCaption } from '../shared/math/parts';
+import { pickDistractors } from '../shared/sampling';
+import { createComposition, createLayer, createPicture, createText } from '../shared/visuals';
+import type { GameDefinition, LevelDefinition } from './gameDefinition';
+
+/** About when the narrator reaches the second word. */
+const OPPOSITE_DELAY_MS = 1100;
+
+type SetBuilder = (pairs: readonly OppositePair[], random: Random) => ActivityContent;
+
+interface Question {
+  word: OppositeWord;
+  opposite: OppositeWord;
+  /** One word from each of two other pairs of the set. */
+  unrelatedWords: OppositeWord[];
+}
+
+function createOppositePicture(word: OppositeWord): Visual {
+  return createPicture(`opposite_${word}`);
+}
+
+function createLabeledPicture(word: OppositeWord): Visual {
+  return addCaption(createOppositePicture(word), createText(word), 26);
+}
+
+function createOppositeCard(word: OppositeWord): Card {
+  return createNamedCard(word, createOppositePicture(word));
+}
+
+function createPairSpeech(word: OppositeWord, opposite: OppositeWord): Utterance {
+  return composeSpeech(word, 'lawannya', opposite);
+}
+
+/** Diagonal, so that both pictures are large on a portrait screen. */
+function createPairSlide([word, opposite]: OppositePair): Slide {
+  return {
+    visual: createComposition(170, 234, [
+      createLayer(createLabeledPicture(word), [0, 0, 100, 112]),
+      createLayer(createLabeledPicture(opposite), [70, 122, 100, 112], {
+        delayMs: OPPOSITE_DELAY_MS,
+        durationMs: 250,
+        from: { opacity: 0.15 },
+      }),
+    ]),
+    speech: createPairSpeech(word, opposite),
+  };
+}
+
+/** Asks each pair in both directions. */
+function createChoiceBuilder(createItem: (question: Question) => ChoiceItem): SetBuilder {
+  return (pairs, random) => ({
+    type: 'choice',
+    thumbnail: createOppositePicture(getElement(pairs, 0)[0]),
+    items: pairs.flatMap((pair) =>
+      pair.map((word, index) => {
+        const opposite = getElement(pair, 1 - index);
+        const unrelatedWords = pickDistractors(pairs, pair, 2, random).map((otherPair) =>
+          pickElement(otherPair, random),
+        );
+        return {
+          topic: pair[0],
+          explanation: createPairSpeech(word, opposite),
+          ...createItem({ word, opposite, unrelatedWords }),
+        };
+      }),
+    ),
+  });
+}
+
+function createTwoPictureItem({ word, opposite }: Question): ChoiceItem {
+  return {
+    prompt: composeSpeech('Sentuh gambar untuk kata', word),
+    answer: createOppositeCard(word),
+    distractors: [createOppositeCard(opposite)],
+  };
+}
+
+/** Has no stimulus, whose subject alone would identify the answer. */
+function createThreePictureItem({ word, opposite, unrelatedWords }: Question): ChoiceItem {
+  return {
+    prompt: composeSpeech('Cari lawan kata', word),
+    speaksOptions: true,
+    answer: createOppositeCard(opposite),
+    distractors: [word, getElement(unrelatedWords, 0)].map(createOppositeCard),
+  };
+}
+
+function createWordItem(question: Question): ChoiceItem {
+  const { word, opposite, unrelatedWords } = question;
+  const createWordCard = (text: string) => createNamedCard(text, createText(text));
+  return {
+    ...createThreePictureItem(question),
+    stimulus: createLabeledPicture(word),
+    solvedStimulus: { kind: 'row', cells: [word, opposite].map(createLabeledPicture) },
+    answer: createWordCard(opposite),
+    distractors: unrelatedWords.map(createWordCard),
+  };
+}
+
+const buildPairMatch: SetBuilder = (pairs, random) =>
+  buildMatch('Tarik garis ke lawan katanya.', pairs, random, (pair, itemIndex) => ({
+    left: createOppositeCard(getElement(pair, itemIndex % 2)),
+    right: createOppositeCard(getElement(pair, 1 - (itemIndex % 2))),
+  }));
+
+function createActivities(buildSet: SetBuilder): LevelDefinition['activities'] {
+  return Object.fromEntries(
+    Object.entries(OPPOSITE_SETS).map(([slug, pairs]) => [
+      slug,
+      (random: Random) => ({
+        ...buildSet(pairs, random),
+        introduction: pairs.map(createPairSlide),
+      }),
+    ]),
+  );
+}
+
+export const OPPOSITES_GAME: GameDefinition = {
+  id: 'opposites',
+  skillLabels: {
+    'opposite-meanings': 'Memahami kata yang berlawanan, seperti penuh dan kosong',
+    'opposite-pairing': 'Menemukan lawan dari sebuah kata',
+  },
+  levels: [
+    {
+      titleId: 'Ini atau Itu?',
+      homeIdea: 'Peragakan cepat dan lambat. Ajak anak berjalan di tempat mengikuti aba-aba Anda.',
+      skillIds: ['opposite-meanings'],
+      thumbnail: createOppositePicture('besar'),
+      activities: createActivities(createChoiceBuilder(createTwoPictureItem)),
+    },
+    {
+      titleId: 'Cari Lawannya',
+      homeIdea: 'Saat mandi, tunjukkan gayung penuh dan kosong, lalu handuk basah dan kering.',
+      skillIds: ['opposite-meanings', 'opposite-pairing'],
+      thumbnail: createOppositePicture('panas'),
+      activities: createActivities(createChoiceBuilder(createThreePictureItem)),
+    },
+    {
+      titleId: 'Pasangkan Lawannya',
+      homeIdea: 'Cari pasangan benda di rumah: buku tebal dan tipis, tali panjang dan pendek.',
+      skillIds: ['opposite-pairing'],
+      thumbnail: createOppositePicture('naik'),
+      activities: createActivities(buildPairMatch),
+    },
+    {
+      titleId: 'Jago Lawan Kata',
+      homeIdea:
+        'Lempar bola sambil menyebut satu kata. Anak menangkapnya dan menyebut lawan katanya.',
+      skillIds: ['opposite-pairing'],
+      thumbnail: createOppositePicture('tebal'),
+      activities: createActivities(createChoiceBuilder(createWordItem)),
+    },
+  ],
+};

@@ -1,0 +1,39 @@
+/**
+ * Pairs of opposites by activity slug. Each word has the picture `opposite_<word>`. Distractors come
+ * from the same set, so pairs of related meaning (panjang and tinggi) belong to different sets.
+ */
+export const OPPOSITE_SETS = {
+  size: [
+    ['besar', 'kecil'],
+    ['panas', 'dingin'],
+    ['buka', 'tutup'],
+    ['bersih', 'kotor'],
+  ],
+  fullness: [
+    ['penuh', 'kosong'],
+    ['siang', 'malam'],
+    ['atas', 'bawah'],
+    ['panjang', 'pendek'],
+  ],
+  quantity: [
+    ['banyak', 'sedikit'],
+    ['dalam', 'luar'],
+    ['cepat', 'lambat'],
+    ['lurus', 'bengkok'],
+  ],
+  wetness: [
+    ['basah', 'kering'],
+    ['berat', 'ringan'],
+    ['depan', 'belakang'],
+    ['tinggi', 'rendah'],
+  ],
+  brightness: [
+    ['terang', 'gelap'],
+    ['naik', 'turun'],
+    ['tebal', 'tipis'],
+    ['jauh', 'dekat'],
+  ],
+} as const;
+
+export type OppositePair = (typeof OPPOSITE_SETS)[keyof typeof OPPOSITE_SETS][number];
+export type OppositeWord = OppositePair[number];
