@@ -12,7 +12,10 @@ import { GLYPH_IDS } from '@/data/glyphs/font';
 import { getStrokeTemplate } from '@/data/glyphs/strokeTemplates';
 import { getAudioKey } from '@/data/narration/audioKey';
 import { getCaption } from '@/data/narration/caption';
+import { STICKER_IDS } from '@/data/stickers';
 import { getAllWords } from '@/data/words';
+import { EMPTY_PROGRESS } from '@/progress/progressDocument';
+import { getSticker } from '@/progress/stickers';
 import type { Activity } from '@/types/activity';
 import type { Item } from '@/types/items/item';
 import { getElement } from '@/utils/array';
@@ -45,6 +48,7 @@ async function exportContent(): Promise<void> {
     books: BOOK_LEVELS.flatMap(describeBooks),
     skills: getAllSkills(),
     strokeTemplates: GLYPH_IDS.map(getStrokeTemplate),
+    stickers: STICKER_IDS.map((id) => getSticker(EMPTY_PROGRESS, id)),
     worksheets: getAllWorksheets(),
     words: getAllWords(),
     clips: (await collectClips()).map((clip) => ({

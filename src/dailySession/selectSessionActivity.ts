@@ -1,12 +1,11 @@
 import { LEVELS, type LevelId } from '@/data/levels';
+import { CORE_SUBJECT_IDS } from '@/data/subjects';
 import { getFindings } from '@/progress/findings';
 import type { Progress } from '@/progress/progressDocument';
 import { getDueRatio } from '@/progress/reviewSchedule';
 import type { SubjectId, Unit } from '@/types/catalog';
 import { getElement } from '@/utils/array';
 import { getEasierActivityIds, getNextActivityIds, sortByLastPlayed } from './subjectPosition';
-
-const CORE_SUBJECT_IDS: readonly SubjectId[] = ['baca', 'hitung', 'tulis', 'pola'];
 
 export interface SessionContext {
   progress: Progress;

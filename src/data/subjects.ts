@@ -9,6 +9,8 @@ export const SUBJECTS: Record<SubjectId, Subject> = {
   kelas1: { id: 'kelas1', titleId: 'Kelas 1', order: 6 },
 };
 
+export const CORE_SUBJECT_IDS = ['baca', 'hitung', 'tulis', 'pola'] as const;
+
 /** The subjects that have a tile on Child Home, in display order. */
 export const HOME_SUBJECT_IDS: readonly SubjectId[] = [
   'baca',

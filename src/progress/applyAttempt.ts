@@ -1,5 +1,6 @@
 import type { AttemptResult } from '@/types/attempt';
 import type { Unit } from '@/types/catalog';
+import { advanceChallenges } from './challenges';
 import { updateConfusions } from './confusions';
 import { addDailyTotals } from './dailyTotals';
 import { getLocalDay } from './localDay';
@@ -7,11 +8,17 @@ import type { Attempt, Progress } from './progressDocument';
 import { updateActivityRecord } from './reviewSchedule';
 import { addSkillPractice } from './skills';
 import { calculateStars } from './stars';
+import { getStarStickersBetween } from './stickers';
 import { advanceStreak } from './streak';
 
 const MAX_ATTEMPT_COUNT = 200;
 
 type AttemptUnit = Pick<Unit, 'subjectId' | 'skillIds'>;
+
+interface AttemptOutcome {
+  progress: Progress;
+  attempt: Attempt;
+}
 
 /** Applies every effect of an attempt that ended at `now`, so that one write stores them all. */
 export function applyAttempt(
@@ -19,13 +26,16 @@ export function applyAttempt(
   result: AttemptResult,
   unit: AttemptUnit,
   now: number,
-): { progress: Progress; attempt: Attempt } {
+): AttemptOutcome {
   const today = getLocalDay(now);
-  const attempt = createAttempt((progress.attempts.at(-1)?.id ?? 0) + 1, result, now);
+  const gradedAttempt = createAttempt((progress.attempts.at(-1)?.id ?? 0) + 1, result, now);
+  const { attempt, progress: rewardedProgress } = result.completed
+    ? applyCompletion(progress, gradedAttempt, unit, today)
+    : { attempt: gradedAttempt, progress };
   return {
     attempt,
     progress: {
-      ...(attempt.completed ? applyCompletion(progress, attempt, unit, today) : progress),
+      ...rewardedProgress,
       colorings: addColoring(progress.colorings, result),
       confusions: updateConfusions(progress.confusions, result, today),
       dailyTotals: addDailyTotals(progress.dailyTotals, today, unit.subjectId, [
@@ -57,18 +67,30 @@ function applyCompletion(
   attempt: Attempt,
   unit: AttemptUnit,
   today: number,
-): Progress {
+): AttemptOutcome {
   const record = updateActivityRecord(
     progress.activities[attempt.activityId],
     attempt.stars,
     today,
   );
+  const starCount = progress.starCount + attempt.stars;
+  const { awardedIds, ...challengeFields } = advanceChallenges(
+    progress,
+    attempt.stars,
+    unit.subjectId,
+    today,
+  );
+  const stickerIds = [...getStarStickersBetween(progress.starCount, starCount), ...awardedIds];
   return {
-    ...progress,
-    starCount: progress.starCount + attempt.stars,
-    streak: advanceStreak(progress.streak, today),
-    activities: { ...progress.activities, [attempt.activityId]: record },
-    skills: addSkillPractice(progress.skills, unit.skillIds, attempt, today),
+    attempt: stickerIds.length > 0 ? { ...attempt, stickerIds } : attempt,
+    progress: {
+      ...progress,
+      ...challengeFields,
+      starCount,
+      streak: advanceStreak(progress.streak, today),
+      activities: { ...progress.activities, [attempt.activityId]: record },
+      skills: addSkillPractice(progress.skills, unit.skillIds, attempt, today),
+    },
   };
 }
 

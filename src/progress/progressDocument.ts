@@ -1,4 +1,6 @@
 import * as v from 'valibot';
+import { getStickerIds } from '@/data/stickers';
+import { CORE_SUBJECT_IDS } from '@/data/subjects';
 import type { ProfileId } from '@/profiles/profileDocument';
 import type { DocumentDefinition } from '@/storage/documentFormat';
 import type { StarCount } from '@/types/attempt';
@@ -31,6 +33,21 @@ const attemptSchema = v.object({
   wrong: v.number(),
   stars: starCountSchema,
   completed: v.boolean(),
+  /** The stickers that the attempt awarded; absent when there were none. */
+  stickerIds: v.optional(v.array(v.string())),
+});
+
+const challengeSchema = v.object({
+  id: v.string(),
+  targetType: v.picklist(['stars', 'activities', 'subject']),
+  targetValue: v.number(),
+  /** Null unless `targetType` is `subject`. */
+  subjectId: v.nullable(v.picklist(CORE_SUBJECT_IDS)),
+  progress: v.number(),
+  /** The local day of the week's Monday. */
+  weekStart: v.number(),
+  done: v.boolean(),
+  stickerId: v.picklist(getStickerIds('challenge')),
 });
 
 // The most numerous records are tuples, because field names would triple their size.
@@ -77,6 +94,10 @@ const progressSchema = v.object({
   skills: v.record(v.string(), skillProgressSchema),
   /** The latest finished coloring by picture slug: color ids by region id. */
   colorings: v.optional(v.record(v.string(), v.record(v.string(), v.string())), {}),
+  /** The three challenges of the latest week that had a completed attempt. */
+  challenges: v.optional(v.array(challengeSchema), []),
+  /** How often each challenge sticker was awarded, by sticker id. */
+  challengeStickers: v.optional(v.record(v.string(), v.number()), {}),
   // The lists are bounded, and ordered from the least to the most recently written entry.
   confusions: v.array(confusionCountSchema),
   dailyTotals: v.array(dailyTotalsSchema),
@@ -86,6 +107,7 @@ const progressSchema = v.object({
 export type Streak = v.InferOutput<typeof streakSchema>;
 export type SkillProgress = v.InferOutput<typeof skillProgressSchema>;
 export type Attempt = v.InferOutput<typeof attemptSchema>;
+export type Challenge = v.InferOutput<typeof challengeSchema>;
 export type DailyTotals = v.InferOutput<typeof dailyTotalsSchema>;
 export type Progress = v.InferOutput<typeof progressSchema>;
 
@@ -95,6 +117,8 @@ export const EMPTY_PROGRESS: Progress = {
   activities: {},
   skills: {},
   colorings: {},
+  challenges: [],
+  challengeStickers: {},
   confusions: [],
   dailyTotals: [],
   attempts: [],

@@ -1,8 +1,5 @@
-import { getLocalDay } from './localDay';
+import { getLocalDay, MAX_DAYS_AHEAD } from './localDay';
 import type { Streak } from './progressDocument';
-
-/** A `lastActiveDay` further ahead than this was recorded while the clock was wrong. */
-const MAX_DAYS_AHEAD = 30;
 
 /** The streak after an activity is completed on the local day `today`. */
 export function advanceStreak(streak: Streak, today: number): Streak {
