@@ -35,7 +35,11 @@ export function getMatchCard(
 export const matchDefinition: ActivityDefinition<MatchModel> = {
   createState({ pairs }, random) {
     const left = shuffleElements(createRange(0, pairs.length - 1), random);
-    const right = shuffleUnsolved(left, random, (order) => order.join() === left.join());
+    // Two pairs have only one unaligned order, which would make crossed lines always right.
+    const right =
+      pairs.length === 2
+        ? shuffleElements(left, random)
+        : shuffleUnsolved(left, random, (order) => order.join() === left.join());
     return { columns: { left, right }, matchedPairIndexes: [] };
   },
 
