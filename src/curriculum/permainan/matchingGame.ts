@@ -77,8 +77,9 @@ function createObjectMatch(maxCount: number, nouns: readonly string[]): MatchBui
 function createFrameRow(count: number): Visual {
   const fullFrame = createTenFrame(10);
   const { width, height } = fullFrame;
-  const stride = width * 1.04;
-  return createComposition(stride + width, height, [
+  // The margin after the second frame keeps it clear of the card's connector.
+  const stride = width * 1.05;
+  return createComposition(2 * stride, height, [
     createLayer(fullFrame, [0, 0, width, height]),
     createLayer(createTenFrame(0, count - 10), [stride, 0, width, height]),
   ]);
