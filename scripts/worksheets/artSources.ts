@@ -4,12 +4,13 @@ import { DRAWINGS } from './drawings';
 /** Maps the Indonesian word for a picture to a drawing or a Fluent Emoji icon name. */
 export type ArtSources = Record<string, Art | string>;
 
-const { anak, awan, daun, gunung, mata, matahari, qila, xilofon } = DRAWINGS;
+const { anak, awan, burung, daun, gunung, mata, matahari, qila, xilofon } = DRAWINGS;
 
 /** Bundled with the app. */
 export const APP_ART_SOURCES: ArtSources = {
   anak,
   awan,
+  burung,
   daun,
   gunung,
   mata,
@@ -28,7 +29,6 @@ export const APP_ART_SOURCES: ArtSources = {
   buku: 'open-book',
   bulan: 'crescent-moon',
   bunga: 'blossom',
-  burung: 'bird',
   bus: 'bus',
   cacing: 'worm',
   dadu: 'game-die',

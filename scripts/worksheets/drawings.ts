@@ -134,6 +134,15 @@ export const DRAWINGS = {
     ),
     drawLines('M16 63V80M24 65V87M32 64V78M68 64V78M76 65V87M84 63V80'),
   ],
+  burung: [
+    drawLines('M44 78V93m-7 0h12M58 78V93m-5 0h12'),
+    ...drawShapes(
+      'M17 25L3 33L17 39Z',
+      'M15 32C15 6 54 4 55 32Q58 44 74 42L96 30C96 62 78 81 51 81C26 81 13 62 15 32Z',
+      'M38 50Q58 46 78 53C68 74 40 72 38 50Z',
+    ),
+    drawSolid(formatEllipse(29, 28, 3.2)),
+  ],
   canting: [
     ...drawShapes(
       'M29 62C16 62 9 68 5 82L9 83C13 73 18 69 30 70Z',
@@ -159,9 +168,9 @@ export const DRAWINGS = {
     ...drawShapes(
       'M29 38C24 4 76 4 71 38Q62 33 58 23Q48 33 29 38Z',
       formatEllipse(42.5, 41, 6.3) + formatEllipse(57.5, 41, 6.3),
-      'M50 80Q40 73 29 76V95Q40 93 50 98Q60 93 71 95V76Q60 73 50 80Z',
+      'M50 80Q40 73 29 76V93Q40 91 50 96Q60 91 71 93V76Q60 73 50 80Z',
     ),
-    drawLines('M50 80V98'),
+    drawLines('M50 80V96'),
   ]),
   ibu: drawPortrait(
     [],

@@ -43,7 +43,7 @@ export function drawCountBody(body: BodyOfKind<'count'>, bounds: Rect): string {
       drawBox(cell, INKS.light) + drawLabel(String(body.minCount + index), getCenter(cell), 7),
   );
   const cards = divideRect(cardArea, COUNT_GROUP_COUNT / 2, 2, 4).flatMap((card, index) => {
-    const [pictureArea, answerArea] = splitTopBottom(insetRect(card, 3), card.height - 27, 1.5);
+    const [pictureArea, answerArea] = splitTopBottom(insetRect(card, 3), card.height - 28, 3);
     const answerBox = centerRect(getCenter(answerArea), { width: 34, height: answerArea.height });
     const answerLines = insetRect(answerBox, 2.5);
     return [

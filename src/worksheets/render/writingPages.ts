@@ -171,8 +171,9 @@ function layOutPattern(patternId: PatternId, copyCount: number): TextLayout {
 }
 
 const PATTERN_ROW_COUNT = 6;
-/** The width of a row's pattern in font units, before it is rounded up to whole copies. */
-const PATTERN_SPAN = 380;
+/** A row holds the fewest copies that reach this width in font units and this width ÷ height. */
+const MIN_PATTERN_WIDTH = 270;
+const MIN_PATTERN_ASPECT_RATIO = 4.5;
 
 export function drawLinesBody(
   { patternId, start, goal }: BodyOfKind<'lines'>,
@@ -180,14 +181,15 @@ export function drawLinesBody(
   { isLeftHanded }: PageOptions,
 ): string {
   const glyphBounds = getGlyphBounds(patternId);
+  const minWidth = Math.max(MIN_PATTERN_WIDTH, glyphBounds.height * MIN_PATTERN_ASPECT_RATIO);
   const copyCount =
-    1 + Math.ceil((PATTERN_SPAN - glyphBounds.width) / getGlyph(patternId).advanceWidth);
+    1 + Math.ceil((minWidth - glyphBounds.width) / getGlyph(patternId).advanceWidth);
   const layout = layOutPattern(patternId, copyCount);
   return divideRect(bounds, PATTERN_ROW_COUNT, 1, 2)
     .flatMap((row, rowIndex) => {
       const [startRect, remainder] = splitLeftRight(insetRect(row, 3), 25, 6);
       const [track, goalRect] = splitLeftRight(remainder, remainder.width - 31, 6);
-      const lettering = fitLettering(layout, 32, track.width);
+      const lettering = fitLettering(layout, Infinity, track.width);
       const firstCopy = fitLettering(layOutPattern(patternId, 1), lettering.letterHeight);
       const origins: Point[] = [
         [track.x, getCenter(track)[1] - getCenter(glyphBounds)[1] * lettering.scale],
