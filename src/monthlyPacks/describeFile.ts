@@ -1,8 +1,7 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils';
+import { sha256 } from 'js-sha256';
 
 /** The size and checksum that a manifest lists for a file that contains `text`. */
 export function describeFile(text: string) {
-  const bytes = utf8ToBytes(text);
-  return { byteCount: bytes.length, sha256: bytesToHex(sha256(bytes)) };
+  const bytes = new TextEncoder().encode(text);
+  return { byteCount: bytes.length, sha256: sha256(bytes) };
 }
