@@ -1,6 +1,6 @@
+import svgpath from 'svgpath';
 import { SPACE_ADVANCE_WIDTH } from '@/data/glyphs/characters';
 import { getGlyph, getGlyphBounds, isGlyphId, type GlyphId } from '@/data/glyphs/font';
-import { transformPath } from '@/geometry/path';
 import { removeAccents } from '@/profiles/childName';
 
 interface PositionedGlyph {
@@ -15,6 +15,23 @@ interface PositionedGlyph {
 export interface TextLayout {
   width: number;
   glyphs: readonly PositionedGlyph[];
+}
+
+const relativeStrokeCache = new Map<GlyphId, { startX: number; suffix: string }[]>();
+
+/** In relative path data only the first number moves, so each glyph is parsed once. */
+export function translateStrokes(glyphId: GlyphId, offsetX: number): string[] {
+  const strokes =
+    relativeStrokeCache.get(glyphId) ??
+    getGlyph(glyphId).strokePaths.map((path) => {
+      const relativePath = svgpath(path).rel().round(2).toString();
+      return {
+        startX: parseFloat(relativePath.slice(1)),
+        suffix: relativePath.replace(/^M-?[\d.]+/, ''),
+      };
+    });
+  relativeStrokeCache.set(glyphId, strokes);
+  return strokes.map(({ startX, suffix }) => `M${(startX + offsetX).toFixed(2)}${suffix}`);
 }
 
 function splitCharacters(text: string): string[] {
@@ -35,14 +52,13 @@ export function layOutText(text: string, letterSpacing = 0): TextLayout {
     if (!isGlyphId(character)) continue;
     const bounds = getGlyphBounds(character);
     if (glyphs.length === 0) x = -bounds.x;
-    const { advanceWidth, strokePaths } = getGlyph(character);
     glyphs.push({
       glyphId: character,
       x,
-      strokePaths: strokePaths.map((path) => transformPath(path, 1, [x, 0])),
+      strokePaths: translateStrokes(character, x),
     });
     width = x + bounds.x + bounds.width;
-    x += advanceWidth + letterSpacing;
+    x += getGlyph(character).advanceWidth + letterSpacing;
   }
   return { width, glyphs };
 }

@@ -89,8 +89,8 @@ export function WorksheetListScreen({ route }: ScreenProps<'WorksheetList'>) {
         renderItem={renderTile}
         numColumns={columnCount}
         // Each mounted page is a bitmap on Android. Both counts are rows.
-        initialNumToRender={3}
-        maxToRenderPerBatch={2}
+        initialNumToRender={2}
+        maxToRenderPerBatch={1}
         windowSize={7}
         columnWrapperStyle={styles.row}
         contentContainerStyle={[styles.list, { width: contentWidth }]}

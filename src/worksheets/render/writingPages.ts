@@ -2,10 +2,9 @@ import { getGlyph, getGlyphBounds } from '@/data/glyphs/font';
 import type { PatternId } from '@/data/glyphs/patterns';
 import { spellNumber } from '@/data/numberWords';
 import { layOutCells } from '@/geometry/grid';
-import { transformPath } from '@/geometry/path';
 import { isNearVertex } from '@/geometry/polyline';
 import { getCenter, insetRect, splitLeftRight, splitTopBottom } from '@/geometry/rect';
-import { layOutText, type TextLayout } from '@/tracing/textLayout';
+import { layOutText, translateStrokes, type TextLayout } from '@/tracing/textLayout';
 import type { Point, Rect } from '@/types/geometry';
 import type { BodyOfKind, PageOptions } from '@/types/worksheets';
 import { createRange, getElement } from '@/utils/array';
@@ -155,7 +154,7 @@ export function drawWordsBody(
 }
 
 function layOutPattern(patternId: PatternId, copyCount: number): TextLayout {
-  const { advanceWidth, strokePaths } = getGlyph(patternId);
+  const { advanceWidth } = getGlyph(patternId);
   const bounds = getGlyphBounds(patternId);
   return {
     width: (copyCount - 1) * advanceWidth + bounds.width,
@@ -164,7 +163,7 @@ function layOutPattern(patternId: PatternId, copyCount: number): TextLayout {
       return {
         glyphId: patternId,
         x,
-        strokePaths: strokePaths.map((path) => transformPath(path, 1, [x, 0])),
+        strokePaths: translateStrokes(patternId, x),
       };
     }),
   };
