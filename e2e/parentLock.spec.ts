@@ -60,10 +60,12 @@ test('going back from a parent screen asks again', async ({ page }) => {
   await startWithProfile(page);
   await openParentLock(page);
   await passParentLock(page);
-  await page.getByTestId('parent-link-name').tap();
+  await page.getByTestId('parent-link-settings').tap();
+  await page.getByTestId('settings-name').tap();
   await page.getByTestId('name-input').fill('Dewi');
   await page.getByTestId('name-screen-back').tap();
   await page.getByTestId('name-discard-confirm').tap();
+  await page.getByTestId('settings-screen-back').tap();
   await page.getByTestId('parent-home-back').tap();
   await expect(page.getByTestId('child-home')).toContainText('Sari');
   await openParentLock(page);
@@ -74,7 +76,8 @@ test('resuming asks again, and keeps the screen and its typed text', async ({ pa
   await startWithProfile(page);
   await openParentLock(page);
   await passParentLock(page);
-  await page.getByTestId('parent-link-name').tap();
+  await page.getByTestId('parent-link-settings').tap();
+  await page.getByTestId('settings-name').tap();
   const input = page.getByTestId('name-input');
   await input.fill('Sari Dewi');
 

@@ -1,16 +1,6 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
+import { readBundledSources } from './readBundledSources';
 
 const DEVELOPMENT_SOURCE = /^\/?(dev|functions|e2e|test|scripts)\//;
-
-function readBundledSources(platform: string): string[] {
-  const directory = `dist/native/_expo/static/js/${platform}`;
-  return readdirSync(directory)
-    .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap(
-      (fileName) => JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')).sources,
-    );
-}
 
 for (const platform of ['android', 'ios']) {
   const sources = readBundledSources(platform);

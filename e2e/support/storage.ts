@@ -1,17 +1,26 @@
 import { expect, type Page } from '@playwright/test';
+import { AVATAR_IDS } from '@/data/avatars';
 import { ENTITLEMENT_DOCUMENT } from '@/entitlements/entitlementDocument';
-import { defineProfileDocument } from '@/profiles/profileDocument';
-import { applyProfileChanges, type ProfileChanges } from '@/profiles/profileList';
+import {
+  createDefaultProfile,
+  defineProfileDocument,
+  PROFILE_IDS,
+} from '@/profiles/profileDocument';
+import type { ProfileChanges } from '@/profiles/profileList';
 import { defineProgressDocument, EMPTY_PROGRESS, type Progress } from '@/progress/progressDocument';
 import { serializeDocument, type DocumentDefinition } from '@/storage/documentFormat';
 import { getDocumentLocation } from '@/storage/documentLocation';
 import type { ProductId } from '@/types/purchases';
+import { getElement } from '@/utils/array';
 
 const BLANK_PAGE_PATH = '/blank.html';
 const SUBSCRIPTION_EXPIRY = Date.UTC(2100, 0, 1);
 
-interface StoredProfileOptions extends ProfileChanges {
+interface StoredChild extends ProfileChanges {
   progress?: Progress;
+}
+
+interface StoredProfileOptions extends StoredChild {
   productIds?: readonly ProductId[];
 }
 
@@ -30,14 +39,22 @@ function createEntry<Value>(definition: DocumentDefinition<Value>, value: Value)
   return { [getDocumentLocation(definition.name).key]: serializeDocument(definition, value) };
 }
 
-/** Launches at Child Home, skipping the first run. A later reload keeps what the app has saved. */
-export async function startWithProfile(
+/** Launches with `children` stored as `child1` onwards. The first one is active. */
+export async function startWithChildren(
   page: Page,
-  { progress = EMPTY_PROGRESS, productIds = [], ...changes }: StoredProfileOptions = {},
+  children: readonly StoredChild[],
+  productIds: readonly ProductId[] = [],
 ) {
-  const profileDocument = defineProfileDocument(0);
-  const { initialValue } = profileDocument;
-  const profileId = initialValue.activeProfileId;
+  const progressEntries = {};
+  const profiles = children.map(({ progress = EMPTY_PROGRESS, ...changes }, index) => {
+    const profileId = getElement(PROFILE_IDS, index);
+    Object.assign(progressEntries, createEntry(defineProgressDocument(profileId), progress));
+    return {
+      ...createDefaultProfile(profileId, 0),
+      avatarId: getElement(AVATAR_IDS, index),
+      ...changes,
+    };
+  });
   const entitlements = productIds.map((productId) => ({
     productId,
     active: true,
@@ -45,13 +62,26 @@ export async function startWithProfile(
     lastVerified: 0,
   }));
   await writeStorageEntries(page, {
-    ...createEntry(
-      profileDocument,
-      applyProfileChanges(initialValue, profileId, { name: 'Sari', ...changes }),
-    ),
-    ...createEntry(defineProgressDocument(profileId), progress),
+    ...createEntry(defineProfileDocument(0), { activeProfileId: 'child1', profiles }),
+    ...progressEntries,
     ...createEntry(ENTITLEMENT_DOCUMENT, { ...ENTITLEMENT_DOCUMENT.initialValue, entitlements }),
   });
   await page.goto('/');
+}
+
+/** Launches at Child Home, skipping the first run. A later reload keeps what the app has saved. */
+export async function startWithProfile(
+  page: Page,
+  { productIds, ...child }: StoredProfileOptions = {},
+) {
+  await startWithChildren(page, [{ name: 'Sari', ...child }], productIds);
   await expect(page.getByTestId('child-home')).toBeVisible();
+}
+
+/** Removes what AsyncStorage holds and keeps the files, as Android does after a failed open. */
+export async function wipeKeyValueStorage(page: Page) {
+  await page.evaluate(() => {
+    for (const key of Object.keys(localStorage))
+      if (key.startsWith('kunang.')) localStorage.removeItem(key);
+  });
 }

@@ -4,18 +4,24 @@ import { palettes, radii, sizes, spacing } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { RaisedButton, type RaisedButtonProps } from './RaisedButton';
 
+const VARIANT_PALETTES = {
+  primary: palettes.action,
+  secondary: palettes.neutral,
+  danger: palettes.danger,
+};
+
 interface TextButtonProps extends Pick<
   RaisedButtonProps,
   'onPress' | 'disabled' | 'testID' | 'style'
 > {
   label: string;
-  variant?: 'primary' | 'secondary';
+  variant?: keyof typeof VARIANT_PALETTES;
   icon?: ReactNode;
 }
 
 /** The button of parent screens and dialogs. */
 export function TextButton({ label, variant = 'primary', icon, ...buttonProps }: TextButtonProps) {
-  const palette = variant === 'primary' ? palettes.action : palettes.neutral;
+  const palette = VARIANT_PALETTES[variant];
   return (
     <RaisedButton
       accessibilityLabel={label}

@@ -1,4 +1,10 @@
-import type { ChildProfile, ProfileId, ProfileList } from './profileDocument';
+import { AVATAR_IDS, type AvatarId } from '@/data/avatars';
+import {
+  PROFILE_IDS,
+  type ChildProfile,
+  type ProfileId,
+  type ProfileList,
+} from './profileDocument';
 
 export type ProfileChanges = Partial<Omit<ChildProfile, 'id' | 'createdAt'>>;
 
@@ -19,4 +25,17 @@ export function applyProfileChanges(
       profile.id === profileId ? { ...profile, ...changes } : profile,
     ),
   };
+}
+
+export function findUnusedProfileId(profiles: readonly ChildProfile[]): ProfileId | undefined {
+  return PROFILE_IDS.find((profileId) => profiles.every(({ id }) => id !== profileId));
+}
+
+/** Siblings never share an avatar, because a child who cannot read has only that to go by. */
+export function getUnusedAvatarIds(profiles: readonly ChildProfile[]): AvatarId[] {
+  return AVATAR_IDS.filter((id) => profiles.every(({ avatarId }) => avatarId !== id));
+}
+
+export function getNamelessProfiles(profiles: readonly ChildProfile[]): ChildProfile[] {
+  return profiles.filter(({ name }) => name === '');
 }

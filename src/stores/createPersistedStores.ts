@@ -2,8 +2,8 @@ import { createDocumentStorage, type DocumentStorage } from '@/storage/documentS
 import type { Services } from '@/types/services';
 import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
 import { createParentLockStore, type ParentLockStore } from './parentLockStore';
-import { createProfileStore, type ProfileStore } from './profileStore';
-import { createProgressStore, type ProgressStore } from './progressStore';
+import { createProfileStores, type ProfileStore } from './profileStore';
+import type { ProgressStore } from './progressStore';
 
 export interface PersistedStores {
   storage: DocumentStorage;
@@ -17,13 +17,11 @@ export interface PersistedStores {
 export async function createPersistedStores(services: Services): Promise<PersistedStores> {
   const storage = createDocumentStorage(services);
   try {
-    const [profiles, entitlements, parentLock] = await Promise.all([
-      createProfileStore(storage, services.clock),
+    const [{ profiles, progress }, entitlements, parentLock] = await Promise.all([
+      createProfileStores(storage, services.clock),
       createEntitlementStore(storage),
       createParentLockStore(storage, services),
     ]);
-    const { activeProfileId } = profiles.getState().profileList;
-    const progress = await createProgressStore(storage, services.clock, activeProfileId);
     return { storage, profiles, progress, entitlements, parentLock };
   } catch (error) {
     storage.closeDocuments();

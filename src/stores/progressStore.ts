@@ -1,8 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { ProfileId } from '@/profiles/profileDocument';
 import { applyAttempt } from '@/progress/applyAttempt';
-import { defineProgressDocument, type Attempt, type Progress } from '@/progress/progressDocument';
-import type { DocumentStorage } from '@/storage/documentStorage';
+import type { Attempt, Progress } from '@/progress/progressDocument';
+import type { PersistedDocument } from '@/storage/persistedDocument';
 import type { AttemptResult } from '@/types/attempt';
 import type { Unit } from '@/types/catalog';
 import type { Clock } from '@/types/services';
@@ -14,16 +13,17 @@ interface ProgressStoreState {
   /** Updates `progress` at once and saves it in the background. */
   recordAttempt(result: AttemptResult, unit: Unit): Attempt;
   acknowledgeLoss(): void;
+  /** Reads and writes `nextDocument` from now on. Only the profile store calls it. */
+  attachDocument(nextDocument: PersistedDocument<Progress>): void;
 }
 
 export type ProgressStore = StoreApi<ProgressStoreState>;
 
-export async function createProgressStore(
-  storage: DocumentStorage,
+export function createProgressStore(
+  initialDocument: PersistedDocument<Progress>,
   clock: Clock,
-  profileId: ProfileId,
-): Promise<ProgressStore> {
-  const progressDocument = await storage.openDocument(defineProgressDocument(profileId));
+): ProgressStore {
+  let progressDocument = initialDocument;
   return createStore<ProgressStoreState>((set, get) => ({
     progress: progressDocument.getValue(),
     hasUnreportedLoss: progressDocument.wasUnrecoverable,
@@ -33,6 +33,13 @@ export async function createProgressStore(
       set({ progress });
       return attempt;
     },
-    acknowledgeLoss: () => set({ hasUnreportedLoss: false }),
+    acknowledgeLoss() {
+      progressDocument.wasUnrecoverable = false;
+      set({ hasUnreportedLoss: false });
+    },
+    attachDocument(nextDocument) {
+      progressDocument = nextDocument;
+      set({ progress: nextDocument.getValue(), hasUnreportedLoss: nextDocument.wasUnrecoverable });
+    },
   }));
 }

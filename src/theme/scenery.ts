@@ -2,7 +2,7 @@ import type { SubjectId } from '@/types/catalog';
 
 // The picture generator and the screens share these values, so that pictures join their surroundings.
 
-export const sceneColors = { sky: '#9FDCF7', meadow: '#A5DB72' } as const;
+export const sceneColors = { sky: '#9FDCF7', meadow: '#A5DB72', nightSky: '#161C54' } as const;
 
 /** `ground` lies behind the map's transparent pictures, and `border` continues its lower end. */
 export const mapColors: Record<SubjectId, { ground: string; border: string }> = {

@@ -32,6 +32,12 @@ export const palettes = {
   action: { base: '#17324D', edge: '#0D2237', tint: '#E6EAF0', text: colors.textOnAction },
   neutral: { base: colors.card, edge: colors.borderStrong, tint: '#F3F4F6', text: colors.text },
   success: { base: '#2C8540', edge: '#1D602D', tint: '#E3F6E5', text: colors.textOnAction },
+  danger: {
+    base: colors.danger,
+    edge: '#7A1710',
+    tint: colors.dangerTint,
+    text: colors.textOnAction,
+  },
   highlight: { base: colors.star, edge: colors.starEdge, tint: '#FFF6D1', text: colors.text },
   locked: { base: '#B4BFCC', edge: '#8593A6', tint: '#EDF0F5', text: colors.text },
 } as const satisfies Record<string, Palette>;

@@ -15,12 +15,15 @@ export type ParentTabParamList = {
 
 /** Routes that render only while the parent lock is open. */
 export type ParentRouteParams = {
+  AddChild: undefined;
   ChildName: undefined;
   HomeActivities: undefined;
   LegalDocument: { documentId: LegalDocumentId };
+  Licenses: undefined;
   MonthlyPacks: undefined;
   ParentHome: undefined;
   ParentTabs: NavigatorScreenParams<ParentTabParamList>;
+  TimeExtension: undefined;
   WorksheetList: { source: WorksheetSource };
   WorksheetPreview: { source: WorksheetSource; worksheetIds: readonly string[] };
 };
@@ -36,6 +39,7 @@ export type RootStackParamList = ParentRouteParams & {
   Welcome: undefined;
   /** Replaces itself with `destination` after a correct answer. */
   ParentLock: ParentDestination | undefined;
+  ChildPicker: undefined;
   ChildHome: undefined;
   DailySession: undefined;
   Bookshelf: undefined;

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useIsTimeLimitReached } from '@/hooks/useIsTimeLimitReached';
 import type { Attempt } from '@/progress/progressDocument';
 import type { ScreenProps } from '@/types/navigation';
 import { ActivityAttempt } from './activity/ActivityAttempt';
@@ -7,13 +8,14 @@ import { ActivityResult } from './activity/ActivityResult';
 
 export function ActivityScreen({ route }: ScreenProps<'Activity'>) {
   const navigation = useNavigation();
+  const isTimeLimitReached = useIsTimeLimitReached();
   const [finishedAttempt, setFinishedAttempt] = useState<Attempt | null>(null);
 
   return finishedAttempt ? (
     <ActivityResult
       attempt={finishedAttempt}
       onContinue={navigation.goBack}
-      onRepeat={() => setFinishedAttempt(null)}
+      onRepeat={isTimeLimitReached ? undefined : () => setFinishedAttempt(null)}
     />
   ) : (
     <ActivityAttempt

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { getBookActivityId } from '@/books/bookUnits';
 import type { ReadingMode } from '@/books/readerReducer';
 import { getBook } from '@/data/books';
+import { useIsTimeLimitReached } from '@/hooks/useIsTimeLimitReached';
 import type { Attempt } from '@/progress/progressDocument';
 import type { AttemptTime } from '@/types/attempt';
 import type { ScreenProps } from '@/types/navigation';
@@ -19,6 +20,7 @@ type BookStep =
 
 export function BookScreen({ route }: ScreenProps<'Book'>) {
   const { goBack } = useNavigation();
+  const isTimeLimitReached = useIsTimeLimitReached();
   const [step, setStep] = useState<BookStep>({ name: 'title' });
   const book = getBook(route.params.slug);
 
@@ -54,7 +56,7 @@ export function BookScreen({ route }: ScreenProps<'Book'>) {
         <ActivityResult
           attempt={step.attempt}
           onContinue={goBack}
-          onRepeat={() => setStep({ name: 'title' })}
+          onRepeat={isTimeLimitReached ? undefined : () => setStep({ name: 'title' })}
         />
       );
   }

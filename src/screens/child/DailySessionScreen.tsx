@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { getAllUnits } from '@/curriculum/catalog';
 import { selectSessionActivity, SESSION_LENGTH } from '@/dailySession/selectSessionActivity';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
+import { useIsTimeLimitReached } from '@/hooks/useIsTimeLimitReached';
 import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
 import { useTierAccess } from '@/hooks/useTierAccess';
@@ -19,6 +20,7 @@ export function DailySessionScreen() {
   const progressStore = useStores().progress;
   const { levelId } = useActiveProfile();
   const canAccessTier = useTierAccess();
+  const isTimeLimitReached = useIsTimeLimitReached();
 
   function selectActivity(playedIds: readonly string[]): string {
     const { progress } = progressStore.getState();
@@ -35,6 +37,7 @@ export function DailySessionScreen() {
 
   function continueSession() {
     if (attempts.length === SESSION_LENGTH) setIsEnded(true);
+    else if (isTimeLimitReached) navigation.goBack();
     else setActivityIds([...activityIds, selectActivity(activityIds)]);
   }
 

@@ -1,97 +1,75 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { Dialog } from '@/components/Dialog';
-import { TextButton } from '@/components/TextButton';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Field } from '@/components/parent/Field';
+import { AVATAR_LABELS } from '@/data/avatars';
+import type { LevelId } from '@/data/levels';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
-import { useIsParentUnlocked } from '@/hooks/useIsParentUnlocked';
+import { useProfiles } from '@/hooks/useProfiles';
 import { useProgress } from '@/hooks/useProgress';
 import { useStores } from '@/hooks/useStores';
-import { parseChildName } from '@/profiles/childName';
-import { NameField } from '@/profiles/NameField';
+import { getNamelessProfiles } from '@/profiles/profileList';
 import { getStarCount } from '@/progress/stars';
-import { spacing } from '@/theme/tokens';
-import { ParentFormPage } from './ParentFormPage';
+import { LevelControl } from './profiles/LevelControl';
+import { NameForm } from './profiles/NameForm';
 
+const RECOVERY_REQUEST = 'Demi privasi, nama tidak ikut dicadangkan, jadi ketik sekali lagi.';
+
+/** Asks for each missing name in turn. If none is missing, it renames the active child. */
 export function ChildNameScreen() {
   const navigation = useNavigation();
-  const { profiles } = useStores();
-  const profile = useActiveProfile();
+  const profileStore = useStores().profiles;
+  const profiles = useProfiles();
+  const activeProfile = useActiveProfile();
   const starCount = getStarCount(useProgress());
-  const isUnlocked = useIsParentUnlocked();
-  const [input, setInput] = useState(profile.name);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  const isSavedRef = useRef(false);
-  const result = parseChildName(input);
-  const isNameless = profile.name === '';
+  const [namelessProfiles, setNamelessProfiles] = useState(() => getNamelessProfiles(profiles));
+  const [selectedLevelId, setSelectedLevelId] = useState<LevelId>();
+  const profile = namelessProfiles[0] ?? activeProfile;
+  const levelId = selectedLevelId ?? profile.levelId;
+  const isNameless = namelessProfiles.length > 0;
+  const hasNextProfile = namelessProfiles.length > 1;
+  const hasSiblings = profiles.length > 1;
+  const continueLabel = hasNextProfile ? 'Anak berikutnya' : 'Mulai belajar';
 
-  usePreventRemove(isUnlocked && input.trim() !== profile.name, ({ data: { action } }) => {
-    // submitName leaves before the render that would lift this guard.
-    if (isSavedRef.current) navigation.dispatch(action);
-    else setBlockedAction(action);
-  });
+  function getDescription() {
+    if (isNameless && hasSiblings) {
+      return `Profil anak bergambar ${AVATAR_LABELS[profile.avatarId].toLowerCase()} berhasil dipulihkan. ${RECOVERY_REQUEST}`;
+    }
+    return isNameless && starCount > 0
+      ? `Kemajuan belajar dan ${starCount} bintang berhasil dipulihkan. ${RECOVERY_REQUEST}`
+      : 'Kunang memakainya untuk menyapa anak. Nama hanya disimpan di perangkat ini.';
+  }
 
-  function submitName() {
-    setHasSubmitted(true);
-    if (result.error) return;
-    profiles.getState().updateProfile(profile.id, { name: result.name });
-    isSavedRef.current = true;
-    if (isNameless) navigation.reset({ routes: [{ name: 'ChildHome' }] });
+  async function saveName(name: string) {
+    profileStore.getState().updateProfile(profile.id, { name, levelId });
+    return true;
+  }
+
+  function showNextStep() {
+    if (hasNextProfile) {
+      setNamelessProfiles(namelessProfiles.slice(1));
+      setSelectedLevelId(undefined);
+    } else if (isNameless)
+      navigation.reset({ routes: [{ name: hasSiblings ? 'ChildPicker' : 'ChildHome' }] });
     else navigation.goBack();
   }
 
-  const closeDialog = () => setBlockedAction(undefined);
-
   return (
-    <ParentFormPage
+    <NameForm
+      key={profile.id}
       title="Nama anak"
-      mascotPose="wave"
-      reservedHeight={480}
-      onBack={() => navigation.goBack()}
-      testID="name-screen"
+      description={getDescription()}
+      avatarId={hasSiblings ? profile.avatarId : undefined}
+      initialName={profile.name}
+      submitLabel={isNameless ? continueLabel : 'Simpan'}
+      reservedHeight={hasSiblings ? 660 : 550}
+      onSubmit={saveName}
+      onSaved={showNextStep}
     >
-      <View style={styles.introduction}>
-        <AppText variant="title" style={styles.centered}>
-          Siapa nama si kecil?
-        </AppText>
-        <AppText variant="body" style={styles.centered} testID="name-description">
-          {isNameless && starCount > 0
-            ? `Kemajuan belajar dan ${starCount} bintang berhasil dipulihkan. Demi privasi, nama tidak ikut dicadangkan, jadi ketik sekali lagi.`
-            : 'Kunang memakainya untuk menyapa anak. Nama hanya disimpan di perangkat ini.'}
-        </AppText>
-      </View>
-      <Card>
-        <NameField
-          value={input}
-          error={hasSubmitted ? result.error : undefined}
-          onChange={setInput}
-          onSubmit={submitName}
-        />
-        <TextButton
-          label={isNameless ? 'Mulai belajar' : 'Simpan'}
-          onPress={submitName}
-          testID="name-submit"
-        />
-      </Card>
-      {blockedAction && isUnlocked && (
-        <Dialog title="Nama belum disimpan" onClose={closeDialog}>
-          <TextButton label="Lanjut mengetik" onPress={closeDialog} testID="name-discard-cancel" />
-          <TextButton
-            variant="secondary"
-            label="Keluar tanpa menyimpan"
-            onPress={() => navigation.dispatch(blockedAction)}
-            testID="name-discard-confirm"
-          />
-        </Dialog>
+      {isNameless && (
+        <Field label="Tingkat (boleh dilewati)">
+          <LevelControl value={levelId} onChange={setSelectedLevelId} />
+        </Field>
       )}
-    </ParentFormPage>
+    </NameForm>
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: { gap: spacing.small, paddingBottom: spacing.tiny },
-  centered: { textAlign: 'center' },
-});

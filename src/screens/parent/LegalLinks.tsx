@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { Card } from '@/components/Card';
 import { LinkRow } from '@/components/parent/LinkRow';
 import { LEGAL_DOCUMENTS } from '@/data/legalDocuments';
@@ -8,7 +9,8 @@ const LINKS = [
   { documentId: 'terms', icon: 'document-text-outline' },
 ] as const;
 
-export function LegalLinks() {
+/** `children` are further rows of the card. */
+export function LegalLinks({ children }: { children?: ReactNode }) {
   const navigation = useNavigation();
   return (
     <Card>
@@ -21,6 +23,7 @@ export function LegalLinks() {
           testID={`legal-link-${documentId}`}
         />
       ))}
+      {children}
     </Card>
   );
 }

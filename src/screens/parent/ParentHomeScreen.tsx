@@ -50,13 +50,6 @@ export function ParentHomeScreen() {
           onPress={() => navigation.navigate('HomeActivities')}
           testID="parent-link-home-activities"
         />
-        <LinkRow
-          icon="person-outline"
-          title="Nama anak"
-          description={childName}
-          onPress={() => navigation.navigate('ChildName')}
-          testID="parent-link-name"
-        />
       </Card>
     </ParentPage>
   );

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -7,9 +7,13 @@ import { AppText } from '@/components/AppText';
 import { ParentIcon } from '@/components/parent/ParentIcon';
 import { RaisedButton } from '@/components/RaisedButton';
 import { colors, palettes, radii, sizes, spacing } from '@/theme/tokens';
+import { ChildSwitcher } from './profiles/ChildSwitcher';
 
 /** The header does not scroll, so its already large title scales less than the content. */
 const MAX_TITLE_SCALE = 1.3;
+
+/** The routes whose content belongs to the active child. */
+const PER_CHILD_ROUTE_NAMES = ['ParentHome', 'Report', 'HomeActivities', 'Worksheets', 'Settings'];
 
 interface ParentPageProps {
   title: string;
@@ -25,6 +29,7 @@ interface ParentPageProps {
 /** The frame of a parent screen, in a tab or in the stack: a header above a scrolling column. */
 export function ParentPage({ title, footer, isList, testID, children }: ParentPageProps) {
   const navigation = useNavigation();
+  const isPerChild = PER_CHILD_ROUTE_NAMES.includes(useRoute().name);
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   return (
     <SafeAreaView
@@ -53,6 +58,7 @@ export function ParentPage({ title, footer, isList, testID, children }: ParentPa
           {title}
         </AppText>
       </View>
+      {isPerChild && <ChildSwitcher />}
       {isList ? (
         children
       ) : (

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { ParentIconName } from '@/components/parent/ParentIcon';
 import type { ParentTabParamList } from '@/types/navigation';
 import { ReportScreen } from './ReportScreen';
+import { SettingsScreen } from './SettingsScreen';
 import { StoreScreen } from './StoreScreen';
 import { WorksheetsScreen } from './WorksheetsScreen';
 
@@ -28,4 +29,11 @@ export const PARENT_TABS = [
     'Cetak latihan A4 dan paket bulanan',
   ),
   defineTab('Store', StoreScreen, 'bag-handle', 'Toko', 'Buka materi atau pulihkan pembelian'),
+  defineTab(
+    'Settings',
+    SettingsScreen,
+    'settings',
+    'Pengaturan',
+    'Profil anak, suara, batas waktu',
+  ),
 ];
