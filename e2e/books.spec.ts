@@ -103,7 +103,7 @@ test.describe('with every clip missing', () => {
     await page.route('**/*.mp3*', (route) => route.fulfill({ status: 404 }));
     await openBookshelf(page);
     await openBook(page, FREE_BOOK);
-    await expect(page.getByText('Baca, lalu ketuk!')).toBeVisible();
+    await expect(page.getByText('Baca, lalu sentuh!')).toBeVisible();
     expect(await page.evaluate(() => window.highlightedWords.length)).toBeGreaterThan(1);
     await readPages(page, FREE_BOOK);
     await answerQuestions(page, FREE_BOOK);

@@ -40,7 +40,7 @@ test('the padlocked tile asks for a grown-up once, and the free lesson stays pla
   await page.getByTestId('unit-kelas1-1').tap();
   await expect(page.getByTestId('activity-player')).toBeVisible();
   await page.getByTestId('activity-exit').tap();
-  await expect(caption).toContainText('Ketuk gambar yang bersinar');
+  await expect(caption).toContainText('Sentuh gambar yang bersinar');
 });
 
 for (const { productId, openSubjectId, lockedSubjectId, tileName } of [

@@ -86,7 +86,7 @@ test('a narrated page speaks its target word only after a tap', async () => {
   dispatchEvent({ type: 'targetWordTapped' });
   expect(requests.map(({ texts }) => texts)).toEqual([
     [PAGE.text],
-    ['Baca, lalu ketuk!'],
+    ['Baca, lalu sentuh!'],
     ['u', 'bi', 'ubi'],
   ]);
 });

@@ -68,7 +68,7 @@ export const COLORING_GAME: GameDefinition = {
     ),
     createLevel(
       3,
-      'Warna-Warni',
+      'Warna-warni',
       'Campur dua pewarna makanan di segelas air. Minta anak menebak warna barunya.',
     ),
     createLevel(

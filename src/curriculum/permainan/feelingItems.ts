@@ -105,7 +105,7 @@ export function createResponseItem(story: FeelingStory): ChoiceItem {
     slides: createStorySlides(story),
     prompt: composeSpeech(
       createFeelingSpeech(story),
-      `Apa yang sebaiknya ${getChildName(actorId)} lakukan?`,
+      `Apa yang sebaiknya dilakukan ${getChildName(actorId)}?`,
     ),
     explanation: composeSpeech(response.text, FEELINGS[feeling].reassurance),
     speaksOptions: true,

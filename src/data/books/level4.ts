@@ -261,7 +261,7 @@ export const LEVEL_4_BOOKS: readonly BookDefinition[] = [
     },
     pages: [
       {
-        text: 'Daun bunga Lina habis. Siapa yang makan?',
+        text: 'Daun di pot Lina habis. Siapa yang makan?',
         background: 'garden',
         elements: [
           { character: 'lina', pose: 'startled', x: 28 },

@@ -22,7 +22,7 @@ export const EDO_STORIES = {
       ],
     },
     reaction: {
-      text: 'Edo melompat dan bersorak, hore!',
+      text: 'Edo melompat dan bersorak, “Hore!”',
       elements: [
         { character: 'ayah', expression: 'happy', x: 24 },
         { character: 'edo', pose: 'jump', x: 66 },
@@ -124,7 +124,7 @@ export const EDO_STORIES = {
       elements: [{ character: 'edo', pose: 'hold', holding: 'prop_balloon', x: 40 }],
     },
     event: {
-      text: 'Balon Edo tiba-tiba meletus, dor!',
+      text: 'Balon Edo tiba-tiba meletus. Dor!',
       elements: [
         { character: 'edo', pose: 'hold', expression: 'surprised', x: 34 },
         { prop: 'feeling_burst', x: 62, elevation: 44, scale: 2.3 },

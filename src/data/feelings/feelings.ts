@@ -13,12 +13,12 @@ export const FEELINGS = {
   senang: {
     pose: 'jump',
     description: 'Saat senang, kita tersenyum lebar.',
-    reassurance: 'Rasa senang bisa kita bagikan.',
+    reassurance: 'Kalau teman senang, kita ikut senang.',
   },
   sedih: {
     pose: 'slump',
     description: 'Saat sedih, air mata bisa menetes.',
-    reassurance: 'Tidak apa-apa merasa sedih.',
+    reassurance: 'Merasa sedih itu tidak apa-apa.',
   },
   marah: {
     pose: 'cross_arms',
@@ -38,7 +38,7 @@ export const FEELINGS = {
   malu: {
     pose: 'shy',
     description: 'Saat malu, pipi bisa memerah.',
-    reassurance: 'Tidak apa-apa malu. Pelan-pelan saja.',
+    reassurance: 'Malu itu tidak apa-apa. Pelan-pelan saja.',
   },
 } as const satisfies Record<string, FeelingDefinition>;
 

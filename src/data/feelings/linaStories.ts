@@ -89,7 +89,7 @@ export const LINA_STORIES = {
       ],
     },
     reaction: {
-      text: 'Lina gemetar dan berteriak, tolong!',
+      text: 'Lina gemetar dan berteriak, “Tolong!”',
       elements: [
         { prop: 'ayam', isMirrored: true, x: 28, scale: 1.4 },
         { character: 'lina', pose: 'cower', x: 72 },

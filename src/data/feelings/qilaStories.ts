@@ -101,7 +101,7 @@ export const QILA_STORIES = {
       ],
     },
     event: {
-      text: 'Tiba-tiba ada mangga jatuh, gedebuk!',
+      text: 'Tiba-tiba ada mangga jatuh. Gedebuk!',
       elements: [
         { prop: 'pohon', x: 62, depth: 0.2, scale: 1.3 },
         { prop: 'feeling_impact', x: 76, elevation: 1, scale: 2 },
@@ -150,7 +150,7 @@ export const QILA_STORIES = {
       ],
     },
     reaction: {
-      text: 'Pipi Qila memerah. Ia merapat kepada Ibu.',
+      text: 'Pipi Qila memerah. Ia mendekati Ibu.',
       elements: [
         { character: 'ibu', x: 22 },
         { character: 'qila', pose: 'shy', x: 38 },

@@ -167,7 +167,7 @@ export const CAUSAL_CHAINS: readonly CausalChain[] = [
       ],
     },
     remedy: {
-      sentence: 'Qila membawa balon baru jauh dari kaktus.',
+      sentence: 'Qila menjauhkan balon barunya dari kaktus.',
       background: 'yard',
       elements: [
         { prop: 'kaktus', x: 92, depth: 1, scale: 1.8 },

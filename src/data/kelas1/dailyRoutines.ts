@@ -39,7 +39,7 @@ export const DAILY_ROUTINES: readonly (readonly [StoryPage, StoryPage, StoryPage
       ],
     },
     {
-      sentence: 'Qila berpayung saat matahari tepat di atas.',
+      sentence: 'Qila berpayung saat matahari tepat di atas kepala.',
       background: 'field',
       elements: [
         { prop: 'matahari', x: 56, elevation: 70, scale: 1.2 },

@@ -43,12 +43,12 @@ export const PRINT_RULES: readonly AnswerRule[] = [
       isUpperCase(cue) && getText(candidate) === getText(cue).toLowerCase(),
   },
   {
-    instruction: /huruf besarnya/,
+    instruction: /huruf kapitalnya/,
     isCorrect: (candidate, { cue }) =>
       !isUpperCase(cue) && getText(candidate) === getText(cue).toUpperCase(),
   },
   {
-    instruction: /^Pisahkan huruf besar/,
+    instruction: /^Pisahkan huruf kapital/,
     isCorrect: (candidate, { cue }) => isUpperCase(candidate) === isUpperCase(cue),
   },
   {

@@ -74,7 +74,9 @@ export function buildClapSorting(wordSets: readonly (readonly string[])[]): Acti
     thumbnail: createPicture('keranjang'),
     items: wordSets.map((words) => ({
       variant: 'groups',
-      prompt: [createLineClip('Tepuk nama gambarnya. Geser ke tepukan yang cocok.')],
+      prompt: [
+        createLineClip('Sebut nama gambarnya sambil bertepuk. Geser ke tepukan yang cocok.'),
+      ],
       tiles: words.map((word) => ({ ...createPictureCard(word), speech: getSyllableClips(word) })),
       groups: [...new Set(words.map((word) => getWord(word).syllables.length))].map((count) => ({
         label: createClapCard(count),

@@ -15,7 +15,7 @@ import { addCaption, createRow, createTextStrip } from './printVisuals';
 
 type LetterCase = 'upper' | 'lower';
 
-const CASE_NAMES = { upper: 'besar', lower: 'kecil' };
+const CASE_NAMES = { upper: 'kapital', lower: 'kecil' };
 const ALPHABET_SLIDE_ROWS = [
   ['ABC', 'DEF', 'GHI'],
   ['JKL', 'MNO', 'PQR'],
@@ -27,7 +27,7 @@ function getLetterCase(letter: string): LetterCase {
   return letter === letter.toUpperCase() ? 'upper' : 'lower';
 }
 
-/** Speaks the case too: "B besar". */
+/** Speaks the case too: "B kapital". */
 function createCaseCard(letter: string, letterCase = getLetterCase(letter)): Card {
   const card = createLetterCard(letterCase === 'upper' ? letter.toUpperCase() : letter);
   return { ...card, speech: [...card.speech, createWordClip(CASE_NAMES[letterCase])] };
@@ -45,7 +45,7 @@ export function buildLetterCaseMatch(letters: readonly Letter[], pairCount = 3):
     type: 'match',
     thumbnail: createCasePairText(getElement(letters, 0)),
     items: createWindows(letters, pairCount).map((windowLetters) => ({
-      prompt: [createLineClip('Tarik garis dari huruf besar ke huruf kecilnya.')],
+      prompt: [createLineClip('Tarik garis dari huruf kapital ke huruf kecilnya.')],
       pairs: windowLetters.map((letter) => ({
         left: createLetterCard(letter.toUpperCase()),
         right: { ...createLetterCard(letter), isSilent: true },
@@ -88,7 +88,7 @@ export function buildLetterCaseSorting(tileSets: readonly string[]): ActivityCon
     thumbnail: createText('A E a e'),
     items: tileSets.map(([...letters]) => ({
       variant: 'groups',
-      prompt: [createLineClip('Pisahkan huruf besar dan huruf kecil.')],
+      prompt: [createLineClip('Pisahkan huruf kapital dan huruf kecil.')],
       tiles: letters.map((letter) => ({ ...createCaseCard(letter), isSilent: true })),
       groups: ['A B C', 'a b c'].map((text) => ({
         label: {

@@ -29,7 +29,7 @@ export const VOWEL_SEQUENCE_UNIT: UnitDefinition = {
       introduction: [
         {
           visual: createCaptionedPicture('daun', [1, 3]),
-          speech: [createLineClip('Dua vokal ini berdampingan. Bacanya satu per satu.')],
+          speech: [createLineClip('Dua vokal ini berdampingan. Bacalah satu per satu.')],
         },
         ...createWordSlides(['daun', 'kue', 'air'], 'syllable'),
       ],

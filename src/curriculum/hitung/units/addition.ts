@@ -82,7 +82,7 @@ function createClosedBox(count: number): Visual {
 
 export const ADD_TO_FIVE: UnitDefinition = {
   slug: 'add-five',
-  titleId: 'Tambah Sampai Lima',
+  titleId: 'Tambah sampai Lima',
   tier: 'core',
   skillIds: ['picture-addition'],
   thumbnail: { kind: 'group', member: createPicture('bebek'), count: 3, capacity: 3 },
@@ -169,7 +169,7 @@ export const ADD_TO_FIVE: UnitDefinition = {
 
 export const ADD_TO_TEN: UnitDefinition = {
   slug: 'add-ten',
-  titleId: 'Tambah Sampai Sepuluh',
+  titleId: 'Tambah sampai Sepuluh',
   tier: 'core',
   skillIds: ['picture-addition'],
   thumbnail: createPicture('math_plus'),

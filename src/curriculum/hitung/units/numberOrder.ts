@@ -105,7 +105,7 @@ export const ORDER_TO_TEN: UnitDefinition = {
 
 export const ORDER_TO_TWENTY: UnitDefinition = {
   slug: 'order-twenty',
-  titleId: 'Urutkan Sampai Dua Puluh',
+  titleId: 'Urutkan sampai Dua Puluh',
   tier: 'core',
   skillIds: ['number-ordering'],
   thumbnail: createPicture('katak'),

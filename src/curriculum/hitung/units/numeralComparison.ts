@@ -111,7 +111,7 @@ export const NUMERAL_COMPARISON: UnitDefinition = {
           const relation = `satu lebih ${offset > 0 ? 'banyak' : 'sedikit'} daripada`;
           return {
             ...createBasket(countable, value + offset),
-            prompt: composeSpeech('Ambil', relation, value),
+            prompt: composeSpeech('Ambil kelereng. Jumlahnya harus', relation, value),
             explanation: composeSpeech(value + offset, 'itu', relation, value),
             stimulus: addNumeral(createDotPattern(value, 0, countable.member), value),
           };

@@ -80,7 +80,7 @@ function createPictureChoiceItem(
 
 export const SUBTRACT_TO_FIVE: UnitDefinition = {
   slug: 'subtract-five',
-  titleId: 'Kurang Sampai Lima',
+  titleId: 'Kurang sampai Lima',
   tier: 'core',
   skillIds: ['picture-subtraction'],
   thumbnail: createPicture('burung'),
@@ -178,7 +178,7 @@ export const SUBTRACT_TO_FIVE: UnitDefinition = {
 
 export const SUBTRACT_TO_TEN: UnitDefinition = {
   slug: 'subtract-ten',
-  titleId: 'Kurang Sampai Sepuluh',
+  titleId: 'Kurang sampai Sepuluh',
   tier: 'core',
   skillIds: ['picture-subtraction'],
   thumbnail: createPicture('math_minus'),

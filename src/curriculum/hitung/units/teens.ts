@@ -44,7 +44,7 @@ function createNumberBadge(value: number, counter: Visual): Visual {
 
 export const UP_TO_FIFTEEN: UnitDefinition = {
   slug: 'to-fifteen',
-  titleId: 'Sebelas Sampai Lima Belas',
+  titleId: 'Sebelas sampai Lima Belas',
   tier: 'core',
   skillIds: ['teen-numbers'],
   thumbnail: createNumberBadge(15, BLUE_COUNTER),

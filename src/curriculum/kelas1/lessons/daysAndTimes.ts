@@ -127,7 +127,7 @@ export const DAYS_AND_TIMES = defineLesson({
       type: 'sequence',
       thumbnail: createCalendarPage('Senin'),
       introduction: [
-        createSlide(createWeek(), 'Satu minggu ada tujuh hari.', ...DAYS),
+        createSlide(createWeek(), 'Dalam satu minggu ada tujuh hari.', ...DAYS),
         createSlide(
           createHeadedPages([
             ['hari', 'Minggu'],
@@ -245,7 +245,7 @@ export const DAYS_AND_TIMES = defineLesson({
             random,
           ),
           prompt: composeSpeech(
-            'Lihat jadwalnya. Sentuh hari untuk membawa',
+            'Lihat jadwalnya. Sentuh hari saat kita harus membawa',
             getElement(nouns, rowIndex),
           ),
           stimulus: createTimetable(

@@ -247,7 +247,7 @@ export const MEASURING = defineLesson({
       itemCount: 4,
       items: createSamples(createRange(3, 8), 3, random).map((counts) => ({
         variant: 'ordering',
-        prompt: composeSpeech('Urutkan dari yang paling pendek.'),
+        prompt: composeSpeech('Urutkan dari yang paling pendek sampai yang paling panjang.'),
         cards: [...counts]
           .sort((first, second) => first - second)
           .map((count) =>

@@ -62,7 +62,7 @@ function createPlaceValueOptions(
 
 export const NUMBERS_TO_HUNDRED = defineLesson({
   slug: 'to-hundred',
-  titleId: 'Bilangan Sampai 100',
+  titleId: 'Bilangan sampai 100',
   skillIds: ['counting-to-hundred'],
   thumbnail: createNumeral(100),
   homeIdea:

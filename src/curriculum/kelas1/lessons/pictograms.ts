@@ -182,7 +182,10 @@ export const PICTOGRAMS = defineLesson({
         const category = pickElement(categories, random);
         return {
           variant: 'quantity',
-          prompt: composeSpeech('Isi baris diagramnya. Ambil gambar untuk setiap', category.noun),
+          prompt: composeSpeech(
+            'Isi baris diagramnya. Taruh satu gambar untuk setiap',
+            category.noun,
+          ),
           explanation: createCountSpeech(category),
           stimulus: createMixedPile(categories, random),
           supplies: [{ tile: createCategoryCard(category), tileCount: MAX_CATEGORY_COUNT }],

@@ -127,7 +127,7 @@ export const GROWING_PATTERNS: UnitDefinition = {
         return {
           ...createGrowthQuestion(
             counts,
-            'Ambil balok untuk menara berikutnya, lalu ketuk tanda centang.',
+            'Ambil balok untuk menara berikutnya, lalu sentuh tanda centang.',
             (stages) => createTowerRow(stages, Math.max(...counts), colorId),
           ),
           variant: 'quantity',

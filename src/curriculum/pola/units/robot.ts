@@ -219,7 +219,7 @@ export const FIX_THE_STEPS: UnitDefinition = {
           'S#../..G./.... v>>>',
           'S..#/.#G./.... >>vv',
         ]),
-        'Panahnya kelebihan satu. Ketuk panah itu untuk menghapusnya.',
+        'Panahnya kelebihan satu. Sentuh panah itu untuk menghapusnya.',
       ),
     missing: () => ({
       type: 'choice',

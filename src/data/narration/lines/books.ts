@@ -8,8 +8,8 @@ export const BOOK_LINES = {
   shelf: createLineClip('Ini rak bukumu.'),
   listen: createLineClip('Mau dibacakan?'),
   readAlone: createLineClip('Atau baca sendiri?'),
-  tapWord: createLineClip('Ayo, baca! Ketuk kata yang sulit.'),
-  readTargetWord: createLineClip('Baca, lalu ketuk!'),
+  tapWord: createLineClip('Ayo, baca! Sentuh kata yang sulit.'),
+  readTargetWord: createLineClip('Baca, lalu sentuh!'),
 };
 
 /** Blends the word: "u, bi, ubi". */

@@ -11,7 +11,7 @@ export const SUBJECT_TITLE_CLIPS: Record<SubjectId, Clip> = {
   kelas1: createLineClip('Kelas satu.'),
 };
 
-export const NEXT_STEP_CLIP = createLineClip('Ketuk gambar yang bersinar.');
+export const NEXT_STEP_CLIP = createLineClip('Sentuh gambar yang bersinar.');
 
 export const CHOOSE_ACTIVITY_CLIP = createLineClip('Pilih yang kamu suka.');
 

@@ -17,10 +17,10 @@ export const FAULT_LINES = {
 };
 
 export const PROGRAM_LINES = {
-  addArrow: createLineClip('Ketuk panah untuk mengisi kotak kosong.'),
-  replaceArrow: createLineClip('Panah yang bertanda keliru. Pilih penggantinya.'),
-  removeArrow: createLineClip('Ketuk panah yang bertanda untuk menghapusnya.'),
-  stripFull: createLineClip('Kotaknya sudah penuh. Ketuk panah di kotak untuk menghapusnya.'),
-  pressRun: createLineClip('Tekan tombol hijau agar Robo berjalan.'),
+  addArrow: createLineClip('Sentuh panah untuk mengisi kotak kosong.'),
+  replaceArrow: createLineClip('Panah yang bertanda itu keliru. Pilih penggantinya.'),
+  removeArrow: createLineClip('Sentuh panah yang bertanda untuk menghapusnya.'),
+  stripFull: createLineClip('Kotaknya sudah penuh. Sentuh panah di kotak untuk menghapusnya.'),
+  pressRun: createLineClip('Sentuh tombol hijau agar Robo berjalan.'),
   arrived: createLineClip('Hore, Robo sampai!'),
 };
