@@ -182,7 +182,7 @@ export const PACK_SOURCES: Record<string, PackSource> = {
         'Malam yang Hening',
         'Nyepi',
         ['bintang', 'bintang'],
-        ['penjor', 'rumah', 'kelapa'],
+        ['bunga', 'rumah', 'kelapa'],
       ),
     ],
   },
@@ -194,7 +194,7 @@ export const PACK_SOURCES: Record<string, PackSource> = {
       createCountPage('Isi Bumi Kita', 10, 'pohon', 'daun', 'ikan', 'burung', 'bunga', 'siput'),
       createWordMatchPage('Sayangi Alam', 'bumi', 'air', 'pohon', 'daun', 'awan', 'gunung'),
       createMazePage(
-        'Buang Sampah di Tempatnya',
+        'Buang Sampah pada Tempatnya',
         7,
         'qila',
         'tempat sampah',

@@ -42,7 +42,7 @@ export const PACK_CALENDAR: Record<
   },
   '2027-06': {
     theme: 'Pancasila dan Liburan',
-    occasions: 'Hari Pancasila, Tahun Baru Islam, libur sekolah',
+    occasions: 'Hari Lahir Pancasila, Tahun Baru Islam, libur sekolah',
     pictureKey: 'tenda',
   },
   '2027-07': {

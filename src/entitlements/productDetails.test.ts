@@ -14,15 +14,15 @@ const UNITS = [
 
 test('counts and unit lists follow the catalog', () => {
   const { benefits, unitGroups } = getProductDetails('full', UNITS);
-  expect(benefits[0]).toBe('2 unit lanjutan dengan 11 aktivitas');
+  expect(benefits[0]).toBe('2 unit lanjutan dengan 11 kegiatan');
   expect(unitGroups.map(({ units }) => units)).toEqual([[UNITS[2]], [UNITS[1]]]);
   expect(getProductDetails('kelas1', UNITS).benefits[0]).toMatch(
-    /^2 pelajaran dengan 24 aktivitas, termasuk 1 /,
+    /^2 pelajaran dengan 24 kegiatan, termasuk 1 /,
   );
   expect(getProductDetails('worksheets_monthly', UNITS).benefits[0]).toBe(
     '170 lembar A4 tambahan dalam 9 kategori',
   );
-  expect(describeFreeContent(UNITS)).toMatch(/^2 unit dengan 18 aktivitas/);
+  expect(describeFreeContent(UNITS)).toMatch(/^2 unit dengan 18 kegiatan/);
 });
 
 test.each([

@@ -44,9 +44,9 @@ export function getProductDetails(
       return {
         pictureKey: 'tile_baca',
         benefits: [
-          `${units.length} unit lanjutan dengan ${countActivities(units)} aktivitas`,
+          `${units.length} unit lanjutan dengan ${countActivities(units)} kegiatan`,
           `Seluruh materi ${subjectTitles}`,
-          `Semua ${BOOK_COUNT} buku cerita berjenjang`,
+          `Koleksi lengkap ${BOOK_COUNT} buku cerita berjenjang`,
           'Tanpa batas waktu, bisa dimainkan tanpa internet',
         ],
         notes: ['Paket Kelas 1 dan Langganan Lembar Kerja dijual terpisah.'],
@@ -59,8 +59,8 @@ export function getProductDetails(
       return {
         pictureKey: 'tile_kelas1',
         benefits: [
-          `${units.length} pelajaran dengan ${countActivities(units)} aktivitas, termasuk ${freeCount} pelajaran yang gratis dicoba`,
-          'Cerita sehari-hari, instruksi, bilangan sampai 100, setengah dan seperempat, pengukuran, piktogram',
+          `${units.length} pelajaran dengan ${countActivities(units)} kegiatan, termasuk ${freeCount} pelajaran yang bisa dicoba gratis`,
+          'Cerita sehari-hari, mengikuti petunjuk, bilangan sampai 100, setengah dan seperempat, pengukuran, diagram gambar',
         ],
         notes: [KELAS1_PARENT_NOTICE, 'Terpisah dari Paket Lengkap.'],
         unitGroups: groupUnits(units),
@@ -89,7 +89,7 @@ export function getProductDetails(
 
 export function describeFreeContent(catalogUnits: readonly Unit[]): string {
   const units = catalogUnits.filter(({ tier }) => tier === 'free');
-  return `${units.length} unit dengan ${countActivities(units)} aktivitas, serta lembar kerja garis dan huruf A–J, tetap gratis tanpa batas waktu dan tanpa iklan.`;
+  return `${units.length} unit dengan ${countActivities(units)} kegiatan, serta lembar kerja garis dan huruf A–J, tetap gratis tanpa batas waktu dan tanpa iklan.`;
 }
 
 function countActivities(units: readonly Unit[]): number {

@@ -18,7 +18,7 @@ export const OUTCOME_MESSAGES = {
   ),
   pending: createMessage(
     'info',
-    'Menunggu pembayaran. Bayar sesuai petunjuk toko aplikasi, lalu buka Kunang dengan internet paling lambat 3 hari sesudahnya. Materi akan terbuka otomatis.',
+    'Menunggu pembayaran. Bayar sesuai petunjuk toko aplikasi, lalu buka Kunang saat ada internet, paling lambat 3 hari sesudahnya. Materi akan terbuka otomatis.',
   ),
   unreachable: createMessage(
     'info',
@@ -78,12 +78,12 @@ function getStatusMessage(status: ProductStatus): Message | undefined {
     case 'grace':
       return createMessage(
         'info',
-        `Perpanjangan belum bisa diperiksa. Lembar kerja tetap terbuka sampai ${formatDate(status.endsAt)}. Sambungkan internet sebelum tanggal itu.`,
+        `Perpanjangan belum bisa diperiksa. Lembar kerja tetap terbuka sampai ${formatDate(status.endsAt)}. Sambungkan ke internet sebelum tanggal itu.`,
       );
     case 'lapsed':
       return createMessage(
         'info',
-        'Masa langganan sudah lewat dan perpanjangannya belum bisa diperiksa. Sambungkan internet, lalu periksa lagi.',
+        'Masa langganan sudah lewat dan perpanjangannya belum bisa diperiksa. Sambungkan ke internet, lalu periksa lagi.',
       );
     case 'ended':
       return createMessage('info', 'Langganan sudah berakhir atau sedang dijeda di toko aplikasi.');

@@ -9,7 +9,7 @@ export function getNameErrorMessage(error: NameError): string {
     case 'emoji':
       return 'Nama tidak boleh berisi emoji.';
     case 'otherScript':
-      return 'Gunakan huruf Latin A–Z, supaya anak bisa berlatih menulisnya.';
+      return 'Gunakan huruf Latin A–Z supaya anak bisa berlatih menulisnya.';
     case 'symbol':
       return `Tanda “${error.symbol}” tidak bisa dipakai. Yang boleh: titik, tanda hubung, dan apostrof.`;
     case 'noLetter':

@@ -3,17 +3,17 @@ import type { Finding } from './findings';
 /** Home activities for the pairs that children confuse most. */
 const SPECIFIC_ACTIVITIES: Readonly<Record<string, string>> = {
   'b,d':
-    'Kepalkan kedua tangan berhadapan dengan ibu jari ke atas: tangan kiri menjadi b, tangan kanan menjadi d. Sebut “bola” atau “dadu”, lalu minta anak mengangkat tangan yang cocok.',
+    'Kepalkan kedua tangan, dekatkan, lalu acungkan ibu jari: tangan kiri menjadi b, tangan kanan menjadi d. Sebut “bola” atau “dadu”, lalu minta anak mengangkat tangan yang cocok.',
   'b,p':
-    'Bentuk b dan p dari sumpit dan tutup botol. Tunjukkan bahwa tiang b naik dan tiang p turun. Sebut “bola” atau “pita”, lalu minta anak menyusun hurufnya.',
+    'Bentuk b dan p dari stik es krim dan tutup stoples. Tunjukkan bahwa tiang b naik dan tiang p turun. Sebut “bola” atau “pita”, lalu minta anak menyusun hurufnya.',
   'p,q':
-    'Bentuk p dan q dari sumpit dan tutup botol. Minta anak memindahkan tutup botol ke kanan untuk p dan ke kiri untuk q.',
+    'Bentuk p dan q dari stik es krim dan tutup stoples. Minta anak memindahkan tutup stoples ke kanan untuk p dan ke kiri untuk q.',
   'm,n':
     'Di depan cermin, ucapkan “mmm” dengan bibir tertutup dan “nnn” dengan bibir terbuka. Lalu tulis keduanya dan hitung lengkungnya: m punya dua, n punya satu.',
   'n,u':
     'Pakai sebuah mangkuk: kalau terbuka bentuknya u, kalau ditelungkupkan bentuknya n. Sebut salah satu huruf dan minta anak membalik mangkuknya.',
   '6,9':
-    'Tulis 6 dan 9 di atas beras di nampan. Tunjukkan bahwa bulatan 6 di bawah dan bulatan 9 di atas, lalu minta anak menulis angka yang Anda sebut.',
+    'Tulis 6 dan 9 pada taburan tepung di nampan. Tunjukkan bahwa bulatan 6 di bawah dan bulatan 9 di atas, lalu minta anak menulis angka yang Anda sebut.',
 };
 
 /** Above this, a number is built from tens and ones instead of being counted out. */

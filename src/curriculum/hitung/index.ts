@@ -22,7 +22,7 @@ import { ZERO } from './units/zero';
 export const HITUNG: SubjectDefinition = {
   skillLabels: {
     'one-to-one-counting': 'Menghitung benda satu per satu',
-    cardinality: 'Menyebut banyak benda setelah menghitung',
+    cardinality: 'Menyebut banyaknya benda setelah menghitung',
     'numeral-recognition': 'Mengenal angka 1 sampai 5',
     'plane-shapes': 'Mengenal lingkaran, segitiga, persegi, dan persegi panjang',
     'size-comparison': 'Membandingkan besar, panjang, dan tinggi benda',

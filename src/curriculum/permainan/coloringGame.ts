@@ -69,12 +69,12 @@ export const COLORING_GAME: GameDefinition = {
     createLevel(
       3,
       'Warna-warni',
-      'Campur dua pewarna makanan di segelas air. Minta anak menebak warna barunya.',
+      'Campur dua pewarna makanan dalam segelas air. Minta anak menebak warna barunya.',
     ),
     createLevel(
       4,
       'Pelukis Cilik',
-      'Gambar rumah kalian bersama. Biarkan anak mewarnainya, lalu pajang di dinding.',
+      'Gambarlah rumah bersama anak. Biarkan ia mewarnainya, lalu pajang di dinding.',
     ),
   ],
 };

@@ -54,7 +54,7 @@ export const DOTS_GAME: GameDefinition = {
     createLevel(
       15,
       'Lima Belas Titik',
-      'Beri nomor 15 tutup botol dan sebar di lantai. Minta anak menyambungnya dengan tali.',
+      'Tulis angka 1–15 pada potongan kertas dan sebar di lantai. Minta anak menyambungnya dengan tali.',
     ),
     createLevel(
       20,

@@ -110,7 +110,7 @@ export const FEELINGS_GAME: GameDefinition = {
     {
       titleId: 'Nama Perasaan',
       homeIdea:
-        'Bergantian membuat wajah senang, sedih, atau kaget di depan cermin, lalu saling menebak.',
+        'Peragakan wajah senang, sedih, atau kaget bergantian di depan cermin, lalu saling menebak.',
       skillIds: ['feeling-naming'],
       thumbnail: composeFeelingFace('sari', 'senang'),
       activities: {

@@ -24,7 +24,7 @@ export function MonthlyPacksScreen() {
   return (
     <ParentPage title="Paket Bulanan" testID="monthly-packs">
       <AppText variant="body">
-        Setiap bulan ada lembar kerja baru tentang hari-hari istimewanya.
+        Setiap bulan ada lembar kerja baru tentang hari istimewa pada bulan itu.
       </AppText>
       {packs.length === 0 && (
         <Notice

@@ -38,7 +38,7 @@ export function ReportScreen() {
       {activeDayCount === 0 && (
         <Notice
           variant="info"
-          message={`${name} belum belajar dalam ${dayCount} hari terakhir. Ajak ia menyentuh tombol “Ayo Belajar” di beranda, lalu lihat hasilnya di sini.`}
+          message={`${name} belum belajar dalam ${dayCount} hari terakhir. Ajak anak menyentuh tombol “Ayo Belajar” di beranda, lalu lihat hasilnya di sini.`}
           testID="report-empty"
         />
       )}
@@ -55,7 +55,7 @@ export function ReportScreen() {
       />
       <Section
         title="Keterampilan"
-        description="Keterampilan disebut dikuasai setelah dilatih lima kali dengan rata-rata dua bintang atau lebih."
+        description="Keterampilan dianggap dikuasai setelah dilatih lima kali dengan rata-rata dua bintang atau lebih."
       >
         {Object.values(SUBJECTS).map((subject) => (
           <SubjectSkills key={subject.id} subject={subject} progress={progress} />

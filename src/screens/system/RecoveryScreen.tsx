@@ -8,7 +8,7 @@ export function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {
   return (
     <NoticePage
       title="Ups! Ayo, mulai lagi."
-      parentMessage="Halaman tadi mengalami gangguan. Semua bintang dan kemajuan belajar tetap aman. Ketuk tombol rumah untuk kembali."
+      parentMessage="Halaman tadi mengalami gangguan. Semua bintang dan kemajuan belajar tetap aman. Sentuh tombol rumah untuk kembali."
       testID="recovery-screen"
     >
       <RoundButton

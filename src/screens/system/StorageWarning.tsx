@@ -11,7 +11,7 @@ import { palettes } from '@/theme/tokens';
 const WRITE_WARNING = {
   title: 'Ayah, Bunda: data belum tersimpan',
   message:
-    'Penyimpanan perangkat mungkin penuh. Kosongkan sedikit ruang tanpa menutup Kunang, supaya perubahan terbaru tidak hilang. Kunang terus mencoba menyimpan.',
+    'Penyimpanan perangkat mungkin penuh. Kosongkan sedikit ruang tanpa menutup Kunang supaya perubahan terbaru tidak hilang. Kunang terus mencoba menyimpan.',
 };
 
 const LOSS_WARNING = {

@@ -25,7 +25,7 @@ export const CLOSED_SYLLABLE_UNIT: UnitDefinition = {
   skillIds: ['cvc-decoding'],
   thumbnail: createPicture('tas'),
   homeIdea:
-    'Letakkan kartu t, a, dan s berjauhan di lantai. Anak melompat ke setiap kartu sambil membunyikannya, lalu berseru, "Tas!" Ulangi dengan jam dan bus.',
+    'Letakkan kartu t, a, dan s berjauhan di lantai. Anak melompat ke setiap kartu sambil membunyikannya, lalu berseru, “Tas!” Ulangi dengan jam dan bus.',
   activities: {
     blend: () => ({
       ...buildOralBlending(

@@ -40,7 +40,7 @@ export const TKL_UNIT: UnitDefinition = {
   skillIds: ['letter-sound', 'cv-blending'],
   thumbnail: { ...createText('Tt'), highlightRange: [0, 1] },
   homeIdea:
-    'Tulis mata, kaki, buku, dan bola pada empat kertas. Minta anak membacanya, lalu menunjuk bagian tubuh atau benda yang dimaksud.',
+    'Tulis mata, kaki, buku, dan bola pada empat lembar kertas. Minta anak membacanya, lalu menunjuk bagian tubuh atau benda yang dimaksud.',
   activities: {
     letters: () => buildLetterLesson(['t', 'k', 'l']),
     t: () =>

@@ -39,7 +39,7 @@ export const NG_UNIT: UnitDefinition = {
   skillIds: ['digraph-ng'],
   thumbnail: createPicture('bunga'),
   homeIdea:
-    'Dengungkan "ngng" bersama anak sambil menyentuh hidung untuk merasakan getarannya. Lalu cari benda yang namanya berbunyi ng, seperti piring dan gayung.',
+    'Dengungkan “ngng” bersama anak sambil menyentuh hidung untuk merasakan getarannya. Lalu cari benda yang namanya mengandung bunyi ng, seperti piring dan gayung.',
   activities: {
     listen: (random) => ({
       ...buildSoundSearch(

@@ -22,7 +22,7 @@ export const LETTER_CASE_UNIT: UnitDefinition = {
   skillIds: ['letter-case', 'alphabet-order'],
   thumbnail: { ...createText('ABC'), highlightRange: [1, 2] },
   homeIdea:
-    'Tulis enam huruf kapital dan huruf kecilnya pada tutup botol. Ajak anak memasangkannya, lalu menjajarkannya sambil menyanyikan lagu ABC.',
+    'Tulis enam huruf kapital dan huruf kecilnya pada potongan kardus. Ajak anak memasangkannya, lalu menjajarkannya sambil menyanyikan lagu ABC.',
   activities: {
     // The first three activities cover A–Z, starting with the letters whose two forms look alike.
     alike: () => ({
@@ -49,7 +49,7 @@ export const SIMILAR_LETTERS_UNIT: UnitDefinition = {
   skillIds: ['letter-discrimination'],
   thumbnail: { ...createText('bd'), highlightRange: [0, 1] },
   homeIdea:
-    'Bentuk huruf b, d, dan p dari sebatang lidi dan sebuah tutup botol. Sebut satu huruf, lalu biarkan anak memindahkan tutup botol ke tempat yang tepat.',
+    'Bentuk huruf b, d, dan p dari sebatang stik es krim dan sebuah tutup stoples. Sebut satu huruf, lalu biarkan anak memindahkan tutup stoples ke tempat yang tepat.',
   activities: {
     sort: () => ({
       ...buildLetterSorting(['bbdd', 'dddb', 'bbpp', 'ddpp', 'pppb', 'bbbd']),

@@ -33,7 +33,7 @@ export const INITIAL_SOUND_UNIT: UnitDefinition = {
   skillIds: ['initial-phoneme'],
   thumbnail: createPicture('telinga'),
   homeIdea:
-    'Katakan, "Aku melihat benda yang diawali bunyi sss." Anak mencarinya di sekitar rumah, misalnya sapu atau sendok, lalu ganti memberi teka-teki.',
+    'Katakan, “Aku melihat benda yang diawali bunyi sss.” Anak mencarinya di sekitar rumah, misalnya sapu atau sendok, lalu mendapat giliran memberi teka-teki.',
   activities: {
     listen: (random) => ({
       ...buildSoundSearch(INITIAL_SOUND, CONTINUANT_WORDS, random),
@@ -71,7 +71,7 @@ export const RHYME_UNIT: UnitDefinition = {
   skillIds: ['rhyme-recognition'],
   thumbnail: createPicture('nyanyi'),
   homeIdea:
-    'Buat kalimat lucu yang berima dan biarkan anak mengisi kata terakhirnya: "Ada sapi memakai … topi!" Kata karangan anak pun boleh, asalkan berima.',
+    'Buat kalimat lucu yang berima dan biarkan anak mengisi kata terakhirnya: “Ada sapi memakai … topi!” Kata karangan anak pun boleh, asalkan berima.',
   activities: {
     listen: (random) => ({
       ...buildSoundSearch(RHYME, RHYME_WORDS, random),

@@ -15,7 +15,7 @@ export const MORPHEME_UNIT: UnitDefinition = {
   skillIds: ['reduplication', 'affix-decoding'],
   thumbnail: createPicture('kupu_kupu'),
   homeIdea:
-    'Siapkan kartu ber serta kartu lari, jalan, putar, dan nyanyi. Anak menggabungkan dua kartu, membacanya, lalu memperagakan gerakannya.',
+    'Siapkan kartu “ber”, “lari”, “jalan”, “putar”, dan “nyanyi”. Anak menggabungkan dua kartu, membacanya, lalu memperagakan gerakannya.',
   activities: {
     repeat: (random) => ({
       ...buildMorphemeBuilding(

@@ -57,7 +57,7 @@ export const FIRST_SENTENCES_UNIT: UnitDefinition = {
   skillIds: ['sentence-reading'],
   thumbnail: composeFace({ character: 'sari', expression: 'happy' }),
   homeIdea:
-    'Tulis kalimat pendek tentang barang di rumah, misalnya "Ini topi Papa." Anak membacanya sambil menunjuk setiap kata, lalu mengambil barangnya.',
+    'Tulis kalimat pendek tentang barang di rumah, misalnya “Ini topi Papa.” Anak membacanya sambil menunjuk setiap kata, lalu mengambil barangnya.',
   activities: {
     words: () => ({
       ...buildSpokenWordChoice([
@@ -162,7 +162,7 @@ export const FLUENCY_UNIT: UnitDefinition = {
   skillIds: ['reading-fluency'],
   thumbnail: createPicture('surat'),
   homeIdea:
-    'Selipkan pesan pendek di kotak bekal atau di bawah bantal, misalnya "Ibu sayang kamu." Minta anak membacanya lagi sampai terdengar seperti orang berbicara.',
+    'Selipkan pesan pendek di kotak bekal atau di bawah bantal, misalnya “Ibu sayang kamu.” Minta anak membacanya lagi sampai terdengar seperti orang berbicara.',
   activities: {
     phrases: () => buildPhraseChoice(['ikan', 'ayam', 'apel', 'pisang', 'payung', 'bunga']),
     scenes: () => buildSentenceToSceneChoice([BUDI_SET, LINA_SET, BALL_SET]),

@@ -39,7 +39,7 @@ export const FIVE_AND_MORE: UnitDefinition = {
   skillIds: ['conceptual-subitizing'],
   thumbnail: createFingers(7),
   homeIdea:
-    'Sebut bilangan dari enam sampai sepuluh. Anak langsung membuka satu tangan penuh, lalu menambah jari dari tangan lain: “Lima dan dua, tujuh!”',
+    'Sebut bilangan dari enam sampai sepuluh. Anak langsung membuka kelima jari di satu tangan, lalu menambah jari dari tangan lain: “Lima dan dua, tujuh!”',
   activities: {
     build: () => ({
       type: 'drag',

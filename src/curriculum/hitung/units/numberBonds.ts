@@ -25,7 +25,7 @@ export const BONDS_TO_FIVE: UnitDefinition = {
   skillIds: ['number-bonds'],
   thumbnail: createHandPair(2, 3),
   homeIdea:
-    'Hitung lima tutup botol bersama, lalu sembunyikan sebagian di balik punggung. Tunjukkan sisanya dan minta anak menebak berapa yang tersembunyi. Bergantianlah.',
+    'Hitung lima stik es krim bersama, lalu sembunyikan sebagian di balik punggung. Tunjukkan sisanya dan minta anak menebak berapa yang tersembunyi. Bergantianlah.',
   activities: {
     split: () => ({
       type: 'drag',

@@ -73,7 +73,7 @@ export const NUMERAL_COMPARISON: UnitDefinition = {
   skillIds: ['numeral-comparison'],
   thumbnail: createPicture('math_balance'),
   homeIdea:
-    'Buat kartu angka 0 sampai 10. Anda dan anak masing-masing membuka satu kartu. Bilangan siapa yang lebih besar? Buktikan dengan dua baris tutup botol.',
+    'Buat kartu angka 0 sampai 10. Anda dan anak masing-masing membuka satu kartu. Bilangan siapa yang lebih besar? Buktikan dengan dua baris stik es krim.',
   activities: {
     larger: () => ({
       type: 'choice',

@@ -106,7 +106,7 @@ export const PLANE_SHAPES: UnitDefinition = {
     createLayer(createShape('square', 'blue'), [50, 50, 50, 50]),
   ]),
   homeIdea:
-    'Bentuk segitiga dan persegi dari lidi, lalu lingkaran dari tali. Ajak anak meraba sisinya, menghitung sudutnya, dan mencari bentuk yang sama di rumah.',
+    'Bentuk segitiga dan persegi dari stik es krim, lalu lingkaran dari tali. Ajak anak meraba sisinya, menghitung sudutnya, dan mencari bentuk yang sama di rumah.',
   activities: {
     'circle-triangle': (random) => buildShapeNaming(['circle', 'triangle'], 1, random),
     'square-rectangle': (random) => buildShapeNaming(['square', 'rectangle'], 2, random),

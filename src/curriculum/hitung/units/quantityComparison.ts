@@ -67,7 +67,7 @@ export const QUANTITY_COMPARISON: UnitDefinition = {
   skillIds: ['quantity-comparison'],
   thumbnail: { kind: 'group', member: createPicture('stroberi'), count: 4, capacity: 4 },
   homeIdea:
-    'Letakkan beberapa gelas dan sendok. Minta anak memasukkan satu sendok ke setiap gelas, lalu tanyakan: mana yang lebih banyak, atau sama banyak?',
+    'Letakkan beberapa gelas plastik dan sendok. Minta anak memasukkan satu sendok ke setiap gelas, lalu tanyakan: mana yang lebih banyak, atau sama banyak?',
   activities: {
     pairs: () => ({
       type: 'choice',

@@ -46,7 +46,7 @@ export const SET_PRODUCTION: UnitDefinition = {
   skillIds: ['set-production'],
   thumbnail: createPicture('keranjang'),
   homeIdea:
-    'Saat memasak, minta tolong: “Ambilkan enam siung bawang.” Sediakan lebih banyak daripada yang diminta, dan biarkan anak memutuskan kapan berhenti.',
+    'Sebelum memasak, minta tolong: “Ambilkan enam siung bawang.” Sediakan lebih banyak daripada yang diminta, dan biarkan anak memutuskan kapan berhenti.',
   activities: {
     five: () => ({
       type: 'drag',

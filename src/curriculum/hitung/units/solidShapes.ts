@@ -77,7 +77,7 @@ export const SOLID_SHAPES: UnitDefinition = {
   skillIds: ['solid-shapes'],
   thumbnail: createPicture('solid_cube'),
   homeIdea:
-    'Kumpulkan bola, kaleng, dadu, dan kerucut dari kertas. Coba bersama di lantai: mana yang menggelinding dan mana yang bisa ditumpuk? Sebut nama bentuknya.',
+    'Kumpulkan bola, kaleng yang belum dibuka, kotak berbentuk kubus, dan kerucut dari kertas. Coba bersama di lantai: mana yang menggelinding dan mana yang bisa ditumpuk? Sebut nama bentuknya.',
   activities: {
     names: (random) => ({
       type: 'choice',

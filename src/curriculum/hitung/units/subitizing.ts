@@ -26,7 +26,7 @@ export const SUBITIZING: UnitDefinition = {
   skillIds: ['subitizing'],
   thumbnail: createPicture('dadu'),
   homeIdea:
-    'Sembunyikan satu sampai lima tutup botol di bawah mangkuk. Buka sebentar, tutup lagi, lalu minta anak menyebut banyaknya tanpa menghitung satu per satu.',
+    'Sembunyikan satu sampai lima balok mainan di bawah baskom. Buka sebentar, tutup lagi, lalu minta anak menyebut banyaknya tanpa menghitung satu per satu.',
   activities: {
     dice: (random) => ({
       ...buildPictureChoice(

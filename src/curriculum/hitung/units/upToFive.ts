@@ -41,7 +41,7 @@ export const UP_TO_FIVE: UnitDefinition = {
   skillIds: ['cardinality', 'numeral-recognition'],
   thumbnail: createPicture('fingers_5'),
   homeIdea:
-    'Letakkan satu sampai lima buah di meja. Minta anak menghitungnya, lalu menunjukkan jumlah yang sama dengan jari.',
+    'Letakkan satu sampai lima buah jeruk di meja. Minta anak menghitungnya, lalu menunjukkan jumlah yang sama dengan jari.',
   activities: {
     four: (random) => buildFruitCount('apel', [1, 2, 3, 4], random),
     five: (random) => buildFruitCount('jeruk', [4, 5], random),

@@ -43,7 +43,7 @@ export const UP_TO_TEN: UnitDefinition = {
   skillIds: ['counting-to-ten'],
   thumbnail: createFingers(10),
   homeIdea:
-    'Saat menjemur, minta anak menghitung enam sampai sepuluh jepit jemuran yang berbaris. Acak letaknya, lalu hitung lagi: apakah banyaknya tetap sama?',
+    'Saat menjemur, minta anak menghitung enam sampai sepuluh jepit jemuran yang berjajar. Acak letaknya, lalu hitung lagi: apakah banyaknya tetap sama?',
   activities: {
     eight: (random) => ({
       ...buildCount(['bebek', 'ayam'], [6, 7, 8], 'rows', random),

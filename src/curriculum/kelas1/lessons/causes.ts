@@ -160,7 +160,7 @@ export const CAUSES = defineLesson({
   skillIds: ['causal-inference'],
   thumbnail: createPicture('lampu'),
   homeIdea:
-    'Taruh satu es batu di tempat panas dan satu lagi di tempat teduh. Minta anak menebak mana yang lebih cepat mencair, amati bersama, lalu tanyakan sebabnya.',
+    'Taruh satu es batu di bawah sinar matahari dan satu lagi di tempat teduh. Minta anak menebak mana yang lebih cepat mencair, amati bersama, lalu tanyakan sebabnya.',
   guided: {
     why: () => {
       const { cause, effect } = getElement(CAUSAL_CHAINS, 0);

@@ -122,7 +122,7 @@ export const MEASURING = defineLesson({
   skillIds: ['nonstandard-measurement'],
   thumbnail: createPicture('penggaris'),
   homeIdea:
-    'Ukur meja dengan jengkal anak, lalu dengan jengkal Anda. Mengapa hasilnya berbeda? Gantung dua kantong pada gantungan baju untuk membandingkan berat benda.',
+    'Ukur meja dengan jengkal anak, lalu dengan jengkal Anda. Mengapa hasilnya berbeda? Gantung dua kantong kain pada gantungan baju untuk membandingkan berat benda.',
   guided: {
     'lay-blocks': () => ({
       type: 'drag',

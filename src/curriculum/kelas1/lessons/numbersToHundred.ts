@@ -66,7 +66,7 @@ export const NUMBERS_TO_HUNDRED = defineLesson({
   skillIds: ['counting-to-hundred'],
   thumbnail: createNumeral(100),
   homeIdea:
-    'Siapkan sepuluh gelas dan isi masing-masing dengan sepuluh lidi atau sedotan. Hitung sepuluh-sepuluh sampai seratus, lalu minta anak mengambil 47 atau 82 batang.',
+    'Siapkan sepuluh gelas plastik dan isi masing-masing dengan sepuluh sedotan. Hitung sepuluh-sepuluh sampai seratus, lalu minta anak mengambil 47 atau 82 batang.',
   guided: {
     tens: (random) => ({
       type: 'count',

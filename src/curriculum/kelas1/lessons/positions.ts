@@ -109,7 +109,7 @@ export const SPATIAL_LANGUAGE = defineLesson({
     createLayer(createPicture('school_box_front'), [0, 0, 100, 100]),
   ]),
   homeIdea:
-    'Sembunyikan mainan, lalu beri petunjuk letaknya: di bawah kursi, di belakang pintu, di sebelah kiri lemari. Setelah ketemu, anak menyebutkan letaknya dengan kalimat lengkap.',
+    'Sembunyikan mainan, lalu beri petunjuk letaknya: di bawah kursi, di belakang pintu, di sebelah kiri lemari. Setelah menemukannya, anak menyebutkan letaknya dengan kalimat lengkap.',
   guided: {
     'above-below': (random) => buildOpposites(['di atas', 'di bawah'], random),
     'inside-outside': (random) => ({

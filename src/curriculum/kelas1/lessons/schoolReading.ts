@@ -70,7 +70,7 @@ export const SCHOOL_READING = defineLesson({
   skillIds: ['functional-reading'],
   thumbnail: createPicture('sekolah'),
   homeIdea:
-    'Tulis label bersama anak, misalnya “buku”, “baju”, dan “mainan”, lalu tempel di tempatnya. Selipkan pesan pendek di kotak bekal untuk ia baca.',
+    'Tulis label bersama anak, misalnya “buku”, “baju”, dan “mainan”, lalu tempel di tempatnya. Selipkan pesan pendek di kotak bekal untuk dibaca anak.',
   guided: {
     names: (random) => ({
       type: 'choice',

@@ -126,7 +126,7 @@ export const SUMS_TO_TWENTY = defineLesson({
   skillIds: ['arithmetic-to-twenty'],
   thumbnail: createPicture('math_plus'),
   homeIdea:
-    'Pakai dua wadah telur isi sepuluh dan tutup botol. Ceritakan “Ada delapan penumpang, naik lima lagi.” Anak mengisi wadah pertama sampai penuh, lalu menghitung semuanya.',
+    'Pakai dua wadah telur isi sepuluh dan tutup botol. Ceritakan, “Ada delapan penumpang, naik lima lagi.” Anak mengisi wadah pertama sampai penuh, lalu menghitung semuanya.',
   guided: {
     join: (random) => ({
       type: 'choice',

@@ -50,7 +50,7 @@ export const FIRST_PATTERNS: UnitDefinition = {
   skillIds: ['pattern-ab'],
   thumbnail: createCollage((['apel', 'pisang', 'apel', 'pisang'] as const).map(createPicture)),
   homeIdea:
-    'Susun sendok, garpu, sendok, garpu di meja. Ucapkan polanya bersama, lalu minta anak melanjutkannya.',
+    'Susun sendok dan gelas plastik berselang-seling di meja. Ucapkan polanya bersama, lalu minta anak melanjutkannya.',
   activities: {
     copy: () => ({
       type: 'drag',

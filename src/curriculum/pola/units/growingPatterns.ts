@@ -59,7 +59,7 @@ export const GROWING_PATTERNS: UnitDefinition = {
   skillIds: ['growing-pattern'],
   thumbnail: createPicture('prop_blocks_tower'),
   homeIdea:
-    'Buat tangga dari tutup botol: satu, dua, lalu tiga. Minta anak membuat anak tangga berikutnya dan menceritakan berapa yang bertambah.',
+    'Buat tangga dari balok mainan: satu, dua, lalu tiga. Minta anak membuat anak tangga berikutnya dan menceritakan berapa yang bertambah.',
   activities: {
     towers: () => ({
       type: 'choice',

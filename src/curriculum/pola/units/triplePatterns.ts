@@ -36,7 +36,7 @@ export const TRIPLE_PATTERNS: UnitDefinition = {
   skillIds: ['pattern-abc'],
   thumbnail: createCollage((['bola', 'mobil', 'boneka'] as const).map(createPicture)),
   homeIdea:
-    'Kumpulkan daun, batu, dan ranting di halaman. Susun berurutan dua kali, lalu minta anak meneruskannya sepanjang mungkin.',
+    'Kumpulkan daun, bunga yang gugur, dan ranting di halaman. Susun berurutan dua kali, lalu minta anak meneruskannya sepanjang mungkin.',
   activities: {
     train: () => ({
       type: 'choice',

@@ -55,7 +55,7 @@ export const TWO_ATTRIBUTES: UnitDefinition = {
     createShape('heart', 'green'),
   ]),
   homeIdea:
-    'Bermain detektif di dapur. Beri dua petunjuk sekaligus, misalnya “bundar dan putih”, lalu minta anak mencari bendanya. Setelah itu, bertukar peran.',
+    'Bermainlah detektif di ruang tamu. Beri dua petunjuk sekaligus, misalnya “bundar dan putih”, lalu minta anak mencari bendanya. Setelah itu, bertukar peran.',
   activities: {
     listen: () => ({
       type: 'choice',

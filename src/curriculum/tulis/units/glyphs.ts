@@ -75,7 +75,7 @@ export const DIGIT_UNITS: readonly UnitDefinition[] = [
     tier: 'core',
     skillIds: ['digit-formation'],
     homeIdea:
-      'Minta anak menulis angka 0 sampai 4 di lima kertas, lalu menaruh sendok sebanyak angkanya.',
+      'Minta anak menulis angka 0 sampai 4 di lima lembar kertas, lalu menaruh sendok sebanyak angkanya.',
     ...defineGlyphActivities('12340'),
   },
   {

@@ -69,7 +69,7 @@ export const MAZES: UnitDefinition = {
   skillIds: ['maze-solving'],
   thumbnail: createPicture('kelinci'),
   homeIdea:
-    'Susun sedotan di lantai menjadi labirin. Minta anak mendorong tutup botol sampai ke pintu keluar.',
+    'Susun sedotan di lantai menjadi labirin. Minta anak mendorong mobil mainan sampai ke pintu keluar.',
   activities: {
     'size-3': () => buildMazeTrace('kelinci', [3]),
     'size-3-4': () => buildMazeTrace('kucing', [3, 4]),

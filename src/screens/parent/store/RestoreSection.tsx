@@ -11,7 +11,7 @@ export function RestoreSection() {
   return (
     <Section
       title="Sudah pernah membeli?"
-      description="Setelah ganti ponsel atau memasang ulang Kunang, buka lagi pembelian Anda tanpa membayar."
+      description="Setelah berganti ponsel atau memasang ulang Kunang, buka lagi pembelian Anda tanpa membayar."
     >
       {message && <Notice {...message} testID="restore-message" />}
       <TextButton

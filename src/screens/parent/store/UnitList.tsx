@@ -25,7 +25,7 @@ export function UnitList({ unitGroups, testID }: { unitGroups: UnitGroup[]; test
             </AppText>
             {units.map(({ id, titleId, tier, activityIds }) => (
               <AppText key={id} variant="body">
-                {titleId} · {activityIds.length} aktivitas{tier === 'free' && ' · gratis'}
+                {titleId} · {activityIds.length} kegiatan{tier === 'free' && ' · gratis'}
               </AppText>
             ))}
           </View>
