@@ -48,9 +48,9 @@ function readTwoNumberTask(text: string, first: number, second: number): SpokenT
   if (/itu \d+ dan berapa lagi/.test(text)) return { value: first - second, referenceValue: first };
   if (/berapa lagi supaya/.test(text)) return { value: second - first, referenceValue: first };
   if (/lengkapi sampai/.test(text)) return { value: second, initialValue: first };
-  if (/^ambil \d+ lebih banyak/.test(text))
+  if (/jumlahnya harus \d+ lebih banyak/.test(text))
     return { value: second + first, referenceValue: second };
-  if (/^ambil \d+ lebih sedikit/.test(text))
+  if (/jumlahnya harus \d+ lebih sedikit/.test(text))
     return { value: second - first, referenceValue: second };
   if (SUBTRACTION_PATTERN.test(text)) {
     return { value: first - second, operation: `${first}−${second}`, initialValue: first };
@@ -90,11 +90,11 @@ const STATEMENT_CHECKS: readonly [RegExp, StatementCheck][] = [
     (value, offset, base) => value === base - offset,
   ],
   [
-    /(?<!itu |ambil )\b(\d+) lebih (?:banyak|besar) dari(?:pada)? (\d+)/g,
+    /(?<!itu |harus )\b(\d+) lebih (?:banyak|besar) dari(?:pada)? (\d+)/g,
     (left, right) => left > right,
   ],
   [
-    /(?<!itu |ambil )\b(\d+) lebih (?:sedikit|kecil) dari(?:pada)? (\d+)/g,
+    /(?<!itu |harus )\b(\d+) lebih (?:sedikit|kecil) dari(?:pada)? (\d+)/g,
     (left, right) => left < right,
   ],
 ];
