@@ -1,4 +1,6 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+// Expo's Babel preset lowers syntax for Hermes, which makes the content audit slow in Node.
+const nodeTransform = { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] };
 
 function createPlatformProject(platform) {
   return {
@@ -19,6 +21,9 @@ module.exports = {
       displayName: 'node',
       roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts', '<rootDir>/test'],
       testMatch: ['**/*.test.ts'],
+      transform: nodeTransform,
+      // A global lookup through Jest's sandbox is slow enough to dominate the geometry tests.
+      sandboxInjectedGlobals: ['Math', 'JSON', 'Array', 'Object', 'Number', 'Infinity'],
       // The MP3 decoder ships only as ES modules.
       transformIgnorePatterns: [
         '/node_modules/(?!mpg123-decoder|@wasm-audio-decoders|simple-yenc)',
@@ -29,6 +34,7 @@ module.exports = {
       displayName: 'functions',
       roots: ['<rootDir>/functions/src'],
       testMatch: ['**/*.test.ts'],
+      transform: nodeTransform,
       setupFilesAfterEnv: ['<rootDir>/functions/test/logCapture.ts'],
     },
     createPlatformProject('android'),
