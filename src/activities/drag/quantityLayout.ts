@@ -1,5 +1,5 @@
 import { layOutRows } from '@/geometry/grid';
-import { insetRect, splitTopBottom } from '@/geometry/rect';
+import { insetRect, splitLeftRight, splitTopBottom } from '@/geometry/rect';
 import type { Rect, Size } from '@/types/geometry';
 import type { QuantityDragItem } from '@/types/items/drag';
 import { createRange, getElement } from '@/utils/array';
@@ -44,20 +44,27 @@ function layOutSectionCells(tileCount: number, bounds: Rect, isOnlySection: bool
   return layOutRows(rows, height, bounds, 0).slice(0, tileCount);
 }
 
+/** The piles and the tick sit under the container, or beside it on a low, wide board. */
+function splitBoard(boardRect: Rect, supplyCount: number, scale: number) {
+  const buttonSize = 88 * scale;
+  const buttonGap = (56 * scale) / supplyCount;
+  const gap = 16 * scale;
+  const trayWidth = supplyCount * (buttonSize + buttonGap) + buttonSize + gap;
+  const [containerRect, trayRect] =
+    boardRect.width > 2.5 * boardRect.height
+      ? splitLeftRight(boardRect, boardRect.width - trayWidth - gap, gap)
+      : splitTopBottom(boardRect, boardRect.height - buttonSize - gap, gap);
+  const buttonWidths = Array<number>(supplyCount + 1).fill(buttonSize);
+  const buttonRects = layOutRows([buttonWidths], buttonSize, trayRect, buttonGap);
+  return { containerRect, trayRect, buttonRects };
+}
+
 export function layOutQuantityStage(item: QuantityDragItem, stageSize: Size): QuantityLayout {
   const scale = getStageScale(stageSize);
   const supplyCount = item.supplies.length;
   const isCrowded = supplyCount > 1 || getElement(item.supplies, 0).tileCount > 2 * ROW_LENGTH;
   const { stimulusRect, boardRect } = splitStage(item, stageSize, isCrowded ? 0.2 : 0.33);
-  const buttonSize = 88 * scale;
-  const gap = 16 * scale;
-  const [containerRect, trayRect] = splitTopBottom(
-    boardRect,
-    boardRect.height - buttonSize - gap,
-    gap,
-  );
-  const buttonWidths = Array<number>(supplyCount + 1).fill(buttonSize);
-  const buttonRects = layOutRows([buttonWidths], buttonSize, trayRect, (56 * scale) / supplyCount);
+  const { containerRect, trayRect, buttonRects } = splitBoard(boardRect, supplyCount, scale);
   const submitRect = getElement(buttonRects, supplyCount);
 
   const rimWidth = 6 * scale;

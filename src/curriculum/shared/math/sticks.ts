@@ -19,7 +19,7 @@ const GROUP_GAP = 8;
 export function createSticks(value: number, maxValue: 15 | 20 | 50 | 100): CompositionVisual {
   if (value > maxValue) throw new RangeError(`value ${value} exceeds maxValue ${maxValue}`);
   const rowCount = maxValue <= 20 ? 1 : 2;
-  const bundleColumnCount = Math.ceil(maxValue / 10 / rowCount);
+  const bundleColumnCount = 5;
   const stickColumnCount = 10 / rowCount;
   const getStickX = (column: number) => column * STICK_STRIDE + (column >= 5 ? GROUP_GAP : 0);
   const getTensWidth = (total: number) =>
