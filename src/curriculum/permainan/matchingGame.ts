@@ -23,7 +23,7 @@ const ITEM_COUNT_BY_PAIR_COUNT = { 2: 5, 3: 4, 4: 3, 5: 3 };
 const SKILL_LABELS = {
   'picture-word-matching': 'Mencocokkan gambar dengan katanya',
   'letter-case-matching': 'Mencocokkan huruf kapital dengan huruf kecil',
-  'quantity-numeral-matching': 'Mencocokkan banyak benda dengan angkanya',
+  'quantity-numeral-matching': 'Mencocokkan banyaknya benda dengan angkanya',
 };
 
 type MatchBuilder = (pairCount: number, random: Random) => ActivityContent;
@@ -150,7 +150,7 @@ export const MATCHING_GAME: GameDefinition = {
       {
         titleId: 'Empat Pasang',
         homeIdea:
-          'Tulis huruf kapital dan huruf kecil pada tutup botol. Acak, lalu pasangkan bersama.',
+          'Tulis huruf kapital dan huruf kecil pada potongan kardus. Acak, lalu pasangkan bersama.',
         thumbnail: createPicture('sarung_tangan'),
       },
       {

@@ -7,7 +7,7 @@ const NOTICES: Record<HydrationFailure, { title: string; parentMessage: string }
   readFailed: {
     title: 'Data belum bisa dibuka',
     parentMessage:
-      'Penyimpanan perangkat gagal dibaca. Tidak ada data yang dihapus. Coba lagi; jika masih gagal, kosongkan sedikit ruang, lalu nyalakan ulang perangkat.',
+      'Penyimpanan perangkat gagal dibaca. Tidak ada data yang dihapus. Coba lagi; jika masih gagal, kosongkan sedikit ruang, lalu mulai ulang perangkat.',
   },
   newerSchema: {
     title: 'Kunang perlu diperbarui',

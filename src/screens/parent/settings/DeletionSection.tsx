@@ -17,7 +17,7 @@ const DELETION_TEXTS = {
   resetProgress: {
     object: 'kemajuan',
     deletedData:
-      'Bintang, stiker, tantangan, hari berturut-turut, hasil mewarnai, dan laporan, termasuk cadangannya.',
+      'Bintang, stiker, tantangan, catatan hari berturut-turut, hasil mewarnai, dan laporan, termasuk cadangannya.',
     keptData: 'Semua pembelian, serta nama, gambar, dan pengaturan anak.',
   },
   deleteProfile: {
@@ -72,7 +72,7 @@ function DeletionDialog({ operation, profile, onClose }: Deletion & { onClose: (
   const target = `${object} ${profile.name}`;
   const titles = {
     request: `Hapus ${target}?`,
-    confirmation: `Yakin menghapus ${target}?`,
+    confirmation: `Yakin ingin menghapus ${target}?`,
     result: 'Sudah dihapus',
   };
   const cancelButton = <TextButton label="Batal" onPress={onClose} testID="deletion-cancel" />;

@@ -52,7 +52,7 @@ export function SoundSection() {
       </Field>
       <SwitchRow
         title="Musik latar"
-        description="Mengecil saat narator berbicara."
+        description="Suaranya mengecil saat narator berbicara."
         value={profile.musicOn}
         onChange={(musicOn) => updateProfile({ musicOn })}
         testID="music-switch"
