@@ -91,7 +91,8 @@ test('resetting or deleting a child leaves the siblings and the purchases intact
   await startWithChildren(page, CHILDREN, ['full']);
   await expectChild(page, 'child1', 'Sari', 3);
   await openParentArea(page, 'settings');
-  await tapControls(page, 'reset-progress', ...confirmationIds, 'child-row-child2');
+  await tapControls(page, 'reset-progress', ...confirmationIds, 'child-switcher');
+  await page.getByTestId('child-switcher-dialog').getByTestId('child-row-child2').tap();
   await expect(page.getByTestId('settings-screen').getByTestId('child-switcher')).toContainText(
     'Budi',
   );

@@ -19,10 +19,11 @@ const GROUND_Y = 760;
 const MOONLIGHT_FILTER =
   '<filter id="moonlight" color-interpolation-filters="sRGB"><feColorMatrix values="0.3 0 0 0 0.01 0 0.38 0 0 0.05 0 0 0.42 0 0.22 0 0 0 1 0"/></filter>';
 
+/** The top of the sky stays empty, behind the screen's heading. */
 function drawStars(): string[] {
   return createRange(0, 95).map((index) => {
     const x = ((index * 617) % 1600) - 800;
-    const y = -740 + ((index * index * 37 + index * 131) % 480);
+    const y = -590 + ((index * index * 37 + index * 131) % 331);
     return index % 3 === 0
       ? drawSparkle(x, y, 6 + (index % 5) * 1.5, '#FFF3C4')
       : drawCircle(x, y, 2, '#FFFFFFB0');

@@ -36,7 +36,7 @@ export function TimeLimitScreen() {
             <AppText variant="display" style={[styles.headingText, getTextSize(mascotSize / 7.5)]}>
               Sampai besok!
             </AppText>
-            <AppText variant="childBody" style={styles.headingText}>
+            <AppText variant="childBody" style={[styles.headingText, getTextSize(mascotSize / 12)]}>
               Kunang mau tidur dulu.
             </AppText>
           </View>
