@@ -113,7 +113,17 @@ export const STICKER_PAGES = [
   {
     title: 'Tantangan: Juara',
     source: 'challenge',
-    stickerIds: ['piala', 'medali', 'kado', 'istana', 'naga', 'kunci', 'dinosaurus', 'hati', 'kue'],
+    stickerIds: [
+      'piala',
+      'medali',
+      'mahkota',
+      'istana',
+      'naga',
+      'kunci',
+      'dinosaurus',
+      'hati',
+      'kue',
+    ],
   },
   {
     title: 'Tantangan: Jelajah',

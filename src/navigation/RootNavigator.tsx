@@ -23,6 +23,7 @@ const ActivityScreen = createDeferredScreen((screens) => screens.ActivityScreen)
 const DailySessionScreen = createDeferredScreen((screens) => screens.DailySessionScreen);
 const BookScreen = createDeferredScreen((screens) => screens.BookScreen);
 const BookshelfScreen = createDeferredScreen((screens) => screens.BookshelfScreen);
+const GalleryScreen = createDeferredScreen((screens) => screens.GalleryScreen);
 const GameListScreen = createDeferredScreen((screens) => screens.GameListScreen);
 const HomeActivitiesScreen = createDeferredScreen((screens) => screens.HomeActivitiesScreen);
 const LegalDocumentScreen = createDeferredScreen((screens) => screens.LegalDocumentScreen);
@@ -137,6 +138,7 @@ export function RootNavigator() {
         <Stack.Screen name="DailySession" component={DailySessionScreen} />
         <Stack.Screen name="Bookshelf" component={BookshelfScreen} />
         <Stack.Screen name="Book" component={BookScreen} />
+        <Stack.Screen name="Gallery" component={GalleryScreen} />
         <Stack.Screen name="GameList" component={GameListScreen} />
         <Stack.Screen name="SubjectMap" component={SubjectMapScreen} />
         <Stack.Screen name="Activity" component={ActivityScreen} />

@@ -4,6 +4,7 @@ export { ActivityScreen } from '@/screens/child/ActivityScreen';
 export { DailySessionScreen } from '@/screens/child/DailySessionScreen';
 export { BookScreen } from '@/screens/child/BookScreen';
 export { BookshelfScreen } from '@/screens/child/BookshelfScreen';
+export { GalleryScreen } from '@/screens/child/GalleryScreen';
 export { GameListScreen } from '@/screens/child/GameListScreen';
 export { SubjectMapScreen } from '@/screens/child/SubjectMapScreen';
 export { HomeActivitiesScreen } from '@/screens/parent/HomeActivitiesScreen';

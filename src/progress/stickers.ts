@@ -1,4 +1,4 @@
-import { getStickerIds, STICKER_IDS, type StickerId } from '@/data/stickers';
+import { getStickerIds, STICKER_IDS, STICKER_PAGES, type StickerId } from '@/data/stickers';
 import type { Attempt, Progress } from './progressDocument';
 
 /** Stars between the first and second sticker. Each later interval is one star wider. */
@@ -56,4 +56,12 @@ export function getStarStickersBetween(previousStarCount: number, starCount: num
 /** The stickers that `attempt` awarded, in album order. */
 export function getAwardedStickerIds(attempt: Attempt): StickerId[] {
   return STICKER_IDS.filter((id) => attempt.stickerIds?.includes(id));
+}
+
+/** The index in `STICKER_PAGES` of the page with the latest star sticker; 0 before the first. */
+export function getCurrentPageIndex(progress: Progress): number {
+  const pageIndex = STICKER_PAGES.findLastIndex(
+    ({ source, stickerIds }) => source === 'stars' && getSticker(progress, stickerIds[0]).unlocked,
+  );
+  return Math.max(0, pageIndex);
 }

@@ -44,6 +44,7 @@ export type RootStackParamList = ParentRouteParams & {
   DailySession: undefined;
   Bookshelf: undefined;
   Book: { slug: string };
+  Gallery: undefined;
   GameList: undefined;
   /** With `gameId`, the map shows the levels of that game. */
   SubjectMap: { subjectId: SubjectId; gameId?: GameId };

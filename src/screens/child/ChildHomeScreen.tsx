@@ -12,6 +12,7 @@ import { sceneColors } from '@/theme/scenery';
 import { sizes, spacing } from '@/theme/tokens';
 import type { SubjectId } from '@/types/catalog';
 import { DailySessionButton } from './home/DailySessionButton';
+import { GalleryButton } from './home/GalleryButton';
 import { Greeting } from './home/Greeting';
 import { HomeHeader } from './home/HomeHeader';
 import { SubjectTiles } from './home/SubjectTiles';
@@ -93,6 +94,7 @@ export function ChildHomeScreen() {
         />
         <View style={[styles.actionRow, { gap }]}>
           <DailySessionButton />
+          <GalleryButton />
         </View>
       </View>
     </View>

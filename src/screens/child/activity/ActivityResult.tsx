@@ -9,11 +9,14 @@ import { getUnitOfActivity } from '@/curriculum/catalog';
 import { RESULT_LINES } from '@/data/narration/lines/player';
 import { useNarrationOnFocus } from '@/hooks/useNarrationOnFocus';
 import type { Attempt } from '@/progress/progressDocument';
+import { createAwardUtterance } from '@/progress/rewardSpeech';
+import { getAwardedStickerIds } from '@/progress/stickers';
 import { palettes, spacing, subjectPalettes } from '@/theme/tokens';
 import { getElement } from '@/utils/array';
 import { ActivityBackground } from './ActivityBackground';
 import { FallbackCaption } from './FallbackCaption';
 import { ResultStars } from './ResultStars';
+import { StickerCelebration } from './StickerCelebration';
 
 interface ActivityResultProps {
   attempt: Attempt;
@@ -28,7 +31,9 @@ export function ActivityResult(props: ActivityResultProps) {
   const { attempt, onContinue, onRepeat, onExit, children } = props;
   const { subjectId } = getUnitOfActivity(attempt.activityId);
   const { title, speech } = getElement(RESULT_LINES, attempt.stars - 1);
-  useNarrationOnFocus(speech);
+  const stickerIds = getAwardedStickerIds(attempt);
+  const hasStickers = stickerIds.length > 0;
+  useNarrationOnFocus([...speech, ...createAwardUtterance(stickerIds)]);
   const { width, height } = useWindowDimensions();
   const starSize = Math.min(width * 0.28, height * 0.15);
   const fontSize = starSize * 0.34;
@@ -37,10 +42,18 @@ export function ActivityResult(props: ActivityResultProps) {
     <ActivityBackground subjectId={subjectId}>
       <SafeAreaView testID="activity-result" style={styles.page}>
         <ResultStars starCount={attempt.stars} size={starSize} />
-        <View style={[styles.center, styles.mascot]}>
-          <Picture pictureKey="result_rays" size={starSize * 5} style={styles.rays} />
-          <Mascot pose="cheer" size={starSize * 1.9} />
-        </View>
+        {hasStickers ? (
+          <StickerCelebration
+            stickerIds={stickerIds}
+            width={width - 2 * spacing.gutter}
+            maxHeight={starSize * 2.1}
+          />
+        ) : (
+          <View style={[styles.center, styles.mascot]}>
+            <Picture pictureKey="result_rays" size={starSize * 5} style={styles.rays} />
+            <Mascot pose="cheer" size={starSize * 1.9} />
+          </View>
+        )}
         <View style={styles.center}>
           <AppText
             variant="display"
@@ -49,9 +62,14 @@ export function ActivityResult(props: ActivityResultProps) {
           >
             {title}
           </AppText>
-          <AppText variant="childTitle">{attempt.stars} bintang</AppText>
+          <AppText variant="childTitle">
+            {attempt.stars} bintang{hasStickers && ` dan ${stickerIds.length} stiker`}
+          </AppText>
         </View>
-        <FallbackCaption />
+        {/* The wrapper keeps the caption at its full height, so the pictures shrink instead. */}
+        <View style={styles.caption}>
+          <FallbackCaption />
+        </View>
         {children}
         <View style={styles.buttons}>
           {onExit && (
@@ -85,9 +103,16 @@ export function ActivityResult(props: ActivityResultProps) {
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, alignItems: 'center', justifyContent: 'space-evenly', padding: spacing.inner },
+  page: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    gap: spacing.tiny,
+    padding: spacing.inner,
+  },
   center: { alignItems: 'center', justifyContent: 'center' },
   mascot: { flexShrink: 1 },
+  caption: { maxWidth: '100%' },
   rays: { position: 'absolute' },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.large },
 });
