@@ -51,9 +51,10 @@ test('the welcome goes on speaking over the Parent Lock', async ({ page }) => {
   await expect(page.getByTestId('parent-lock-prompt')).toBeVisible();
 });
 
-test('each tile is spoken and opens its map at the first unit', async ({ page }) => {
+test('each subject tile is spoken and opens its map at the first unit', async ({ page }) => {
   await startWithProfile(page);
-  for (const subjectId of HOME_SUBJECT_IDS) {
+  // Permainan opens the games list instead.
+  for (const subjectId of HOME_SUBJECT_IDS.filter((id) => id !== 'permainan')) {
     await tapAndWaitForClip(page, `subject-tile-${subjectId}`, SUBJECT_TITLE_CLIPS[subjectId]);
     await expect(page.getByTestId('subject-map').getByRole('heading')).toHaveText(
       SUBJECTS[subjectId].titleId,
