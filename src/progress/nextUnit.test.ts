@@ -20,12 +20,12 @@ test.each([
   expect(findNextUnit(progress, UNITS).id).toBe(expectedId);
 });
 
-test('findNextUnit ignores abandoned attempts and attempts outside openUnits', () => {
+test('findNextUnit stays at an abandoned attempt and ignores attempts outside openUnits', () => {
   const progress = playAttempts([
     { activityId: 'b1' },
     { activityId: 'c1', completed: false },
     { activityId: 'other' },
   ]);
-  expect(findNextUnit(progress, UNITS).id).toBe('b');
+  expect(findNextUnit(progress, UNITS).id).toBe('c');
   expect(findNextUnit(progress, [])).toBeUndefined();
 });

@@ -10,9 +10,7 @@ export function findNextUnit(progress: Progress, openUnits: readonly Unit[]): Un
   const unitIndexes = new Map(
     openUnits.flatMap((unit, index) => unit.activityIds.map((activityId) => [activityId, index])),
   );
-  const lastAttempt = progress.attempts.findLast(
-    ({ activityId, completed }) => completed && unitIndexes.has(activityId),
-  );
+  const lastAttempt = progress.attempts.findLast(({ activityId }) => unitIndexes.has(activityId));
   const startIndex = (lastAttempt && unitIndexes.get(lastAttempt.activityId)) ?? 0;
   const candidates = [...openUnits.slice(startIndex), ...openUnits.slice(0, startIndex)];
   const isUnfinished = (activityId: string) => getActivityStars(progress, activityId) === 0;
