@@ -66,7 +66,7 @@ export const STICKER_PAGES = [
     ],
   },
   {
-    title: 'Dalam Laut',
+    title: 'Dunia Laut',
     source: 'stars',
     stickerIds: [
       'ikan',

@@ -21,7 +21,7 @@ export const REWARD_LINES = {
   challengeDone: createLineClip('Tantangan selesai!'),
   streakPraise: createLineClip('Kamu rajin belajar!'),
   streakDays: createLineClip('hari berturut-turut.'),
-  startStreak: createLineClip('Ayo, belajar hari ini supaya apinya menyala!'),
+  startStreak: createLineClip('Ayo, belajar hari ini supaya gambar apinya menyala!'),
 };
 
 /** Screens derive a sticker's clip from its name. */
