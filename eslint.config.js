@@ -33,6 +33,16 @@ const layerZones = LAYERS.slice(1).map((target, index) => ({
   message: 'Imports point one way: navigation, screens, hooks, stores, domains, components, data.',
 }));
 
+const SUBJECT_DIRECTORIES = ['baca', 'hitung', 'kelas1', 'permainan', 'pola', 'tulis'].map(
+  (subjectId) => `./src/curriculum/${subjectId}`,
+);
+
+const subjectZones = SUBJECT_DIRECTORIES.map((target) => ({
+  target,
+  from: SUBJECT_DIRECTORIES.filter((directory) => directory !== target),
+  message: 'A builder that two subjects use belongs in src/curriculum/shared.',
+}));
+
 module.exports = defineConfig([
   { ignores: ['dist', '**/.expo', '.cache', 'functions/lib', 'test-results'] },
   expoConfig,
@@ -67,6 +77,7 @@ module.exports = defineConfig([
         {
           zones: [
             ...layerZones,
+            ...subjectZones,
             {
               target: ['./index.ts', './src', './functions/src'],
               from: ['./dev', './functions/dev', './scripts', './test', './e2e'],

@@ -11,10 +11,10 @@ import type { ActivityContent } from '@/types/activity';
 import type { ChoiceItem } from '@/types/items/choice';
 import { getElement } from '@/utils/array';
 import type { Random } from '@/utils/random';
-import { buildMatch } from '../hitung/builders/matching';
-import { composeSpeech, createSlide } from '../hitung/builders/speech';
 import { createNamedCard } from '../shared/cards';
+import { buildMatch } from '../shared/matching';
 import { pickDistractors } from '../shared/sampling';
+import { composeSpeech, createSlide } from '../shared/speech';
 import type { ActivityBuilder } from '../unitDefinition';
 import {
   createCauseItem,

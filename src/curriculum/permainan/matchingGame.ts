@@ -3,15 +3,19 @@ import type { ActivityContent } from '@/types/activity';
 import type { Visual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
 import type { Random } from '@/utils/random';
-import { buildLetterCaseMatch, createCaseSlide } from '../baca/builders/letterForms';
-import { buildMatch, MATCH_PROMPTS } from '../hitung/builders/matching';
-import { createFingers, createFrameNumber, createSilentCard } from '../hitung/builders/numberCards';
 import {
   createNumberCard,
   createPictureCard,
   createPrintedWordCard,
   getWordPicture,
 } from '../shared/cards';
+import { buildLetterCaseMatch, createCaseSlide } from '../shared/letterCards';
+import { buildMatch, MATCH_PROMPTS } from '../shared/matching';
+import {
+  createFingers,
+  createFrameNumber,
+  createSilentCard,
+} from '../shared/math/builders/numberCards';
 import { createTenFrame } from '../shared/math/tenFrames';
 import { createComposition, createLayer, createPicture } from '../shared/visuals';
 import type { GameDefinition, LevelDefinition } from './gameDefinition';

@@ -6,12 +6,18 @@ import type { Utterance } from '@/types/narration';
 import type { Visual } from '@/types/visual';
 import { getElement } from '@/utils/array';
 import { pickElement, type Random } from '@/utils/random';
-import { buildMatch } from '../hitung/builders/matching';
-import { composeSpeech } from '../hitung/builders/speech';
 import { createNamedCard } from '../shared/cards';
+import { buildMatch } from '../shared/matching';
 import { addCaption } from '../shared/math/parts';
 import { pickDistractors } from '../shared/sampling';
-import { createComposition, createLayer, createPicture, createText } from '../shared/visuals';
+import { composeSpeech } from '../shared/speech';
+import {
+  createComposition,
+  createLayer,
+  createPicture,
+  createRow,
+  createText,
+} from '../shared/visuals';
 import type { GameDefinition, LevelDefinition } from './gameDefinition';
 
 /** About when the narrator reaches the second word. */
@@ -102,7 +108,7 @@ function createWordItem(question: Question): ChoiceItem {
   return {
     ...createThreePictureItem(question),
     stimulus: createLabeledPicture(word),
-    solvedStimulus: { kind: 'row', cells: [word, opposite].map(createLabeledPicture) },
+    solvedStimulus: createRow(...[word, opposite].map(createLabeledPicture)),
     answer: createWordCard(opposite),
     distractors: unrelatedWords.map(createWordCard),
   };

@@ -19,7 +19,7 @@ export function createPictureCard(word: string): Card {
 
 /** A word that the child must read. */
 export function createPrintedWordCard(word: string): Card {
-  return { ...createNamedCard(word, createText(word)), isSilent: true };
+  return markCardSilent(createNamedCard(word, createText(word)));
 }
 
 /** Shows the numeral unless `visual` represents the number in another way. */
@@ -29,5 +29,10 @@ export function createNumberCard(value: number, visual: Visual = createText(Stri
 
 /** A group that the child must count. */
 export function createQuantityCard(member: Visual, count: number, capacity: number): Card {
-  return { ...createNumberCard(count, { kind: 'group', member, count, capacity }), isSilent: true };
+  return markCardSilent(createNumberCard(count, { kind: 'group', member, count, capacity }));
+}
+
+/** For a card that the child must read or judge: it is spoken only after an answer. */
+export function markCardSilent(card: Card): Card {
+  return { ...card, isSilent: true };
 }

@@ -1,8 +1,8 @@
 import { getActivity, getUnits } from '@/curriculum/catalog';
 import { createPictureCard, createPrintedWordCard } from '@/curriculum/shared/cards';
+import { createLetterCard } from '@/curriculum/shared/letterCards';
 import { createText } from '@/curriculum/shared/visuals';
 import {
-  createLetterNameClip,
   createLetterSoundClip,
   createLineClip,
   createSyllableClip,
@@ -11,10 +11,6 @@ import {
 import { auditBacaActivity } from './auditBacaActivity';
 
 const activities = getUnits('baca').flatMap((unit) => unit.activityIds.map(getActivity));
-
-function createLetterCard(letter) {
-  return { value: letter, visual: createText(letter), speech: [createLetterNameClip(letter)] };
-}
 
 function createSyllableCard(text, spelling = text) {
   return { value: text, visual: createText(text), speech: [createSyllableClip(spelling)] };

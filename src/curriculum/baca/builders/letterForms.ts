@@ -4,55 +4,28 @@ import type { ChildId } from '@/data/scenes/cast';
 import { composeFace } from '@/data/scenes/composeScene';
 import { getWord } from '@/data/words';
 import type { ActivityContent } from '@/types/activity';
-import type { Card, Slide } from '@/types/items/item';
+import type { Slide } from '@/types/items/item';
 import { getElement } from '@/utils/array';
 import type { Random } from '@/utils/random';
-import { createWindows } from '../../shared/sampling';
-import { createComposition, createLayer, createText } from '../../shared/visuals';
+import { markCardSilent } from '../../shared/cards';
+import {
+  CASE_NAMES,
+  createCaseCard,
+  createCaseSlide,
+  createLetterCard,
+  getLetterCase,
+  type LetterCase,
+} from '../../shared/letterCards';
+import { createComposition, createLayer, createRow, createText } from '../../shared/visuals';
 import { canContrastSpellings, pickContrasting } from './contrast';
-import { createCasePairText, createLetterCard } from './letters';
-import { addCaption, createRow, createTextStrip } from './printVisuals';
+import { addFixedCaption, createTextStrip } from './printVisuals';
 
-type LetterCase = 'upper' | 'lower';
-
-const CASE_NAMES = { upper: 'kapital', lower: 'kecil' };
 const ALPHABET_SLIDE_ROWS = [
   ['ABC', 'DEF', 'GHI'],
   ['JKL', 'MNO', 'PQR'],
   ['STU', 'VWX', 'YZ'],
 ];
 const LETTER_NAME_MS = 520;
-
-function getLetterCase(letter: string): LetterCase {
-  return letter === letter.toUpperCase() ? 'upper' : 'lower';
-}
-
-/** Speaks the case too: "B kapital". */
-function createCaseCard(letter: string, letterCase = getLetterCase(letter)): Card {
-  const card = createLetterCard(letterCase === 'upper' ? letter.toUpperCase() : letter);
-  return { ...card, speech: [...card.speech, createWordClip(CASE_NAMES[letterCase])] };
-}
-
-export function createCaseSlide(letter: Letter): Slide {
-  return {
-    visual: { ...createCasePairText(letter), highlightRange: [0, 1] },
-    speech: [...createCaseCard(letter, 'upper').speech, ...createCaseCard(letter, 'lower').speech],
-  };
-}
-
-export function buildLetterCaseMatch(letters: readonly Letter[], pairCount = 3): ActivityContent {
-  return {
-    type: 'match',
-    thumbnail: createCasePairText(getElement(letters, 0)),
-    items: createWindows(letters, pairCount).map((windowLetters) => ({
-      prompt: [createLineClip('Tarik garis dari huruf kapital ke huruf kecilnya.')],
-      pairs: windowLetters.map((letter) => ({
-        left: createLetterCard(letter.toUpperCase()),
-        right: { ...createLetterCard(letter), isSilent: true },
-      })),
-    })),
-  };
-}
 
 /** See a letter and find it in `answerCase`. */
 export function buildLetterCaseChoice(
@@ -89,7 +62,7 @@ export function buildLetterCaseSorting(tileSets: readonly string[]): ActivityCon
     items: tileSets.map(([...letters]) => ({
       variant: 'groups',
       prompt: [createLineClip('Pisahkan huruf kapital dan huruf kecil.')],
-      tiles: letters.map((letter) => ({ ...createCaseCard(letter), isSilent: true })),
+      tiles: letters.map((letter) => markCardSilent(createCaseCard(letter))),
       groups: ['A B C', 'a b c'].map((text) => ({
         label: {
           value: text,
@@ -108,11 +81,11 @@ export function buildLetterSorting(tileSets: readonly string[]): ActivityContent
   const firstLetters = getDistinctLetters(getElement(tileSets, 0));
   return {
     type: 'drag',
-    thumbnail: addCaption(createRow(...firstLetters.map(createText)), createRow(null, null)),
+    thumbnail: addFixedCaption(createRow(...firstLetters.map(createText)), createRow(null, null)),
     items: tileSets.map((tiles) => ({
       variant: 'groups',
       prompt: [createLineClip('Geser setiap huruf ke huruf yang sama.')],
-      tiles: [...tiles].map((letter) => ({ ...createCaseCard(letter), isSilent: true })),
+      tiles: [...tiles].map((letter) => markCardSilent(createCaseCard(letter))),
       groups: getDistinctLetters(tiles).map((letter) => ({
         label: createLetterCard(letter),
         expectedValues: [...tiles].filter((tile) => tile.toLowerCase() === letter),
@@ -133,7 +106,7 @@ export function buildNameCompletion(characters: readonly ChildId[]): ActivityCon
       prompt: [createLineClip('Lengkapi nama'), createWordClip(name)],
       explanation: [createWordClip(name)],
       stimulus: face,
-      solvedStimulus: addCaption(face, { ...createText(name), highlightRange: [0, 1] }),
+      solvedStimulus: addFixedCaption(face, { ...createText(name), highlightRange: [0, 1] }),
       tiles: [answer, createCaseCard(character.charAt(0)), createCaseCard('T')],
       cells: [null, ...[...name.slice(1)].map(createText)],
       solutions: [[answer.value]],

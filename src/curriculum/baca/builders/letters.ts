@@ -7,12 +7,13 @@ import {
 } from '@/data/narration/clips';
 import type { ActivityContent } from '@/types/activity';
 import type { ChoiceItem } from '@/types/items/choice';
-import type { Card, Slide } from '@/types/items/item';
+import type { Slide } from '@/types/items/item';
 import type { Utterance } from '@/types/narration';
-import type { TextVisual, Visual } from '@/types/visual';
+import type { Visual } from '@/types/visual';
 import { getElement } from '@/utils/array';
 import { pickElement, type Random } from '@/utils/random';
 import { createPictureCard, getWordPicture } from '../../shared/cards';
+import { createCasePairText, createLetterCard } from '../../shared/letterCards';
 import { createWindows, pickDistractors } from '../../shared/sampling';
 import { createComposition, createLayer, createPicture, createText } from '../../shared/visuals';
 import { mapContrastSets } from './contrast';
@@ -25,20 +26,12 @@ export interface LetterWords {
   words: readonly string[];
 }
 
-export function createLetterCard(letter: string): Card {
-  return { value: letter, visual: createText(letter), speech: [createLetterNameClip(letter)] };
-}
-
 function createSoundAndWord(letter: Letter, word: string): Utterance {
   return [createLetterSoundClip(ALPHABET[letter].soundSpelling), createWordClip(word)];
 }
 
 function createExamplePicture(word: string): Visual {
   return createCaptionedPicture(word, [0, 1]);
-}
-
-export function createCasePairText(letter: Letter): TextVisual {
-  return createText(`${letter.toUpperCase()}${letter}`);
 }
 
 export function createLetterSlide(letter: Letter): Slide {

@@ -8,8 +8,8 @@ import { getElement } from '@/utils/array';
 import { pickElement, shuffleElements, type Random } from '@/utils/random';
 import { createPictureCard, getWordPicture } from '../../shared/cards';
 import { pickDistractors } from '../../shared/sampling';
-import { createComposition, createLayer, createPicture } from '../../shared/visuals';
-import { addCaption, createRow } from './printVisuals';
+import { createComposition, createLayer, createPicture, createRow } from '../../shared/visuals';
+import { addFixedCaption } from './printVisuals';
 import {
   groupBySound,
   mapFamilyWords,
@@ -236,7 +236,7 @@ export function buildSoundSorting(
   const labels = getElement(items, 1).groups.map(({ label }) => label.visual);
   return {
     type: 'drag',
-    thumbnail: addCaption(createRow(...labels), createRow(null, null)),
+    thumbnail: addFixedCaption(createRow(...labels), createRow(null, null)),
     items,
   };
 }

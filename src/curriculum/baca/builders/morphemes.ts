@@ -4,9 +4,9 @@ import type { Card, Slide } from '@/types/items/item';
 import { getElement } from '@/utils/array';
 import type { Random } from '@/utils/random';
 import { createPrintedWordCard, getWordPicture } from '../../shared/cards';
-import { createText } from '../../shared/visuals';
+import { createRow, createText } from '../../shared/visuals';
 import { mapContrastSets, pickContrasting } from './contrast';
-import { addCaption, createBlend, createRow } from './printVisuals';
+import { addFixedCaption, createBlend } from './printVisuals';
 import { createPictureFeedback, getPartCards, getPartSpeech } from './wordParts';
 
 function createHalfCard(word: string): Card {
@@ -39,7 +39,7 @@ function createMorphemeBlend(word: string): Slide {
 export function createMorphemeSlide(word: string, explanation?: string): Slide {
   const { visual, speech } = createMorphemeBlend(word);
   return {
-    visual: addCaption(getWordPicture(word), visual),
+    visual: addFixedCaption(getWordPicture(word), visual),
     speech: explanation ? [...speech, createLineClip(explanation)] : speech,
   };
 }
@@ -50,7 +50,7 @@ export function buildMorphemeBuilding(words: readonly string[], random: Random):
   const cardPairs = words.map(getMorphemeCards);
   return {
     type: 'drag',
-    thumbnail: addCaption(getWordPicture(getElement(words, 0)), createRow(null, null)),
+    thumbnail: addFixedCaption(getWordPicture(getElement(words, 0)), createRow(null, null)),
     items: words.map((word, wordIndex) => {
       const parts = getElement(cardPairs, wordIndex);
       const tiles = [...parts];

@@ -30,7 +30,7 @@ export function createBlend(
 }
 
 /** `picture` above `caption`, in a box that is `width` wide and 100 high. */
-export function addCaption(picture: Visual, caption: Visual, width = 100): Visual {
+export function addFixedCaption(picture: Visual, caption: Visual, width = 100): Visual {
   return createComposition(width, 100, [
     createLayer(picture, [0, 0, width, 72]),
     createLayer(caption, [0, 72, width, 28]),
@@ -41,14 +41,10 @@ export function createCaptionedPicture(
   word: string,
   highlightRange?: TextVisual['highlightRange'],
 ): Visual {
-  return addCaption(getWordPicture(word), { ...createText(word), highlightRange });
+  return addFixedCaption(getWordPicture(word), { ...createText(word), highlightRange });
 }
 
 /** A wide, low stimulus, which leaves most of the stage to the answers. */
 export function createTextStrip(text: string, height = 20): Visual {
   return createComposition(100, height, [createLayer(createText(text), [0, 0, 100, height])]);
-}
-
-export function createRow(...cells: (Visual | null)[]): Visual {
-  return { kind: 'row', cells };
 }

@@ -3,10 +3,10 @@ import type { ActivityContent } from '@/types/activity';
 import type { Card } from '@/types/items/item';
 import { getElement } from '@/utils/array';
 import { createNumberCard, createPrintedWordCard } from '../../shared/cards';
-import { createText } from '../../shared/visuals';
+import { createRow, createText } from '../../shared/visuals';
 import { SENTENCE_SCENES, type Sentence } from '../texts/sentences';
 import { mapContrastSets } from './contrast';
-import { addCaption, createRow } from './printVisuals';
+import { addFixedCaption } from './printVisuals';
 import { createSentenceCard, getSentenceScene, type SentenceSets } from './sentenceReading';
 import { createIllustratedText } from './sentenceVisuals';
 
@@ -42,7 +42,7 @@ export function buildSentenceBuilding(
     };
   });
   const { stimulus, cells } = getElement(items, 0);
-  return { type: 'drag', thumbnail: addCaption(stimulus, createRow(...cells)), items };
+  return { type: 'drag', thumbnail: addFixedCaption(stimulus, createRow(...cells)), items };
 }
 
 /** The gap is the last word in which a sentence differs from all others of its set. */
@@ -66,13 +66,13 @@ export function buildSentenceCompletion(sentenceSets: SentenceSets): ActivityCon
     };
   });
   const { stimulus } = getElement(items, 2);
-  return { type: 'drag', thumbnail: addCaption(stimulus, createRow(null)), items };
+  return { type: 'drag', thumbnail: addFixedCaption(stimulus, createRow(null)), items };
 }
 
 export function buildWordCountChoice(sentences: readonly Sentence[]): ActivityContent {
   return {
     type: 'choice',
-    thumbnail: addCaption(getSentenceScene(getElement(sentences, 0)), createText('1 2 3')),
+    thumbnail: addFixedCaption(getSentenceScene(getElement(sentences, 0)), createText('1 2 3')),
     items: sentences.map((sentence) => {
       const words = sentence.split(' ');
       return {

@@ -4,10 +4,16 @@ import type { Card, Slide } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
 import { getElement } from '@/utils/array';
 import { createNamedCard, createPictureCard } from '../../shared/cards';
-import { createComposition, createLayer, createPicture, createText } from '../../shared/visuals';
+import {
+  createComposition,
+  createLayer,
+  createPicture,
+  createRow,
+  createText,
+} from '../../shared/visuals';
 import { SENTENCE_SCENES, type Sentence } from '../texts/sentences';
 import { mapContrastSets } from './contrast';
-import { addCaption, createRow, createTextStrip } from './printVisuals';
+import { addFixedCaption, createTextStrip } from './printVisuals';
 import { createIllustratedText, createSquareScene } from './sentenceVisuals';
 
 /** In a set, each sentence is true of its own scene only. */
@@ -58,8 +64,8 @@ export function buildSceneToSentenceChoice(sentenceSets: SentenceSets): Activity
 export function buildSentenceVerification(sentenceSets: SentenceSets): ActivityContent {
   const thumbsUp = createPicture('baca_thumbs_up');
   const thumbsDown = createPicture('baca_thumbs_down');
-  const yesCard = createNamedCard('ya', addCaption(thumbsUp, createText('ya')));
-  const noCard = createNamedCard('tidak', addCaption(thumbsDown, createText('tidak')));
+  const yesCard = createNamedCard('ya', addFixedCaption(thumbsUp, createText('ya')));
+  const noCard = createNamedCard('tidak', addFixedCaption(thumbsDown, createText('tidak')));
   return {
     type: 'choice',
     thumbnail: createRow(thumbsUp, thumbsDown),

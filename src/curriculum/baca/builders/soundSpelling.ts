@@ -11,9 +11,9 @@ import { getElement } from '@/utils/array';
 import type { Random } from '@/utils/random';
 import { createPictureCard, getWordPicture } from '../../shared/cards';
 import { pickDistractors } from '../../shared/sampling';
-import { createText } from '../../shared/visuals';
+import { createRow, createText } from '../../shared/visuals';
 import { pickWords } from './listening';
-import { addCaption, createBlend, createCaptionedPicture, createRow } from './printVisuals';
+import { addFixedCaption, createBlend, createCaptionedPicture } from './printVisuals';
 import {
   groupBySound,
   mapFamilyWords,
@@ -84,7 +84,7 @@ export function buildSpellingSorting(
   const labels = families.slice(0, 2).map(({ spelling }) => spelling);
   return {
     type: 'drag',
-    thumbnail: addCaption(createText(labels.join(' ')), createRow(null, null)),
+    thumbnail: addFixedCaption(createText(labels.join(' ')), createRow(null, null)),
     items: mapFamilyWords(families, (word, family) => {
       const otherFamily = getElement(pickOtherFamilies(families, family, 1, random), 0);
       const groups = [

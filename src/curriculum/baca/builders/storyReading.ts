@@ -6,7 +6,7 @@ import { getElement } from '@/utils/array';
 import { createPictureCard, createPrintedWordCard } from '../../shared/cards';
 import { createPicture, createText } from '../../shared/visuals';
 import type { Story, StoryPage } from '../texts/stories';
-import { addCaption, createTextStrip } from './printVisuals';
+import { addFixedCaption, createTextStrip } from './printVisuals';
 import { createSentenceCard } from './sentenceReading';
 import { createIllustratedText, createSquareScene } from './sentenceVisuals';
 
@@ -79,7 +79,7 @@ export function buildStoryOrdering(stories: readonly Story[]): ActivityContent {
   const { visual } = getElement(getElement(items, 0).cards, 0);
   return {
     type: 'sequence',
-    thumbnail: addCaption(visual, createText('1 2 3')),
+    thumbnail: addFixedCaption(visual, createText('1 2 3')),
     itemCount: items.length,
     skipsExample: true,
     items,

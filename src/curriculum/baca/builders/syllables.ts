@@ -6,9 +6,9 @@ import { getElement } from '@/utils/array';
 import type { Random } from '@/utils/random';
 import { createPictureCard } from '../../shared/cards';
 import { pickDistractors } from '../../shared/sampling';
-import { createPicture } from '../../shared/visuals';
+import { createPicture, createRow } from '../../shared/visuals';
 import { canContrastSpellings, mapContrastSets, pickContrasting } from './contrast';
-import { createBlend, createCaptionedPicture, createRow } from './printVisuals';
+import { createBlend, createCaptionedPicture } from './printVisuals';
 import { createPartCard, getPartCards } from './wordParts';
 
 const VOWEL_SPELLINGS = ['a', 'i', 'u', 'é', 'o'];

@@ -5,8 +5,9 @@ import type { Card } from '@/types/items/item';
 import { getElement } from '@/utils/array';
 import type { Random } from '@/utils/random';
 import { getWordPicture } from '../../shared/cards';
+import { createRow } from '../../shared/visuals';
 import { canContrastSpellings, pickContrasting } from './contrast';
-import { addCaption, createCaptionedPicture, createRow } from './printVisuals';
+import { addFixedCaption, createCaptionedPicture } from './printVisuals';
 import {
   createPartCard,
   createPictureFeedback,
@@ -36,7 +37,10 @@ export function createWordBuildingItem(
 }
 
 function createRowActivity(firstWord: string, items: readonly RowDragItem[]): ActivityContent {
-  const thumbnail = addCaption(getWordPicture(firstWord), createRow(...getElement(items, 0).cells));
+  const thumbnail = addFixedCaption(
+    getWordPicture(firstWord),
+    createRow(...getElement(items, 0).cells),
+  );
   return { type: 'drag', thumbnail, items };
 }
 

@@ -4,7 +4,7 @@ import type { Card, Item, Slide } from '@/types/items/item';
 import type { Utterance } from '@/types/narration';
 import { getWordPicture } from '../../shared/cards';
 import { createText } from '../../shared/visuals';
-import { addCaption, createBlend } from './printVisuals';
+import { addFixedCaption, createBlend } from './printVisuals';
 
 /** How a word is cut into tiles. A digraph or a diphthong is one sound. */
 export type PartKind = 'syllable' | 'sound';
@@ -41,7 +41,7 @@ export function createWordSlides(words: readonly string[], partKind: PartKind): 
   return words.map((word) => {
     const { visual, speech } = createWordBlend(word, partKind);
     const { pictureKey } = getWord(word);
-    return { visual: pictureKey ? addCaption(getWordPicture(word), visual) : visual, speech };
+    return { visual: pictureKey ? addFixedCaption(getWordPicture(word), visual) : visual, speech };
   });
 }
 
@@ -52,6 +52,6 @@ export function createPictureFeedback(
 ): Pick<Item, 'explanation' | 'solvedStimulus'> {
   return {
     explanation: blend.speech,
-    solvedStimulus: addCaption(getWordPicture(word), blend.visual, STIMULUS_WIDTH),
+    solvedStimulus: addFixedCaption(getWordPicture(word), blend.visual, STIMULUS_WIDTH),
   };
 }

@@ -10,11 +10,12 @@ import {
   createPrintedWordCard,
   createQuantityCard,
   getWordPicture,
+  markCardSilent,
 } from '../../shared/cards';
 import { createWindows } from '../../shared/sampling';
-import { createText } from '../../shared/visuals';
+import { createRow, createText } from '../../shared/visuals';
 import { mapContrastSets } from './contrast';
-import { addCaption, createCaptionedPicture, createRow, createTextStrip } from './printVisuals';
+import { addFixedCaption, createCaptionedPicture, createTextStrip } from './printVisuals';
 import { LISTENING_PICTURE } from './syllables';
 import { createWordBlend, getPartSpeech, type PartKind } from './wordParts';
 
@@ -29,7 +30,7 @@ const CATEGORY_LABELS = {
 };
 
 function createSilentPictureCard(word: string): Card {
-  return { ...createPictureCard(word), isSilent: true };
+  return markCardSilent(createPictureCard(word));
 }
 
 export function buildWordPictureMatch(wordSets: WordSets): ActivityContent {
@@ -77,7 +78,7 @@ export function buildPictureToWordChoice(wordSets: WordSets): ActivityContent {
 export function buildSpokenWordChoice(wordSets: WordSets): ActivityContent {
   return {
     type: 'choice',
-    thumbnail: addCaption(LISTENING_PICTURE, createText(getElement(wordSets.flat(), 0))),
+    thumbnail: addFixedCaption(LISTENING_PICTURE, createText(getElement(wordSets.flat(), 0))),
     items: mapContrastSets(wordSets, (word, distractors) => ({
       prompt: [createLineClip('Sentuh kata'), createWordClip(word)],
       stimulus: LISTENING_PICTURE,

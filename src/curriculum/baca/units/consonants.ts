@@ -1,9 +1,10 @@
 import type { Letter } from '@/data/alphabet';
 import type { ActivityContent } from '@/types/activity';
+import { buildLetterCaseMatch } from '../../shared/letterCards';
 import { createWindows } from '../../shared/sampling';
 import { createText } from '../../shared/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
-import { buildLetterCaseMatch, buildLetterSorting } from '../builders/letterForms';
+import { buildLetterSorting } from '../builders/letterForms';
 import {
   buildInitialLetterChoice,
   buildInitialPictureChoice,

@@ -1,6 +1,7 @@
 import type { Letter } from '@/data/alphabet';
 import type { ActivityContent } from '@/types/activity';
 import type { Random } from '@/utils/random';
+import { buildLetterCaseMatch } from '../../shared/letterCards';
 import { createPicture, createText } from '../../shared/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import {
@@ -8,7 +9,6 @@ import {
   buildClapSorting,
   buildSyllableClapping,
 } from '../builders/clapping';
-import { buildLetterCaseMatch } from '../builders/letterForms';
 import {
   buildInitialLetterChoice,
   buildInitialPictureChoice,

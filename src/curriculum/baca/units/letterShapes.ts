@@ -1,14 +1,13 @@
+import { buildLetterCaseMatch, createCaseSlide } from '../../shared/letterCards';
 import { createText } from '../../shared/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import {
   buildAlphabetCompletion,
   buildAlphabetOrdering,
   buildLetterCaseChoice,
-  buildLetterCaseMatch,
   buildLetterCaseSorting,
   buildLetterSorting,
   buildNameCompletion,
-  createCaseSlide,
 } from '../builders/letterForms';
 import { buildLetterLesson, createLetterShapeSlide } from '../builders/letters';
 import { buildSyllableContrast } from '../builders/syllables';

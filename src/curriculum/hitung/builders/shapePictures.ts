@@ -4,6 +4,7 @@ import { colors } from '@/theme/tokens';
 import type { Point } from '@/types/geometry';
 import type { DrawingPath, DrawingVisual } from '@/types/visual';
 import { createRoundedBox } from '../../shared/math/parts';
+import { createDrawing } from '../../shared/visuals';
 
 export type PlaneShapeId = Extract<ShapeId, 'circle' | 'triangle' | 'square' | 'rectangle'>;
 
@@ -42,7 +43,7 @@ function createBackdrop(groundColor: string, woodPath?: string): DrawingVisual {
     { d: 'M2 246Q160 226 318 246V276q0 12 -12 12H14q-12 0 -12 -12Z', fill: groundColor },
   ];
   if (woodPath) paths.push({ d: woodPath, stroke: colors.wood, strokeWidth: 7 });
-  return { kind: 'drawing', width: 320, height: 290, paths };
+  return createDrawing(320, 290, paths);
 }
 
 const GRASS = '#BFE5A0';

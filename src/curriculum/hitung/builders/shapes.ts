@@ -6,8 +6,9 @@ import type { Card } from '@/types/items/item';
 import { getElement } from '@/utils/array';
 import { pickElement, type Random } from '@/utils/random';
 import { createNamedCard } from '../../shared/cards';
+import { composeSpeech } from '../../shared/speech';
+import { createDrawing } from '../../shared/visuals';
 import type { PlaneShapeId, ShapePicture } from './shapePictures';
-import { composeSpeech } from './speech';
 
 export const PLANE_SHAPE_IDS: readonly PlaneShapeId[] = [
   'circle',
@@ -43,7 +44,7 @@ export function createShapeCard(shapeId: PlaneShapeId, random: Random, variantIn
   const { fill, edge } = CONTENT_COLORS[pickElement(SHAPE_COLOR_IDS, random)];
   const d = getElement([path, ...VARIANT_PATHS[shapeId]], variantIndex);
   const paths = [{ d, fill, stroke: edge, strokeWidth: 4 }];
-  return createNamedCard(name, { kind: 'drawing', width: 100, height: 100, paths });
+  return createNamedCard(name, createDrawing(100, 100, paths));
 }
 
 export function createShapeOptions(

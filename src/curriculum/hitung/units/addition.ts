@@ -5,20 +5,6 @@ import type { Visual } from '@/types/visual';
 import { createRange } from '@/utils/array';
 import type { Random } from '@/utils/random';
 import { getWordPicture } from '../../shared/cards';
-import { createJoiningGroups } from '../../shared/math/changingGroups';
-import { createDomino } from '../../shared/math/dotPatterns';
-import {
-  calculateResult,
-  createEquationQuestion,
-  createEquationSpeech,
-  createOperationSpeech,
-  createSign,
-  type Operation,
-} from '../../shared/math/equations';
-import { addCaption, BLUE_COUNTER, createNumeral } from '../../shared/math/parts';
-import { createTenFrame } from '../../shared/math/tenFrames';
-import { createComposition, createLayer, createPicture } from '../../shared/visuals';
-import type { UnitDefinition } from '../../unitDefinition';
 import {
   buildFrogJumps,
   buildResultMatch,
@@ -31,11 +17,34 @@ import {
   createResultFields,
   createSolvedEquation,
   listOperations,
-} from '../builders/arithmetic';
-import { createFrameFillItem, createMoveThumbnail } from '../builders/containers';
-import { getCountable, mapWithCountables } from '../builders/countables';
-import { createHandPair, createNumberOptions, createSilentCard } from '../builders/numberCards';
-import { composeSpeech, createSlide } from '../builders/speech';
+} from '../../shared/math/builders/arithmetic';
+import { createFrameFillItem } from '../../shared/math/builders/containers';
+import { getCountable, mapWithCountables } from '../../shared/math/builders/countables';
+import {
+  createHandPair,
+  createNumberOptions,
+  createSilentCard,
+} from '../../shared/math/builders/numberCards';
+import { createJoiningGroups } from '../../shared/math/changingGroups';
+import { createDomino } from '../../shared/math/dotPatterns';
+import {
+  calculateResult,
+  createEquationQuestion,
+  createEquationSpeech,
+  createOperationSpeech,
+  createSign,
+  type Operation,
+} from '../../shared/math/equations';
+import { addCaption, BLUE_COUNTER, createNumeral } from '../../shared/math/parts';
+import { createTenFrame } from '../../shared/math/tenFrames';
+import { composeSpeech, createSlide } from '../../shared/speech';
+import {
+  createComposition,
+  createLayer,
+  createMoveThumbnail,
+  createPicture,
+} from '../../shared/visuals';
+import type { UnitDefinition } from '../../unitDefinition';
 
 const listSmallSums = () => listOperations('+', [2, 3, 4, 5]);
 

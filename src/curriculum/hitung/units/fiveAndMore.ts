@@ -1,23 +1,27 @@
 import { createLineClip } from '@/data/narration/clips';
 import type { Utterance } from '@/types/narration';
-import { createDomino, createFlash } from '../../shared/math/dotPatterns';
-import { createBondSpeech } from '../../shared/math/numberBonds';
-import { addCaption, BLUE_COUNTER, createNumeral } from '../../shared/math/parts';
-import { createTenFrame } from '../../shared/math/tenFrames';
-import { createPicture } from '../../shared/visuals';
-import type { UnitDefinition } from '../../unitDefinition';
-import { createMissingPartItem } from '../builders/bonds';
-import { createFrameFillItem, createMoveThumbnail } from '../builders/containers';
-import { buildMatch, MATCH_PROMPTS } from '../builders/matching';
+import { buildMatch, MATCH_PROMPTS } from '../../shared/matching';
+import { createMissingPartItem } from '../../shared/math/builders/bonds';
+import { createFrameFillItem } from '../../shared/math/builders/containers';
 import {
   createFingers,
   createFrameNumber,
   createNumberOptions,
   createNumeralCard,
   createSilentCard,
-} from '../builders/numberCards';
-import { buildHowMany, buildPictureChoice, type Representation } from '../builders/numerals';
-import { createSlide } from '../builders/speech';
+} from '../../shared/math/builders/numberCards';
+import {
+  buildHowMany,
+  buildPictureChoice,
+  type Representation,
+} from '../../shared/math/builders/numerals';
+import { createDomino, createFlash } from '../../shared/math/dotPatterns';
+import { createBondSpeech } from '../../shared/math/numberBonds';
+import { addCaption, BLUE_COUNTER, createNumeral } from '../../shared/math/parts';
+import { createTenFrame } from '../../shared/math/tenFrames';
+import { createSlide } from '../../shared/speech';
+import { createMoveThumbnail, createPicture } from '../../shared/visuals';
+import type { UnitDefinition } from '../../unitDefinition';
 
 const VALUES = [6, 7, 8, 9, 10];
 

@@ -1,9 +1,5 @@
 import { createRange } from '@/utils/array';
 import { getWordPicture } from '../../shared/cards';
-import { createBondSpeech, createNumberBond } from '../../shared/math/numberBonds';
-import { addCaption, BLUE_COUNTER } from '../../shared/math/parts';
-import { createTenFrame } from '../../shared/math/tenFrames';
-import type { UnitDefinition } from '../../unitDefinition';
 import {
   buildBalloonColouring,
   buildPartnerMatch,
@@ -12,11 +8,15 @@ import {
   createCounterBond,
   createMissingPartItem,
   listParts,
-} from '../builders/bonds';
-import { createMoveThumbnail } from '../builders/containers';
-import { createHandPair, createNumberOptions } from '../builders/numberCards';
-import { createDealItem } from '../builders/sorting';
-import { composeSpeech, createSlide } from '../builders/speech';
+} from '../../shared/math/builders/bonds';
+import { createHandPair, createNumberOptions } from '../../shared/math/builders/numberCards';
+import { createBondSpeech, createNumberBond } from '../../shared/math/numberBonds';
+import { addCaption, BLUE_COUNTER } from '../../shared/math/parts';
+import { createTenFrame } from '../../shared/math/tenFrames';
+import { composeSpeech, createSlide } from '../../shared/speech';
+import { createMoveThumbnail } from '../../shared/visuals';
+import type { UnitDefinition } from '../../unitDefinition';
+import { createDealItem } from '../builders/distribution';
 
 export const BONDS_TO_FIVE: UnitDefinition = {
   slug: 'bonds-five',

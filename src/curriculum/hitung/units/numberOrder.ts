@@ -4,12 +4,7 @@ import type { ActivityContent } from '@/types/activity';
 import { createRange, getElement } from '@/utils/array';
 import { createNumberCard, getWordPicture } from '../../shared/cards';
 import { createDotsItem } from '../../shared/dots';
-import { createEquation } from '../../shared/math/equations';
-import { addCaption, createNumeral } from '../../shared/math/parts';
-import { createComposition, createLayer, createPicture } from '../../shared/visuals';
-import type { UnitDefinition } from '../../unitDefinition';
-import { createBlockTower } from '../builders/comparisons';
-import { createMoveThumbnail } from '../builders/containers';
+import { createBlockTower } from '../../shared/math/builders/comparisons';
 import {
   buildHiddenNumber,
   buildNeighborChoice,
@@ -17,8 +12,18 @@ import {
   createOrderingItem,
   createStreetDiagram,
   createTrainDiagram,
-} from '../builders/ordering';
-import { createSlide } from '../builders/speech';
+} from '../../shared/math/builders/ordering';
+import { createEquation } from '../../shared/math/equations';
+import { addCaption, createNumeral } from '../../shared/math/parts';
+import { createSlide } from '../../shared/speech';
+import {
+  createComposition,
+  createLayer,
+  createMoveThumbnail,
+  createPicture,
+  createRow,
+} from '../../shared/visuals';
+import type { UnitDefinition } from '../../unitDefinition';
 
 function buildCountdown(firstValues: readonly number[]): ActivityContent<'sequence'> {
   const createCountdown = (firstValue: number) => createRange(firstValue - 4, firstValue).reverse();
@@ -28,7 +33,7 @@ function buildCountdown(firstValues: readonly number[]): ActivityContent<'sequen
     thumbnail: getWordPicture('roket'),
     introduction: [
       createSlide(
-        addCaption(getWordPicture('roket'), { kind: 'row', cells: example.map(createNumeral) }),
+        addCaption(getWordPicture('roket'), createRow(...example.map(createNumeral))),
         'Ayo hitung mundur!',
         ...example,
       ),

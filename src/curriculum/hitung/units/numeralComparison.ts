@@ -3,25 +3,29 @@ import type { Visual } from '@/types/visual';
 import { createRange } from '@/utils/array';
 import { shuffleElements, type Random } from '@/utils/random';
 import { createNumberCard, getWordPicture } from '../../shared/cards';
-import { createDotPattern } from '../../shared/math/dotPatterns';
-import { createEquation } from '../../shared/math/equations';
-import { createNumberLine } from '../../shared/math/numberLines';
-import { addCaption } from '../../shared/math/parts';
-import { createPicture } from '../../shared/visuals';
-import type { UnitDefinition } from '../../unitDefinition';
-import type { Parts } from '../builders/bonds';
+import type { Parts } from '../../shared/math/builders/bonds';
 import {
   createBlockBar,
   createComparisonSpeech,
   createExtremeOptions,
   createPairItem,
   createSideLabel,
-} from '../builders/comparisons';
-import { createBasket, createMoveThumbnail } from '../builders/containers';
-import { mapWithCountables } from '../builders/countables';
-import { addNumeral, createFrameNumber, createNumeralCard } from '../builders/numberCards';
-import { createSortItem } from '../builders/sorting';
-import { composeSpeech, createSlide } from '../builders/speech';
+} from '../../shared/math/builders/comparisons';
+import { createBasket } from '../../shared/math/builders/containers';
+import { mapWithCountables } from '../../shared/math/builders/countables';
+import {
+  addNumeral,
+  createFrameNumber,
+  createNumeralCard,
+} from '../../shared/math/builders/numberCards';
+import { createDotPattern } from '../../shared/math/dotPatterns';
+import { createEquation } from '../../shared/math/equations';
+import { createNumberLine } from '../../shared/math/numberLines';
+import { addCaption } from '../../shared/math/parts';
+import { createSortItem } from '../../shared/sorting';
+import { composeSpeech, createSlide } from '../../shared/speech';
+import { createMoveThumbnail, createPicture } from '../../shared/visuals';
+import type { UnitDefinition } from '../../unitDefinition';
 
 const VALUE_PAIRS: readonly Parts[] = [
   [2, 5],

@@ -6,9 +6,16 @@ import { getElement } from '@/utils/array';
 import { pickElement, type Random } from '@/utils/random';
 import { createNamedCard, createPictureCard, getWordPicture } from '../../shared/cards';
 import { createUnknownBox } from '../../shared/math/parts';
-import { createComposition, createLayer, createPicture, createShape } from '../../shared/visuals';
+import { createSortItem } from '../../shared/sorting';
+import { composeSpeech, createSlide } from '../../shared/speech';
+import {
+  createComposition,
+  createLayer,
+  createMoveThumbnail,
+  createPicture,
+  createShape,
+} from '../../shared/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
-import { createMoveThumbnail } from '../builders/containers';
 import { createShapePictures, type PlaneShapeId } from '../builders/shapePictures';
 import {
   createShapeCard,
@@ -17,8 +24,6 @@ import {
   getRivalShapeIds,
   PLANE_SHAPE_IDS,
 } from '../builders/shapes';
-import { createSortItem } from '../builders/sorting';
-import { composeSpeech, createSlide } from '../builders/speech';
 
 const SHAPE_FACTS: Record<
   PlaneShapeId,

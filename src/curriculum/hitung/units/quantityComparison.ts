@@ -2,21 +2,25 @@ import type { ChoiceItem } from '@/types/items/choice';
 import type { Visual } from '@/types/visual';
 import { getElement } from '@/utils/array';
 import { createPictureCard, createQuantityCard, getWordPicture } from '../../shared/cards';
-import { createStillGroup } from '../../shared/math/changingGroups';
-import { createDotPattern } from '../../shared/math/dotPatterns';
-import { createPicture } from '../../shared/visuals';
-import type { UnitDefinition } from '../../unitDefinition';
-import type { Parts } from '../builders/bonds';
+import { buildMatch, MATCH_PROMPTS } from '../../shared/matching';
+import type { Parts } from '../../shared/math/builders/bonds';
 import {
   createComparisonSpeech,
   createExtremeOptions,
   createPairedRows,
-} from '../builders/comparisons';
-import { createBasket, createMoveThumbnail } from '../builders/containers';
-import { createPlate, getCountable, mapWithCountables } from '../builders/countables';
-import { buildMatch, MATCH_PROMPTS } from '../builders/matching';
-import { createSilentCard } from '../builders/numberCards';
-import { composeSpeech, createSlide } from '../builders/speech';
+} from '../../shared/math/builders/comparisons';
+import { createBasket } from '../../shared/math/builders/containers';
+import {
+  createPlate,
+  getCountable,
+  mapWithCountables,
+} from '../../shared/math/builders/countables';
+import { createSilentCard } from '../../shared/math/builders/numberCards';
+import { createStillGroup } from '../../shared/math/changingGroups';
+import { createDotPattern } from '../../shared/math/dotPatterns';
+import { composeSpeech, createSlide } from '../../shared/speech';
+import { createMoveThumbnail, createPicture } from '../../shared/visuals';
+import type { UnitDefinition } from '../../unitDefinition';
 
 const COUNTS = [1, 2, 3, 4, 5];
 const COUNT_PAIRS: readonly Parts[] = [

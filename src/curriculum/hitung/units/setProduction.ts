@@ -3,22 +3,27 @@ import type { QuantityDragItem } from '@/types/items/drag';
 import type { Visual } from '@/types/visual';
 import { createRange } from '@/utils/array';
 import { getWordPicture } from '../../shared/cards';
-import { createStillGroup } from '../../shared/math/changingGroups';
-import { createDotPattern } from '../../shared/math/dotPatterns';
-import { createNumeral } from '../../shared/math/parts';
-import { createComposition, createLayer, createPicture } from '../../shared/visuals';
-import type { UnitDefinition } from '../../unitDefinition';
-import type { Parts } from '../builders/bonds';
-import { createBasket, createMoveThumbnail } from '../builders/containers';
+import type { Parts } from '../../shared/math/builders/bonds';
+import { createBasket } from '../../shared/math/builders/containers';
 import {
   createQuantitySpeech,
   getCountable,
   mapWithCountables,
   type Countable,
-} from '../builders/countables';
-import { addNumeral, createFingers } from '../builders/numberCards';
-import { createDealItem } from '../builders/sorting';
-import { composeSpeech, createSlide } from '../builders/speech';
+} from '../../shared/math/builders/countables';
+import { addNumeral, createFingers } from '../../shared/math/builders/numberCards';
+import { createStillGroup } from '../../shared/math/changingGroups';
+import { createDotPattern } from '../../shared/math/dotPatterns';
+import { createNumeral } from '../../shared/math/parts';
+import { composeSpeech, createSlide } from '../../shared/speech';
+import {
+  createComposition,
+  createLayer,
+  createMoveThumbnail,
+  createPicture,
+} from '../../shared/visuals';
+import type { UnitDefinition } from '../../unitDefinition';
+import { createDealItem } from '../builders/distribution';
 
 function createTakeItem(count: number, countable: Countable, stimulus?: Visual): QuantityDragItem {
   const quantity = createQuantitySpeech(countable, count);

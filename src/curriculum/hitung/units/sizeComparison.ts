@@ -2,9 +2,6 @@ import type { ActivityContent } from '@/types/activity';
 import type { Card } from '@/types/items/item';
 import { getElement } from '@/utils/array';
 import { createNamedCard, getWordPicture } from '../../shared/cards';
-import { createComposition, createLayer, createPicture } from '../../shared/visuals';
-import type { UnitDefinition } from '../../unitDefinition';
-import { createMoveThumbnail } from '../builders/containers';
 import {
   createBuilding,
   createCandle,
@@ -17,9 +14,16 @@ import {
   createWorm,
   type Dimension,
   type SizedVisualFactory,
-} from '../builders/sizes';
-import { createSortItem } from '../builders/sorting';
-import { composeSpeech } from '../builders/speech';
+} from '../../shared/math/builders/sizes';
+import { createSortItem } from '../../shared/sorting';
+import { composeSpeech } from '../../shared/speech';
+import {
+  createComposition,
+  createLayer,
+  createMoveThumbnail,
+  createPicture,
+} from '../../shared/visuals';
+import type { UnitDefinition } from '../../unitDefinition';
 
 const SIZE: Dimension = ['kecil', 'besar'];
 const LENGTH: Dimension = ['pendek', 'panjang'];

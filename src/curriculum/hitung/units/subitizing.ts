@@ -1,14 +1,18 @@
 import { createLineClip } from '@/data/narration/clips';
 import { getWordPicture } from '../../shared/cards';
+import { buildMatch, MATCH_PROMPTS } from '../../shared/matching';
+import { createBasket } from '../../shared/math/builders/containers';
+import { mapWithCountables } from '../../shared/math/builders/countables';
+import {
+  createDotCard,
+  createFingerCard,
+  createNumberOptions,
+} from '../../shared/math/builders/numberCards';
+import { buildPictureChoice } from '../../shared/math/builders/numerals';
 import { createDotPattern, createFlash } from '../../shared/math/dotPatterns';
-import { createPicture } from '../../shared/visuals';
+import { composeSpeech, createSlide } from '../../shared/speech';
+import { createMoveThumbnail, createPicture } from '../../shared/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
-import { createBasket, createMoveThumbnail } from '../builders/containers';
-import { mapWithCountables } from '../builders/countables';
-import { buildMatch, MATCH_PROMPTS } from '../builders/matching';
-import { createDotCard, createFingerCard, createNumberOptions } from '../builders/numberCards';
-import { buildPictureChoice } from '../builders/numerals';
-import { composeSpeech, createSlide } from '../builders/speech';
 
 const COUNTS = [1, 2, 3, 4, 5];
 

@@ -4,6 +4,26 @@ import { createRange } from '@/utils/array';
 import type { Random } from '@/utils/random';
 import { getWordPicture } from '../../shared/cards';
 import {
+  buildFrogJumps,
+  buildResultMatch,
+  createBasketOperationItem,
+  createChangeItem,
+  createChangePicture,
+  createChangeSlide,
+  createEquationDragItem,
+  createEquationItem,
+  createEquationStimuli,
+  createResultFields,
+  createSolvedEquation,
+  listOperations,
+} from '../../shared/math/builders/arithmetic';
+import {
+  getCountable,
+  mapWithCountables,
+  type Countable,
+} from '../../shared/math/builders/countables';
+import { createFingers } from '../../shared/math/builders/numberCards';
+import {
   createCrossedOutGroup,
   createLeavingGroup,
   cropToMembers,
@@ -19,26 +39,9 @@ import {
 } from '../../shared/math/equations';
 import { addCaption } from '../../shared/math/parts';
 import { pickDistractors } from '../../shared/sampling';
-import { createPicture } from '../../shared/visuals';
+import { composeSpeech, createSlide } from '../../shared/speech';
+import { createMoveThumbnail, createPicture } from '../../shared/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
-import {
-  buildFrogJumps,
-  buildResultMatch,
-  createBasketOperationItem,
-  createChangeItem,
-  createChangePicture,
-  createChangeSlide,
-  createEquationDragItem,
-  createEquationItem,
-  createEquationStimuli,
-  createResultFields,
-  createSolvedEquation,
-  listOperations,
-} from '../builders/arithmetic';
-import { createMoveThumbnail } from '../builders/containers';
-import { getCountable, mapWithCountables, type Countable } from '../builders/countables';
-import { createFingers } from '../builders/numberCards';
-import { composeSpeech, createSlide } from '../builders/speech';
 
 const listSmallDifferences = () => listOperations('−', [2, 3, 4, 5]);
 const listLargeDifferences = (maxRight: number) =>

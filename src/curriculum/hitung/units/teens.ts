@@ -1,31 +1,40 @@
 import { colors } from '@/theme/tokens';
 import type { Visual } from '@/types/visual';
 import { getWordPicture } from '../../shared/cards';
-import { createNumberBond } from '../../shared/math/numberBonds';
-import { BLUE_COUNTER, createNumeral, RED_COUNTER } from '../../shared/math/parts';
-import { BUNDLE, createSticks } from '../../shared/math/sticks';
-import { createComposition, createLayer, createText } from '../../shared/visuals';
-import type { UnitDefinition } from '../../unitDefinition';
-import { buildResultMatch } from '../builders/arithmetic';
-import { createMissingPartItem } from '../builders/bonds';
-import { createFrameFillItem, createMoveThumbnail } from '../builders/containers';
-import { mapWithCountables } from '../builders/countables';
-import { createCountItem, createTotalQuestion } from '../builders/counting';
-import { buildMatch, MATCH_PROMPTS } from '../builders/matching';
-import { createFrameNumber, createNumeralCard, createSilentCard } from '../builders/numberCards';
+import { buildMatch, MATCH_PROMPTS } from '../../shared/matching';
+import { buildResultMatch } from '../../shared/math/builders/arithmetic';
+import { createMissingPartItem } from '../../shared/math/builders/bonds';
+import { createFrameFillItem } from '../../shared/math/builders/containers';
+import { mapWithCountables } from '../../shared/math/builders/countables';
+import { createCountItem, createTotalQuestion } from '../../shared/math/builders/counting';
+import {
+  createFrameNumber,
+  createNumeralCard,
+  createSilentCard,
+} from '../../shared/math/builders/numberCards';
 import {
   buildHowMany,
   buildPictureChoice,
   buildSpokenNumeralChoice,
   createDigitItem,
-} from '../builders/numerals';
+} from '../../shared/math/builders/numerals';
 import {
   createBundlingSlide,
   createStickBuildItem,
   createStickCountItem,
   createTeenSlide,
   createTeenSpeech,
-} from '../builders/placeValue';
+} from '../../shared/math/builders/placeValue';
+import { createNumberBond } from '../../shared/math/numberBonds';
+import { BLUE_COUNTER, createNumeral, RED_COUNTER } from '../../shared/math/parts';
+import { BUNDLE, createSticks } from '../../shared/math/sticks';
+import {
+  createComposition,
+  createLayer,
+  createMoveThumbnail,
+  createText,
+} from '../../shared/visuals';
+import type { UnitDefinition } from '../../unitDefinition';
 
 const LOW_TEENS = [11, 12, 13, 14, 15];
 const HIGH_TEENS = [16, 17, 18, 19, 20];

@@ -1,21 +1,20 @@
 import type { ChoiceItem } from '@/types/items/choice';
 import type { Slide } from '@/types/items/item';
 import { createRange, getElement } from '@/utils/array';
-import { addCaption, createNumeral } from '../../shared/math/parts';
-import { BUNDLE, createSticks, STICK } from '../../shared/math/sticks';
-import { createComposition, createLayer } from '../../shared/visuals';
-import type { UnitDefinition } from '../../unitDefinition';
-import { createMoveThumbnail } from '../builders/containers';
-import { createTotalQuestion } from '../builders/counting';
-import { addNumeral, createNumeralCard } from '../builders/numberCards';
-import { createDigitItem } from '../builders/numerals';
+import { createTotalQuestion } from '../../shared/math/builders/counting';
+import { addNumeral, createNumeralCard } from '../../shared/math/builders/numberCards';
+import { createDigitItem } from '../../shared/math/builders/numerals';
 import {
   createBundlingSlide,
   createPlaceValueSpeech,
   createStickBuildItem,
   createStickCountItem,
-} from '../builders/placeValue';
-import { composeSpeech, createSlide } from '../builders/speech';
+} from '../../shared/math/builders/placeValue';
+import { addCaption, createNumeral } from '../../shared/math/parts';
+import { BUNDLE, createSticks, STICK } from '../../shared/math/sticks';
+import { composeSpeech, createSlide } from '../../shared/speech';
+import { createComposition, createLayer, createMoveThumbnail } from '../../shared/visuals';
+import type { UnitDefinition } from '../../unitDefinition';
 
 const MIXED_VALUES = [14, 21, 23, 32, 34, 41, 43];
 

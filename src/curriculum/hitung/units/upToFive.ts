@@ -2,18 +2,18 @@ import type { ActivityContent } from '@/types/activity';
 import { createRange, getElement } from '@/utils/array';
 import type { Random } from '@/utils/random';
 import { createQuantityCard, getWordPicture } from '../../shared/cards';
-import { createPicture } from '../../shared/visuals';
-import type { UnitDefinition } from '../../unitDefinition';
-import { getCountable } from '../builders/countables';
+import { buildMatch, MATCH_PROMPTS } from '../../shared/matching';
+import { getCountable } from '../../shared/math/builders/countables';
 import {
   createCountItem,
   createNumeralSlide,
   createTotalClip,
   createTotalQuestion,
-} from '../builders/counting';
-import { buildMatch, MATCH_PROMPTS } from '../builders/matching';
-import { createNumeralCard } from '../builders/numberCards';
-import { buildFingerChoice, buildSpokenNumeralChoice } from '../builders/numerals';
+} from '../../shared/math/builders/counting';
+import { createNumeralCard } from '../../shared/math/builders/numberCards';
+import { buildFingerChoice, buildSpokenNumeralChoice } from '../../shared/math/builders/numerals';
+import { createPicture } from '../../shared/visuals';
+import type { UnitDefinition } from '../../unitDefinition';
 
 const COUNTS = [1, 2, 3, 4, 5];
 const FRUITS = ['apel', 'jeruk', 'mangga'];

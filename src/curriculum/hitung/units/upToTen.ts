@@ -4,13 +4,21 @@ import type { Slide } from '@/types/items/item';
 import { getElement } from '@/utils/array';
 import type { Random } from '@/utils/random';
 import { getWordPicture } from '../../shared/cards';
+import { buildMatch } from '../../shared/matching';
+import { getCountable } from '../../shared/math/builders/countables';
+import {
+  createCountItem,
+  createNumeralSlide,
+  createTotalQuestion,
+} from '../../shared/math/builders/counting';
+import {
+  createFingers,
+  createNumeralCard,
+  createSilentCard,
+} from '../../shared/math/builders/numberCards';
+import { buildPictureChoice, buildSpokenNumeralChoice } from '../../shared/math/builders/numerals';
 import { createStillGroup } from '../../shared/math/changingGroups';
 import type { UnitDefinition } from '../../unitDefinition';
-import { getCountable } from '../builders/countables';
-import { createCountItem, createNumeralSlide, createTotalQuestion } from '../builders/counting';
-import { buildMatch } from '../builders/matching';
-import { createFingers, createNumeralCard, createSilentCard } from '../builders/numberCards';
-import { buildPictureChoice, buildSpokenNumeralChoice } from '../builders/numerals';
 
 const COUNTS = [6, 7, 8, 9, 10];
 

@@ -2,11 +2,15 @@ import type { PictureKey } from '@/data/pictureKeys.generated';
 import type { ActivityContent } from '@/types/activity';
 import type { Card } from '@/types/items/item';
 import { createNamedCard, createPictureCard, getWordPicture } from '../../shared/cards';
+import { getCountable, type Countable } from '../../shared/math/builders/countables';
+import {
+  buildGiveOneEach,
+  createCountItem,
+  createTotalQuestion,
+} from '../../shared/math/builders/counting';
+import { createFingerCard } from '../../shared/math/builders/numberCards';
 import { createPicture } from '../../shared/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
-import { getCountable, type Countable } from '../builders/countables';
-import { buildGiveOneEach, createCountItem, createTotalQuestion } from '../builders/counting';
-import { createFingerCard } from '../builders/numberCards';
 
 const COUNTS = [1, 2, 3];
 const RECEIVER_COUNTS = [2, 3, 1, 2, 3];

@@ -1,19 +1,12 @@
 import { composeFace, composeFigure } from '@/data/scenes/composeScene';
 import { getWordPicture } from '../../shared/cards';
 import {
-  createEquation,
-  createOperationCard,
-  type Operation,
-  type Operator,
-} from '../../shared/math/equations';
-import { createPicture } from '../../shared/visuals';
-import type { UnitDefinition } from '../../unitDefinition';
-import { createBasketOperationItem, createResultFields } from '../builders/arithmetic';
-import type { Parts } from '../builders/bonds';
-import { createMoveThumbnail } from '../builders/containers';
-import { getCountable } from '../builders/countables';
-import { createCountPrompt } from '../builders/counting';
-import { composeSpeech, createSlide } from '../builders/speech';
+  createBasketOperationItem,
+  createResultFields,
+} from '../../shared/math/builders/arithmetic';
+import type { Parts } from '../../shared/math/builders/bonds';
+import { getCountable } from '../../shared/math/builders/countables';
+import { createCountPrompt } from '../../shared/math/builders/counting';
 import {
   createOwnerComparisonItem,
   createStoryItem,
@@ -22,7 +15,16 @@ import {
   createStorySlides,
   type Story,
   type StoryCast,
-} from '../builders/stories';
+} from '../../shared/math/builders/stories';
+import {
+  createEquation,
+  createOperationCard,
+  type Operation,
+  type Operator,
+} from '../../shared/math/equations';
+import { composeSpeech, createSlide } from '../../shared/speech';
+import { createMoveThumbnail, createPicture } from '../../shared/visuals';
+import type { UnitDefinition } from '../../unitDefinition';
 
 const APPLE_STORY: Story = {
   background: 'kitchen',

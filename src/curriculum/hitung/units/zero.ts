@@ -4,23 +4,32 @@ import type { Slide } from '@/types/items/item';
 import type { Utterance } from '@/types/narration';
 import type { Visual } from '@/types/visual';
 import { getWordPicture } from '../../shared/cards';
-import { addCaption, createNumeral } from '../../shared/math/parts';
-import { createComposition, createLayer, createPicture } from '../../shared/visuals';
-import type { UnitDefinition } from '../../unitDefinition';
-import { createChangeItem } from '../builders/arithmetic';
-import type { Parts } from '../builders/bonds';
-import { createBasket, createMoveThumbnail } from '../builders/containers';
+import { MATCH_PROMPTS } from '../../shared/matching';
+import { createChangeItem } from '../../shared/math/builders/arithmetic';
+import type { Parts } from '../../shared/math/builders/bonds';
+import { createBasket } from '../../shared/math/builders/containers';
 import {
   createPlate,
   createQuantitySpeech,
   getCountable,
   mapWithCountables,
-} from '../builders/countables';
-import { MATCH_PROMPTS } from '../builders/matching';
-import { createNumberOptions, createNumeralCard, createSilentCard } from '../builders/numberCards';
-import { createSpokenNumeralItem } from '../builders/numerals';
-import { createDealItem } from '../builders/sorting';
-import { composeSpeech, createSlide } from '../builders/speech';
+} from '../../shared/math/builders/countables';
+import {
+  createNumberOptions,
+  createNumeralCard,
+  createSilentCard,
+} from '../../shared/math/builders/numberCards';
+import { createSpokenNumeralItem } from '../../shared/math/builders/numerals';
+import { addCaption, createNumeral } from '../../shared/math/parts';
+import { composeSpeech, createSlide } from '../../shared/speech';
+import {
+  createComposition,
+  createLayer,
+  createMoveThumbnail,
+  createPicture,
+} from '../../shared/visuals';
+import type { UnitDefinition } from '../../unitDefinition';
+import { createDealItem } from '../builders/distribution';
 
 function createDonutPlate(count: number): Visual {
   return createPlate(getWordPicture('donat'), count, 4);

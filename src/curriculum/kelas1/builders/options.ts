@@ -3,9 +3,9 @@ import type { ChoiceItem } from '@/types/items/choice';
 import type { Card } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
 import { shuffleElements, type Random } from '@/utils/random';
-import { composeSpeech } from '../../hitung/builders/speech';
 import { createNamedCard } from '../../shared/cards';
 import { createWindows, pickDistractors } from '../../shared/sampling';
+import { composeSpeech } from '../../shared/speech';
 
 const CHARACTERS_BY_NAME = {
   Sari: 'sari',
@@ -37,11 +37,6 @@ export function createPersonCard(name: PersonName): Card {
 /** A card that speaks `text`, which may be a word, a phrase or a sentence. */
 export function createSpokenCard(text: string, visual: Visual): Card {
   return { value: text, visual, speech: composeSpeech(text) };
-}
-
-/** For a card that the child must read or judge: it is spoken only after an answer. */
-export function silenceCard(card: Card): Card {
-  return { ...card, isSilent: true };
 }
 
 /** `answer` and up to two other `candidates`. */

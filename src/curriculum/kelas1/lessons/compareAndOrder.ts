@@ -1,25 +1,24 @@
 import type { ChoiceItem } from '@/types/items/choice';
 import type { Visual } from '@/types/visual';
 import { createRange } from '@/utils/array';
+import { createNumberCard } from '../../shared/cards';
 import {
   createComparisonSpeech,
   createExtremeOptions,
   createPairItem,
   createSideLabel,
-} from '../../hitung/builders/comparisons';
-import { createMoveThumbnail } from '../../hitung/builders/containers';
-import { addNumeral, createNumeralCard } from '../../hitung/builders/numberCards';
+} from '../../shared/math/builders/comparisons';
+import { addNumeral, createNumeralCard } from '../../shared/math/builders/numberCards';
 import {
   createNumberGapItem,
   createOrderingItem,
   createStreetDiagram,
-} from '../../hitung/builders/ordering';
-import { createSortItem } from '../../hitung/builders/sorting';
-import { composeSpeech, createSlide } from '../../hitung/builders/speech';
-import { createNumberCard } from '../../shared/cards';
+} from '../../shared/math/builders/ordering';
 import { addCaption, createNumeral, createUnknownBox } from '../../shared/math/parts';
 import { createSticks } from '../../shared/math/sticks';
-import { createPicture } from '../../shared/visuals';
+import { createSortItem } from '../../shared/sorting';
+import { composeSpeech, createSlide } from '../../shared/speech';
+import { createMoveThumbnail, createPicture } from '../../shared/visuals';
 import { defineLesson } from '../builders/lesson';
 import { createBoxRect, createSteps } from '../visuals/canvas';
 import { createChartPiece, createHundredChart, getChartCellBox } from '../visuals/hundredChart';

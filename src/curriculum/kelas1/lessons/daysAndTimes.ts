@@ -4,13 +4,12 @@ import type { ChoiceItem } from '@/types/items/choice';
 import type { Card } from '@/types/items/item';
 import type { OrderingItem } from '@/types/items/sequence';
 import { createRange, getElement } from '@/utils/array';
-import { createMoveThumbnail } from '../../hitung/builders/containers';
-import { composeSpeech, createSlide } from '../../hitung/builders/speech';
-import { createNamedCard, getWordPicture } from '../../shared/cards';
+import { createNamedCard, getWordPicture, markCardSilent } from '../../shared/cards';
 import { addCaption, createNumeral } from '../../shared/math/parts';
-import { createPicture, createText } from '../../shared/visuals';
+import { composeSpeech, createSlide } from '../../shared/speech';
+import { createMoveThumbnail, createPicture, createText } from '../../shared/visuals';
 import { defineLesson } from '../builders/lesson';
-import { createOptions, createSamples, createSpokenCard, silenceCard } from '../builders/options';
+import { createOptions, createSamples, createSpokenCard } from '../builders/options';
 import { createPageCard } from '../builders/storyPages';
 import {
   createCalendarPage,
@@ -262,7 +261,7 @@ export const DAYS_AND_TIMES = defineLesson({
       items: createSamples(HOURS, 3, random).map((hours) => ({
         prompt: composeSpeech('Pukul berapa? Tarik garis dari jam ke tulisannya.'),
         pairs: hours.map((hour) => ({
-          left: silenceCard(createClockCard(hour)),
+          left: markCardSilent(createClockCard(hour)),
           right: createHourCard(hour),
         })),
       })),

@@ -2,14 +2,13 @@ import type { ActivityContent } from '@/types/activity';
 import type { ColourItem } from '@/types/items/colour';
 import type { Card, Slide } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
-import { createMoveThumbnail } from '../../hitung/builders/containers';
-import { createSortItem } from '../../hitung/builders/sorting';
-import { composeSpeech, createSlide } from '../../hitung/builders/speech';
-import { createNamedCard, createPictureCard } from '../../shared/cards';
+import { createNamedCard, createPictureCard, markCardSilent } from '../../shared/cards';
 import { addCaption } from '../../shared/math/parts';
-import { createPicture } from '../../shared/visuals';
+import { createSortItem } from '../../shared/sorting';
+import { composeSpeech, createSlide } from '../../shared/speech';
+import { createDrawing, createMoveThumbnail, createPicture } from '../../shared/visuals';
 import { defineLesson } from '../builders/lesson';
-import { CHILD_NAMES, createOptions, createPersonCard, silenceCard } from '../builders/options';
+import { CHILD_NAMES, createOptions, createPersonCard } from '../builders/options';
 import {
   createCutFood,
   createFractionSymbol,
@@ -36,7 +35,7 @@ const DENOMINATORS = [1, ...PART_COUNTS] as const;
 type PartCount = (typeof PART_COUNTS)[number];
 
 function createJudgedCard(name: string, visual: Visual): Card {
-  return silenceCard(createNamedCard(name, visual));
+  return markCardSilent(createNamedCard(name, visual));
 }
 
 function createEqualityCard(
@@ -115,7 +114,7 @@ function createColoringItem(
       'disebut',
       FRACTION_NAMES[denominator],
     ),
-    backdrop: { kind: 'drawing', width: size, height: size, paths: [] },
+    backdrop: createDrawing(size, size, []),
     regions: polygons.map((polygon) => ({ polygon })),
     palette: ['blue', 'red'],
     goals: [

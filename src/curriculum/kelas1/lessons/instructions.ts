@@ -5,8 +5,8 @@ import type { Card } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
 import { getElement } from '@/utils/array';
 import { shuffleElements } from '@/utils/random';
-import { composeSpeech, createSlide } from '../../hitung/builders/speech';
 import { createPictureCard } from '../../shared/cards';
+import { composeSpeech, createSlide } from '../../shared/speech';
 import {
   createComposition,
   createLayer,

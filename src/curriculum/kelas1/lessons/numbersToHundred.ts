@@ -1,24 +1,22 @@
 import type { ChoiceItem } from '@/types/items/choice';
 import type { Slide } from '@/types/items/item';
 import { createRange } from '@/utils/array';
-import { createEquationStimuli, createSolvedEquation } from '../../hitung/builders/arithmetic';
-import { createMoveThumbnail } from '../../hitung/builders/containers';
-import { buildMatch, MATCH_PROMPTS } from '../../hitung/builders/matching';
+import { buildMatch, MATCH_PROMPTS } from '../../shared/matching';
+import { createEquationStimuli, createSolvedEquation } from '../../shared/math/builders/arithmetic';
 import {
   createNumberOptions,
   createNumeralCard,
   createSilentCard,
   type CardFactory,
-} from '../../hitung/builders/numberCards';
-import { createDigitItem } from '../../hitung/builders/numerals';
-import { createTrainDiagram } from '../../hitung/builders/ordering';
+} from '../../shared/math/builders/numberCards';
+import { createDigitItem } from '../../shared/math/builders/numerals';
+import { createTrainDiagram } from '../../shared/math/builders/ordering';
 import {
   createBundlingSlide,
   createPlaceValueSpeech,
   createStickBuildItem,
   createStickCountItem,
-} from '../../hitung/builders/placeValue';
-import { composeSpeech, createSlide } from '../../hitung/builders/speech';
+} from '../../shared/math/builders/placeValue';
 import {
   createEquation,
   createEquationQuestion,
@@ -28,7 +26,8 @@ import {
 } from '../../shared/math/equations';
 import { addCaption, createNumeral } from '../../shared/math/parts';
 import { BUNDLE, createSticks } from '../../shared/math/sticks';
-import { createPicture } from '../../shared/visuals';
+import { composeSpeech, createSlide } from '../../shared/speech';
+import { createMoveThumbnail, createPicture } from '../../shared/visuals';
 import { defineLesson } from '../builders/lesson';
 
 const TOTAL_QUESTION = 'Ada berapa semuanya?';

@@ -3,14 +3,18 @@ import type { Card } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
 import { pickElement, shuffleElements, type Random } from '@/utils/random';
-import { createMoveThumbnail } from '../../hitung/builders/containers';
-import { createNumberOptions, createNumeralCard } from '../../hitung/builders/numberCards';
-import { createSortItem } from '../../hitung/builders/sorting';
-import { composeSpeech, createSlide } from '../../hitung/builders/speech';
 import { createPictureCard } from '../../shared/cards';
+import { createNumberOptions, createNumeralCard } from '../../shared/math/builders/numberCards';
 import { createEquationSpeech } from '../../shared/math/equations';
 import { addCaption } from '../../shared/math/parts';
-import { createComposition, createLayer, createPicture } from '../../shared/visuals';
+import { createSortItem } from '../../shared/sorting';
+import { composeSpeech, createSlide } from '../../shared/speech';
+import {
+  createComposition,
+  createLayer,
+  createMoveThumbnail,
+  createPicture,
+} from '../../shared/visuals';
 import { defineLesson } from '../builders/lesson';
 import { createOptions } from '../builders/options';
 import {

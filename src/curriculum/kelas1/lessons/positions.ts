@@ -6,13 +6,17 @@ import type { Card, Slide } from '@/types/items/item';
 import type { CompositionVisual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
 import { pickElement, shuffleElements, type Random } from '@/utils/random';
-import { createMoveThumbnail } from '../../hitung/builders/containers';
-import { composeSpeech, createSlide } from '../../hitung/builders/speech';
-import { createPictureCard, getWordPicture } from '../../shared/cards';
-import { createComposition, createLayer, createPicture } from '../../shared/visuals';
+import { createPictureCard, getWordPicture, markCardSilent } from '../../shared/cards';
+import { composeSpeech, createSlide } from '../../shared/speech';
+import {
+  createComposition,
+  createLayer,
+  createMoveThumbnail,
+  createPicture,
+} from '../../shared/visuals';
 import { CRAYON_COLOR_IDS } from '../builders/instructions';
 import { defineLesson } from '../builders/lesson';
-import { createOptions, createSamples, silenceCard } from '../builders/options';
+import { createOptions, createSamples } from '../builders/options';
 import { createBoxPolygon, createBoxRect, formatBox, type Box } from '../visuals/canvas';
 import {
   createPositionScene,
@@ -178,7 +182,7 @@ export const SPATIAL_LANGUAGE = defineLesson({
         prompt: composeSpeech('Tarik garis ke gambar yang letaknya sama.'),
         pairs: sides.map((side) => ({
           left: createPositionCard(getElement(NOUNS, index), side),
-          right: silenceCard(createPositionCard(getElement(NOUNS, index + 1), side)),
+          right: markCardSilent(createPositionCard(getElement(NOUNS, index + 1), side)),
         })),
       })),
     }),

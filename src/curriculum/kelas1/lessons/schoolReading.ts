@@ -2,11 +2,15 @@ import type { PictureKey } from '@/data/pictureKeys.generated';
 import { composeFace } from '@/data/scenes/composeScene';
 import type { Card } from '@/types/items/item';
 import { getElement } from '@/utils/array';
-import { createMoveThumbnail } from '../../hitung/builders/containers';
-import { createSortItem } from '../../hitung/builders/sorting';
-import { composeSpeech, createSlide } from '../../hitung/builders/speech';
-import { createNamedCard, createPictureCard, getWordPicture } from '../../shared/cards';
-import { createPicture, createText } from '../../shared/visuals';
+import {
+  createNamedCard,
+  createPictureCard,
+  getWordPicture,
+  markCardSilent,
+} from '../../shared/cards';
+import { createSortItem } from '../../shared/sorting';
+import { composeSpeech, createSlide } from '../../shared/speech';
+import { createMoveThumbnail, createPicture, createText } from '../../shared/visuals';
 import { defineLesson } from '../builders/lesson';
 import {
   CHILD_NAMES,
@@ -14,7 +18,6 @@ import {
   createPersonCard,
   createSamples,
   createSpokenCard,
-  silenceCard,
 } from '../builders/options';
 import { DAYS } from '../visuals/calendar';
 import { createSteps } from '../visuals/canvas';
@@ -61,7 +64,7 @@ function createIconCard({ text, iconKey }: Sign): Card {
 }
 
 function createPlateCard({ text }: Sign): Card {
-  return silenceCard(createSpokenCard(text, createRoomPlate(text)));
+  return markCardSilent(createSpokenCard(text, createRoomPlate(text)));
 }
 
 export const SCHOOL_READING = defineLesson({
@@ -144,7 +147,7 @@ export const SCHOOL_READING = defineLesson({
         createSortItem(
           composeSpeech('Simpan setiap benda sesuai labelnya.'),
           nouns.map((noun) => ({
-            label: silenceCard(createNamedCard(noun, createLabeledBox(noun))),
+            label: markCardSilent(createNamedCard(noun, createLabeledBox(noun))),
             members: [createPictureCard(noun)],
           })),
         ),
@@ -164,7 +167,7 @@ export const SCHOOL_READING = defineLesson({
       items: createSamples(RULES, 3, random).map((rules) => ({
         prompt: composeSpeech('Baca tulisannya. Tarik garis ke gambar yang cocok.'),
         pairs: rules.map((rule) => ({
-          left: silenceCard(createSpokenCard(rule.text, createRuleSign(rule.text))),
+          left: markCardSilent(createSpokenCard(rule.text, createRuleSign(rule.text))),
           right: createIconCard(rule),
         })),
       })),

@@ -1,6 +1,7 @@
 import type { ChoiceItem } from '@/types/items/choice';
 import type { Visual } from '@/types/visual';
 import type { Random } from '@/utils/random';
+import { getWordPicture } from '../../shared/cards';
 import {
   buildFrogJumps,
   buildResultMatch,
@@ -10,12 +11,10 @@ import {
   createEquationStimuli,
   createResultFields,
   createSolvedEquation,
-} from '../../hitung/builders/arithmetic';
-import { createFrameFillItem, createMoveThumbnail } from '../../hitung/builders/containers';
-import { getCountable } from '../../hitung/builders/countables';
-import { composeSpeech, createSlide } from '../../hitung/builders/speech';
-import { createStoryItem, createStorySlides, type Story } from '../../hitung/builders/stories';
-import { getWordPicture } from '../../shared/cards';
+} from '../../shared/math/builders/arithmetic';
+import { createFrameFillItem } from '../../shared/math/builders/containers';
+import { getCountable } from '../../shared/math/builders/countables';
+import { createStoryItem, createStorySlides, type Story } from '../../shared/math/builders/stories';
 import { createCrossedOutGroup } from '../../shared/math/changingGroups';
 import {
   createEquation,
@@ -25,7 +24,8 @@ import {
 } from '../../shared/math/equations';
 import { addCaption } from '../../shared/math/parts';
 import { createTenFrame } from '../../shared/math/tenFrames';
-import { createPicture } from '../../shared/visuals';
+import { composeSpeech, createSlide } from '../../shared/speech';
+import { createMoveThumbnail, createPicture } from '../../shared/visuals';
 import { defineLesson } from '../builders/lesson';
 
 interface SumStory extends Story {

@@ -4,8 +4,8 @@ import type { Point } from '@/types/geometry';
 import type { CompositionVisual, Visual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
 import { createNumeral } from '../../shared/math/parts';
-import { createComposition, createLayer, createText } from '../../shared/visuals';
-import { createCanvas, formatBox } from './canvas';
+import { createCanvas, createComposition, createLayer, createText } from '../../shared/visuals';
+import { formatBox } from './canvas';
 
 export const DAYS = ['Senin', 'Selasa', 'Rabu', 'Kamis', 'Jumat', 'Sabtu', 'Minggu'];
 

@@ -1,21 +1,8 @@
 import type { Point, Rect } from '@/types/geometry';
-import type { CompositionVisual, DrawingPath, Layer, Visual } from '@/types/visual';
+import type { CompositionVisual, Visual } from '@/types/visual';
 import { createComposition, createLayer, createPicture } from '../../shared/visuals';
 
 export type Box = readonly [x: number, y: number, width: number, height: number];
-
-/** `layers` over `paths`, in one coordinate system. */
-export function createCanvas(
-  width: number,
-  height: number,
-  paths: readonly DrawingPath[],
-  layers: readonly Layer[],
-): CompositionVisual {
-  return createComposition(width, height, [
-    createLayer({ kind: 'drawing', width, height, paths }, [0, 0, width, height]),
-    ...layers,
-  ]);
-}
 
 export function createBoxRect([x, y, width, height]: Box): Rect {
   return { x, y, width, height };

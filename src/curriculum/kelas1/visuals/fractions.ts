@@ -5,8 +5,14 @@ import { colors } from '@/theme/tokens';
 import type { Point } from '@/types/geometry';
 import type { CompositionVisual, DrawingVisual } from '@/types/visual';
 import { createNumeral } from '../../shared/math/parts';
-import { createComposition, createLayer, createPicture } from '../../shared/visuals';
-import { createBoxPolygon, createCanvas } from './canvas';
+import {
+  createCanvas,
+  createComposition,
+  createDrawing,
+  createLayer,
+  createPicture,
+} from '../../shared/visuals';
+import { createBoxPolygon } from './canvas';
 
 export type WholeShape = 'circle' | 'bar' | 'square';
 
@@ -62,7 +68,7 @@ function drawParts(
     stroke: colors.text,
     strokeWidth: 2.5,
   }));
-  return { kind: 'drawing', width: WHOLE_SIZE, height: WHOLE_SIZE, paths };
+  return createDrawing(WHOLE_SIZE, WHOLE_SIZE, paths);
 }
 
 export function createShadedShape(

@@ -2,8 +2,8 @@ import { colors, subjectPalettes } from '@/theme/tokens';
 import type { CompositionVisual, Visual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
 import { createNumeral } from '../../shared/math/parts';
-import { createLayer } from '../../shared/visuals';
-import { createCanvas, formatBox, type Box } from './canvas';
+import { createCanvas, createLayer } from '../../shared/visuals';
+import { formatBox, type Box } from './canvas';
 
 const CELL_SIZE = 40;
 const MARGIN = 1;

@@ -4,10 +4,10 @@ import type { PictureKey } from '@/data/pictureKeys.generated';
 import { colors } from '@/theme/tokens';
 import type { CompositionVisual, DrawingVisual, Layer, Visual } from '@/types/visual';
 import { createRange } from '@/utils/array';
-import { createPencil, createTrain, createWorm } from '../../hitung/builders/sizes';
 import { getWordPicture } from '../../shared/cards';
-import { createLayer, createPicture } from '../../shared/visuals';
-import { createCanvas, formatBox, type Box } from './canvas';
+import { createPencil, createTrain, createWorm } from '../../shared/math/builders/sizes';
+import { createCanvas, createLayer, createPicture } from '../../shared/visuals';
+import { formatBox, type Box } from './canvas';
 
 /** Where every long object starts in its 300 × 100 drawing. */
 const START_X = 6;

@@ -3,8 +3,14 @@ import type { CompositionVisual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
 import { shuffleElements, type Random } from '@/utils/random';
 import { getWordPicture } from '../../shared/cards';
-import { createComposition, createLayer, createPicture, createText } from '../../shared/visuals';
-import { createCanvas, formatBox, type Box } from './canvas';
+import {
+  createCanvas,
+  createComposition,
+  createLayer,
+  createPicture,
+  createText,
+} from '../../shared/visuals';
+import { formatBox, type Box } from './canvas';
 
 export interface Category {
   noun: string;

@@ -2,8 +2,8 @@ import type { PictureKey } from '@/data/pictureKeys.generated';
 import { colors } from '@/theme/tokens';
 import type { CompositionVisual, Layer } from '@/types/visual';
 import { getWordPicture } from '../../shared/cards';
-import { createComposition, createLayer, createPicture } from '../../shared/visuals';
-import { createCanvas, formatBox, type Box } from './canvas';
+import { createCanvas, createComposition, createLayer, createPicture } from '../../shared/visuals';
+import { formatBox, type Box } from './canvas';
 
 /** The pictures of each reference object, back to front. */
 const ANCHOR_PARTS = {

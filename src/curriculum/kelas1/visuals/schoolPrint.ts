@@ -3,8 +3,8 @@ import type { PictureKey } from '@/data/pictureKeys.generated';
 import { measureText } from '@/geometry/textLayout';
 import { colors, subjectPalettes } from '@/theme/tokens';
 import type { CompositionVisual, TextVisual, Visual } from '@/types/visual';
-import { createLayer, createPicture, createText } from '../../shared/visuals';
-import { createCanvas, formatBox } from './canvas';
+import { createCanvas, createLayer, createPicture, createText } from '../../shared/visuals';
+import { formatBox } from './canvas';
 
 const BOARD_COLOR = '#2F6B52';
 const PAPER_STYLE = { fill: colors.card, stroke: colors.borderStrong, strokeWidth: 2 };

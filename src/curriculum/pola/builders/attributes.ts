@@ -7,10 +7,10 @@ import type { Card } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
 import { createNamedCard } from '../../shared/cards';
-import { createComposition, createLayer, createShape } from '../../shared/visuals';
-import { createCirclePath, createDrawing } from '../visuals/paths';
+import { createCanvas, createDrawing, createLayer, createShape } from '../../shared/visuals';
+import { createCirclePath } from '../visuals/paths';
 import { createShapeCard } from './attributeCards';
-import { createSortItem } from './classification';
+import { createNamedSortItem } from './classification';
 
 export type Attribute = 'color' | 'shape';
 
@@ -82,7 +82,7 @@ export function createAttributeSortItem(
   }));
   const line =
     attribute === 'color' ? 'Kelompokkan menurut warnanya.' : 'Kelompokkan menurut bentuknya.';
-  return { ...createSortItem(line, groups), topic: attribute };
+  return { ...createNamedSortItem(line, groups), topic: attribute };
 }
 
 /** A table with a row per color and a column per shape. `gapIndexes` count in reading order. */
@@ -104,8 +104,7 @@ export function createTable(firstIndex: number, sideCount: number, gapIndexes: r
     { d: `M100 0H${size}V100H100V${size}H0V100H100Z`, fill: subjectPalettes.pola.tint },
     { d: rules.join(''), stroke: colors.borderStrong },
   ];
-  const backdrop = createComposition(size, size, [
-    createLayer(createDrawing(size, size, paths), [0, 0, size, size]),
+  const backdrop = createCanvas(size, size, paths, [
     ...offsets.flatMap((offset) => [
       createCellLayer(createAttributeLabel('color', firstIndex + offset).visual, 0, offset + 1),
       createCellLayer(createAttributeLabel('shape', 2 * firstIndex + offset).visual, offset + 1, 0),

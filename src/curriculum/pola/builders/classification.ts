@@ -3,6 +3,7 @@ import type { ChoiceItem } from '@/types/items/choice';
 import type { GroupsDragItem } from '@/types/items/drag';
 import type { Card } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
+import { createSortItem, type SortGroup } from '../../shared/sorting';
 import { createCollage } from '../visuals/arrangements';
 
 export function createCardCollage(cards: readonly Card[], columnCount?: number): Visual {
@@ -13,19 +14,9 @@ export function createCardCollage(cards: readonly Card[], columnCount?: number):
 }
 
 /** The prompt is `line`, followed by the name of each group. */
-export function createSortItem(
-  line: string,
-  groups: readonly { label: Card; members: readonly Card[] }[],
-): GroupsDragItem {
-  return {
-    variant: 'groups',
-    prompt: [createLineClip(line), ...groups.flatMap(({ label }) => label.speech)],
-    tiles: groups.flatMap(({ members }) => members),
-    groups: groups.map(({ label, members }) => ({
-      label,
-      expectedValues: members.map((member) => member.value),
-    })),
-  };
+export function createNamedSortItem(line: string, groups: readonly SortGroup[]): GroupsDragItem {
+  const prompt = [createLineClip(line), ...groups.flatMap(({ label }) => label.speech)];
+  return createSortItem(prompt, groups);
 }
 
 /** The child infers what `members` share, and picks the card that shares it too. */

@@ -6,8 +6,7 @@ import type { Card, Item } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
 import { createUnknownBox } from '../../shared/math/parts';
-import { createComposition, createLayer, createShape } from '../../shared/visuals';
-import { createDrawing } from '../visuals/paths';
+import { createComposition, createDrawing, createLayer, createShape } from '../../shared/visuals';
 
 /** The size of each stage; `null` is the stage that the child must find. */
 type StageCounts = readonly (number | null)[];

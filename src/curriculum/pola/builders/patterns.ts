@@ -7,9 +7,8 @@ import type { Visual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
 import { createPictureCard } from '../../shared/cards';
 import { createWindows } from '../../shared/sampling';
-import { createComposition, createLayer } from '../../shared/visuals';
+import { createComposition, createDrawing, createLayer } from '../../shared/visuals';
 import { createCollage } from '../visuals/arrangements';
-import { createDrawing } from '../visuals/paths';
 import { createTrack, createTrackVisual, type TrackTheme } from '../visuals/tracks';
 
 /** A straight `line` or `skewer` holds up to six cells; longer patterns need a track. */

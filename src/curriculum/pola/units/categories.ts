@@ -6,7 +6,7 @@ import { createNamedCard, createPictureCard, getWordPicture } from '../../shared
 import { createWindows, pickDistractors } from '../../shared/sampling';
 import { createPicture } from '../../shared/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
-import { createJoinItem, createSortItem } from '../builders/classification';
+import { createJoinItem, createNamedSortItem } from '../builders/classification';
 import { createCollage } from '../visuals/arrangements';
 
 /** `labelWords` picture the category, and are never among the cards to classify. */
@@ -71,7 +71,7 @@ function createCategorySortItem(categories: readonly Category[], random: Random)
     label: createLabel(category),
     members: pickMembers(category, 2, random),
   }));
-  return createSortItem('Geser setiap gambar ke kelompoknya.', groups);
+  return createNamedSortItem('Geser setiap gambar ke kelompoknya.', groups);
 }
 
 export const CATEGORY_GROUPS: UnitDefinition = {

@@ -3,7 +3,12 @@ import { createLineClip, createNumberClip } from '@/data/narration/clips';
 import type { Card, Slide } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
-import { createNamedCard, createNumberCard, getWordPicture } from '../../shared/cards';
+import {
+  createNamedCard,
+  createNumberCard,
+  getWordPicture,
+  markCardSilent,
+} from '../../shared/cards';
 import { createPicture, createShape } from '../../shared/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import {
@@ -31,7 +36,7 @@ const SHRINKING_COUNTS = [
 ];
 
 function createTowerCard(count: number, capacity: number, colorId: ColorId): Card {
-  return { ...createNumberCard(count, createTower(count, capacity, colorId)), isSilent: true };
+  return markCardSilent(createNumberCard(count, createTower(count, capacity, colorId)));
 }
 
 function createStepSpeech(step: number) {

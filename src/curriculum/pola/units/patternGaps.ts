@@ -1,6 +1,6 @@
 import { createLineClip } from '@/data/narration/clips';
 import { createWindows } from '../../shared/sampling';
-import { createPicture } from '../../shared/visuals';
+import { createPicture, createRow } from '../../shared/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import { createCaterpillar, createColorPatternItem } from '../builders/colorPatterns';
 import {
@@ -30,7 +30,7 @@ export const PATTERN_GAPS: UnitDefinition = {
   thumbnail: createCollage([
     createPicture('jeruk'),
     createPicture('anggur'),
-    { kind: 'row', cells: [null] },
+    createRow(null),
     createPicture('anggur'),
   ]),
   homeIdea:

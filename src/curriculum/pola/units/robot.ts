@@ -2,7 +2,7 @@ import { createLineClip } from '@/data/narration/clips';
 import type { PictureKey } from '@/data/pictureKeys.generated';
 import { getElement } from '@/utils/array';
 import { createWindows } from '../../shared/sampling';
-import { createComposition, createLayer, createPicture } from '../../shared/visuals';
+import { createComposition, createLayer, createPicture, createRow } from '../../shared/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import {
   buildProgramActivity,
@@ -225,7 +225,7 @@ export const FIX_THE_STEPS: UnitDefinition = {
       type: 'choice',
       thumbnail: createCollage([
         createPicture('arrow_right'),
-        { kind: 'row', cells: [null] },
+        createRow(null),
         createPicture('arrow_down'),
       ]),
       items: createPuzzles('moon', ['S.#/#.G/... >_>', 'S#./.../#G. _>v', 'S#./.#./.G. vv_']).map(

@@ -8,7 +8,7 @@ import { getElement } from '@/utils/array';
 import { pickElement } from '@/utils/random';
 import { createPictureCard, getWordPicture } from '../../shared/cards';
 import { createWindows, pickDistractors } from '../../shared/sampling';
-import { createPicture, createShape } from '../../shared/visuals';
+import { createDrawing, createPicture, createShape } from '../../shared/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import { createColorCard, createShapeCard } from '../builders/attributeCards';
 
@@ -38,7 +38,7 @@ function createShadowCard(word: string): Card {
 }
 
 function createDrawingCard(value: string, line: string, paths: readonly DrawingPath[]): Card {
-  const visual = { kind: 'drawing', width: 100, height: 100, paths } as const;
+  const visual = createDrawing(100, 100, paths);
   return { value, visual, speech: [createLineClip(line)] };
 }
 

@@ -3,7 +3,7 @@ import type { Card, Slide } from '@/types/items/item';
 import { createRange, getElement } from '@/utils/array';
 import { createComposition, createLayer, createPicture } from '../../shared/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
-import { createCardCollage, createSortItem } from '../builders/classification';
+import { createCardCollage, createNamedSortItem } from '../builders/classification';
 import { createPaintBalloonItem } from '../builders/paintByAttribute';
 import { createRowCard } from '../builders/patterns';
 import {
@@ -82,7 +82,7 @@ export const SMALL_TO_LARGE: UnitDefinition = {
       thumbnail: createPicture('kardus'),
       itemCount: 4,
       items: TOY_PAIRS.map((words) =>
-        createSortItem(
+        createNamedSortItem(
           'Masukkan mainan ke kardus sesuai ukurannya.',
           createSizeSeries('kardus').map((label, rank) => ({
             label: { ...label, isSilent: false },

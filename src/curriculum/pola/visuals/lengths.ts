@@ -2,8 +2,8 @@ import { CONTENT_COLORS, type ColorId } from '@/data/colors';
 import { colors } from '@/theme/tokens';
 import type { DrawingPath, Visual } from '@/types/visual';
 import { createRange } from '@/utils/array';
-import { createComposition, createLayer } from '../../shared/visuals';
-import { createCirclePath, createDrawing, createFacePaths } from './paths';
+import { createComposition, createDrawing, createLayer } from '../../shared/visuals';
+import { createCirclePath, createFacePaths } from './paths';
 
 type Paint = (typeof CONTENT_COLORS)[ColorId];
 

@@ -1,13 +1,5 @@
 import type { Point } from '@/types/geometry';
-import type { DrawingPath, DrawingVisual } from '@/types/visual';
-
-export function createDrawing(
-  width: number,
-  height: number,
-  paths: readonly DrawingPath[],
-): DrawingVisual {
-  return { kind: 'drawing', width, height, paths };
-}
+import type { DrawingPath } from '@/types/visual';
 
 export function createCirclePath(
   [x, y]: Point,

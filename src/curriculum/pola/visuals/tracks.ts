@@ -5,8 +5,8 @@ import type { Point } from '@/types/geometry';
 import type { CellDiagram } from '@/types/items/drag';
 import type { DrawingPath, Visual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
-import { createComposition, createLayer, createPicture } from '../../shared/visuals';
-import { createCirclePath, createDrawing, createFacePaths } from './paths';
+import { createCanvas, createLayer, createPicture, createRow } from '../../shared/visuals';
+import { createCirclePath, createFacePaths } from './paths';
 
 export type TrackTheme = 'caterpillar' | 'train' | 'kite';
 
@@ -98,8 +98,7 @@ export function createTrack(
   const paths = [...drawBody(centers), directionArrow];
   return {
     paths,
-    backdrop: createComposition(width, height, [
-      createLayer(createDrawing(width, height, paths), [0, 0, width, height]),
+    backdrop: createCanvas(width, height, paths, [
       ...headKeys.map((key) => createLayer(createPicture(key), [0, 22, 108, 108])),
     ]),
     cellRects: centers.map((center) => centerRect(center, CELL_SIZE)),
@@ -110,7 +109,7 @@ export function createTrack(
 export function createTrackVisual(cells: readonly (Visual | null)[], theme: TrackTheme): Visual {
   const { backdrop, cellRects } = createTrack(cells.length, theme);
   const cellLayers = cells.map((cell, index) => ({
-    visual: { kind: 'row', cells: [cell] } as const,
+    visual: createRow(cell),
     rect: getElement(cellRects, index),
   }));
   return { ...backdrop, layers: [...backdrop.layers, ...cellLayers] };

@@ -4,7 +4,7 @@ import { colors } from '@/theme/tokens';
 import type { Point } from '@/types/geometry';
 import type { Utterance } from '@/types/narration';
 import type { CompositionVisual, Layer, Visual } from '@/types/visual';
-import { createComposition, createLayer, createText } from '../visuals';
+import { createCanvas, createDrawing, createLayer, createText } from '../visuals';
 import { createNumeral, UNKNOWN_STYLE } from './parts';
 
 /** A numeral, a pictured quantity, or `null` for the number to find. */
@@ -17,7 +17,7 @@ function createRingLayers(term: BondTerm, [x, y]: Point, stroke: string): Layer[
   const content = typeof term === 'number' ? createNumeral(term) : (term ?? createText('?'));
   const paths = [{ d: RING_PATH, ...style }];
   return [
-    createLayer({ kind: 'drawing', width: 100, height: 100, paths }, [x, y, 100, 100]),
+    createLayer(createDrawing(100, 100, paths), [x, y, 100, 100]),
     createLayer(content, [x + 15, y + 15, 70, 70]),
   ];
 }
@@ -29,8 +29,7 @@ export function createNumberBond(
   rightPart: BondTerm,
 ): CompositionVisual {
   const paths = [{ d: 'M50 120L150 50L250 120', stroke: colors.wood, strokeWidth: 6 }];
-  return createComposition(300, 170, [
-    createLayer({ kind: 'drawing', width: 300, height: 170, paths }, [0, 0, 300, 170]),
+  return createCanvas(300, 170, paths, [
     ...createRingLayers(whole, [100, 0], CONTENT_COLORS.purple.fill),
     ...createRingLayers(leftPart, [0, 70], CONTENT_COLORS.red.fill),
     ...createRingLayers(rightPart, [200, 70], CONTENT_COLORS.blue.fill),

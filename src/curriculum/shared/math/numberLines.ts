@@ -2,7 +2,13 @@ import { CONTENT_COLORS } from '@/data/colors';
 import { colors } from '@/theme/tokens';
 import type { CompositionVisual, DrawingVisual, Layer } from '@/types/visual';
 import { createRange } from '@/utils/array';
-import { createComposition, createLayer, createPicture, createText } from '../visuals';
+import {
+  createComposition,
+  createDrawing,
+  createLayer,
+  createPicture,
+  createText,
+} from '../visuals';
 import { createUnknownBox } from './parts';
 
 const TICK_SPACING = 44;
@@ -29,7 +35,7 @@ function createArc(isForward: boolean): DrawingVisual {
     ? 'M3 25Q22 -14 41 25M32 20L41 25L42 15'
     : 'M41 25Q22 -14 3 25M12 20L3 25L2 15';
   const stroke = CONTENT_COLORS[isForward ? 'blue' : 'red'].fill;
-  return { kind: 'drawing', width: TICK_SPACING, height: JUMP_HEIGHT, paths: [{ d, stroke }] };
+  return createDrawing(TICK_SPACING, JUMP_HEIGHT, [{ d, stroke }]);
 }
 
 /** Up to seven ticks keep the labels large on a phone; eleven are still legible. */
@@ -41,9 +47,7 @@ export function createNumberLine(options: NumberLineOptions): CompositionVisual 
 
   const ticks = values.map((value) => `M${getX(value)} ${AXIS_Y - 6}v12`).join('');
   const paths = [{ d: `M3 ${AXIS_Y}H${width - 3}${ticks}`, stroke: colors.wood, strokeWidth: 4 }];
-  const layers: Layer[] = [
-    createLayer({ kind: 'drawing', width, height: HEIGHT, paths }, [0, 0, width, HEIGHT]),
-  ];
+  const layers: Layer[] = [createLayer(createDrawing(width, HEIGHT, paths), [0, 0, width, HEIGHT])];
   for (const value of values) {
     const color = highlightedValues?.includes(value) ? colors.accentText : undefined;
     const label =

@@ -1,7 +1,13 @@
 import { getAspectRatio } from '@/geometry/visualSize';
 import { colors, palettes } from '@/theme/tokens';
 import type { CompositionVisual, DrawingPath, DrawingVisual, Visual } from '@/types/visual';
-import { createComposition, createLayer, createPicture, createText } from '../visuals';
+import {
+  createComposition,
+  createDrawing,
+  createLayer,
+  createPicture,
+  createText,
+} from '../visuals';
 
 export type PathStyle = Omit<DrawingPath, 'd'>;
 
@@ -23,7 +29,7 @@ export function createNumeral(value: number): Visual {
 export function createRoundedBox(width: number, height: number, style: PathStyle): DrawingVisual {
   const [right, bottom] = [width - 2, height - 2];
   const d = `M14 2H${right - 12}q12 0 12 12V${bottom - 12}q0 12 -12 12H14q-12 0 -12 -12V14q0 -12 12 -12Z`;
-  return { kind: 'drawing', width, height, paths: [{ d, ...style }] };
+  return createDrawing(width, height, [{ d, ...style }]);
 }
 
 export function createUnknownBox(): CompositionVisual {

@@ -7,7 +7,7 @@ import type { ActivityContent } from '@/types/activity';
 import type { RowDragItem } from '@/types/items/drag';
 import type { TextTraceItem } from '@/types/items/trace';
 import { createRange, getElement } from '@/utils/array';
-import { createComposition, createLayer, createPicture } from '../../shared/visuals';
+import { createComposition, createLayer, createPicture, createRow } from '../../shared/visuals';
 import {
   createInkedText,
   createStrokeContent,
@@ -116,7 +116,7 @@ export function buildNameAssembly(childName: string): ActivityContent {
   );
   return {
     type: 'drag',
-    thumbnail: { kind: 'row', cells: getElement(items, 0).cells.slice(0, MIN_CALL_NAME_LENGTH) },
+    thumbnail: createRow(...getElement(items, 0).cells.slice(0, MIN_CALL_NAME_LENGTH)),
     isOrdered: true,
     items,
   };

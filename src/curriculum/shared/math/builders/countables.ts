@@ -4,9 +4,9 @@ import type { Utterance } from '@/types/narration';
 import type { CompositionVisual, Visual } from '@/types/visual';
 import type { Classifier } from '@/types/word';
 import { getElement } from '@/utils/array';
-import type { GroupSetting } from '../../shared/math/changingGroups';
-import { createComposition, createLayer, createPicture } from '../../shared/visuals';
-import { composeSpeech } from './speech';
+import type { GroupSetting } from '../changingGroups';
+import { composeSpeech } from '../../speech';
+import { createComposition, createLayer, createPicture } from '../../visuals';
 
 const POND_ANIMALS = ['ikan', 'bebek', 'katak'];
 const HABITATS = {

@@ -5,9 +5,9 @@ import type { MatchPair } from '@/types/items/match';
 import type { Utterance } from '@/types/narration';
 import { getElement } from '@/utils/array';
 import { shuffleElements, type Random } from '@/utils/random';
-import { createWindows } from '../../shared/sampling';
-import { createComposition, createLayer } from '../../shared/visuals';
+import { createWindows } from './sampling';
 import { composeSpeech } from './speech';
+import { createCanvas, createLayer } from './visuals';
 
 export const MATCH_PROMPTS = {
   numeral: 'Hitung bendanya. Tarik garis ke angka yang cocok.',
@@ -27,8 +27,7 @@ export function buildMatch<Value>(
   const paths = [{ d: 'M28 58Q28 78 48 78', stroke: palettes.success.base, strokeWidth: 5 }];
   return {
     type: 'match',
-    thumbnail: createComposition(100, 100, [
-      createLayer({ kind: 'drawing', width: 100, height: 100, paths }, [0, 0, 100, 100]),
+    thumbnail: createCanvas(100, 100, paths, [
       createLayer(left.visual, [0, 0, Math.min(100, 54 * getAspectRatio(left.visual)), 54]),
       createLayer(right.visual, [52, 54, 48, 46]),
     ]),

@@ -4,11 +4,11 @@ import type { Card } from '@/types/items/item';
 import type { CompositionVisual, PictureVisual, Visual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
 import type { Random } from '@/utils/random';
-import { createNumberCard } from '../../shared/cards';
-import { createDotPattern } from '../../shared/math/dotPatterns';
-import { createNumeral } from '../../shared/math/parts';
-import { createTenFrame } from '../../shared/math/tenFrames';
-import { createComposition, createLayer, createPicture } from '../../shared/visuals';
+import { createNumberCard, markCardSilent } from '../../cards';
+import { createDotPattern } from '../dotPatterns';
+import { createNumeral } from '../parts';
+import { createTenFrame } from '../tenFrames';
+import { createComposition, createLayer, createPicture } from '../../visuals';
 
 export type NumberRange = readonly [min: number, max: number];
 export type CardFactory = (value: number) => Card;
@@ -33,7 +33,7 @@ export function createFingers(count: number): Visual {
 
 /** A quantity that the child must work out, so touching it does not name it. */
 export function createSilentCard(value: number, visual: Visual): Card {
-  return { ...createNumberCard(value, visual), isSilent: true };
+  return markCardSilent(createNumberCard(value, visual));
 }
 
 export const createNumeralCard: CardFactory = (value) => createNumberCard(value);

@@ -1,26 +1,9 @@
 import type { GroupsDragItem } from '@/types/items/drag';
 import type { Card } from '@/types/items/item';
-import type { Utterance } from '@/types/narration';
 import { createPictureCard } from '../../shared/cards';
-import { createNumeralCard } from './numberCards';
-import { composeSpeech } from './speech';
-
-interface SortGroup {
-  label: Card;
-  members: readonly Card[];
-}
-
-export function createSortItem(prompt: Utterance, groups: readonly SortGroup[]): GroupsDragItem {
-  return {
-    variant: 'groups',
-    prompt,
-    tiles: groups.flatMap(({ members }) => members),
-    groups: groups.map(({ label, members }) => ({
-      label,
-      expectedValues: members.map(({ value }) => value),
-    })),
-  };
-}
+import { createNumeralCard } from '../../shared/math/builders/numberCards';
+import { createSortItem } from '../../shared/sorting';
+import { composeSpeech } from '../../shared/speech';
 
 /** Deals tiles of `noun` into boxes labelled with `counts`; `spareCount` tiles are left over. */
 export function createDealItem(

@@ -5,15 +5,15 @@ import type { Slide } from '@/types/items/item';
 import type { Utterance } from '@/types/narration';
 import type { Visual } from '@/types/visual';
 import type { Random } from '@/utils/random';
-import { createStillGroup } from '../../shared/math/changingGroups';
-import type { Operation } from '../../shared/math/equations';
-import { createComposition, createLayer } from '../../shared/visuals';
 import { createChangePicture, createResultFields } from './arithmetic';
 import type { Parts } from './bonds';
 import { createComparisonSpeech, createExtremeOptions } from './comparisons';
 import { createQuantitySpeech, getCountable } from './countables';
 import { createSilentCard } from './numberCards';
-import { composeSpeech, createSlide } from './speech';
+import { createStillGroup } from '../changingGroups';
+import type { Operation } from '../equations';
+import { composeSpeech, createSlide } from '../../speech';
+import { createComposition, createLayer } from '../../visuals';
 
 export interface StoryCast {
   background: SceneDefinition['background'];

@@ -1,11 +1,9 @@
 import type { QuantityDragItem } from '@/types/items/drag';
-import type { Visual } from '@/types/visual';
-import { createNamedCard, createPictureCard } from '../../shared/cards';
-import { createBondSpeech } from '../../shared/math/numberBonds';
-import { BLUE_COUNTER, createNumeral, RED_COUNTER } from '../../shared/math/parts';
-import { createComposition, createLayer, createPicture } from '../../shared/visuals';
+import { createNamedCard, createPictureCard } from '../../cards';
+import { createBondSpeech } from '../numberBonds';
+import { BLUE_COUNTER, createNumeral, RED_COUNTER } from '../parts';
+import { composeSpeech } from '../../speech';
 import type { Countable } from './countables';
-import { composeSpeech } from './speech';
 
 type ContainerFields = Omit<QuantityDragItem, 'prompt'>;
 
@@ -42,12 +40,4 @@ export function createFrameFillItem(
     supplies: [{ tile, tileCount, initialCount: redCount, fixedVisual: RED_COUNTER }],
     expectedTotal,
   };
-}
-
-/** `visual` under the pointing hand: the thumbnail of an activity in which tiles are moved. */
-export function createMoveThumbnail(visual: Visual): Visual {
-  return createComposition(100, 100, [
-    createLayer(visual, [0, 0, 92, 80]),
-    createLayer(createPicture('ui_hand'), [52, 52, 48, 48]),
-  ]);
 }

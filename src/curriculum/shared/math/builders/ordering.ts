@@ -3,12 +3,12 @@ import type { CellDiagram, RowDragItem } from '@/types/items/drag';
 import type { OrderingItem } from '@/types/items/sequence';
 import { createRange, getElement } from '@/utils/array';
 import { shuffleElements, type Random } from '@/utils/random';
-import { createEquation } from '../../shared/math/equations';
-import { createNumberLine } from '../../shared/math/numberLines';
-import { createNumeral } from '../../shared/math/parts';
-import { createComposition, createLayer, createPicture } from '../../shared/visuals';
 import { createNumberOptions, createNumeralCard, type NumberRange } from './numberCards';
-import { composeSpeech, createSlide } from './speech';
+import { createEquation } from '../equations';
+import { createNumberLine } from '../numberLines';
+import { createNumeral } from '../parts';
+import { composeSpeech, createSlide } from '../../speech';
+import { createComposition, createLayer, createPicture } from '../../visuals';
 
 /** `values` are in the expected order, rising or falling. */
 export function createOrderingItem(

@@ -5,13 +5,14 @@ import type { Slide } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
 import { getElement } from '@/utils/array';
 import { pickElement, type Random } from '@/utils/random';
-import { getWordPicture } from '../../shared/cards';
+import { getWordPicture } from '../../cards';
+import { buildMatch, MATCH_PROMPTS } from '../../matching';
 import {
   createJoiningGroups,
   createLeavingGroup,
   SENTENCE_DELAY_MS,
   type GroupSetting,
-} from '../../shared/math/changingGroups';
+} from '../changingGroups';
 import {
   calculateResult,
   createEquation,
@@ -21,15 +22,14 @@ import {
   createSign,
   type Operation,
   type Operator,
-} from '../../shared/math/equations';
-import { createNumberLine } from '../../shared/math/numberLines';
-import { addCaption } from '../../shared/math/parts';
+} from '../equations';
+import { createNumberLine } from '../numberLines';
+import { addCaption } from '../parts';
+import { composeSpeech, createSlide } from '../../speech';
 import { listParts } from './bonds';
 import { createBasket } from './containers';
 import { createQuantitySpeech, type Countable } from './countables';
-import { buildMatch, MATCH_PROMPTS } from './matching';
 import { createNumberOptions, createNumeralCard, type CardFactory } from './numberCards';
-import { composeSpeech, createSlide } from './speech';
 
 /** Additions whose sums are `wholes`, or subtractions that start from them. */
 export function listOperations(

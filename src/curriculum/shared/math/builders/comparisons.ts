@@ -5,10 +5,10 @@ import type { Card } from '@/types/items/item';
 import type { Utterance } from '@/types/narration';
 import type { CompositionVisual, Visual } from '@/types/visual';
 import { createRange } from '@/utils/array';
-import { createNumeral } from '../../shared/math/parts';
-import { createComposition, createLayer, createPicture } from '../../shared/visuals';
+import { createNumeral } from '../parts';
+import { composeSpeech } from '../../speech';
+import { createCanvas, createComposition, createLayer, createPicture } from '../../visuals';
 import type { CardFactory } from './numberCards';
-import { composeSpeech } from './speech';
 
 /** Asks for the largest of `values` or, unless `isMaximum`, the smallest. */
 export function createExtremeOptions(
@@ -50,8 +50,7 @@ export function createPairedRows(
     .map((position) => `M${position * 62 - 31} 65v22`)
     .join('');
   const paths = [{ d, stroke: palettes.success.base, strokeWidth: 5 }];
-  return createComposition(width, 152, [
-    createLayer({ kind: 'drawing', width, height: 152, paths }, [0, 0, width, 152]),
+  return createCanvas(width, 152, paths, [
     ...createRowLayers(topMember, topCount, 0),
     ...createRowLayers(bottomMember, bottomCount, 94),
   ]);
@@ -102,8 +101,7 @@ export function createSideLabel(pivot: number, isLarger: boolean): Card {
   return {
     value: relation,
     speech: composeSpeech(relation, pivot),
-    visual: createComposition(120, 60, [
-      createLayer({ kind: 'drawing', width: 120, height: 60, paths }, [0, 0, 120, 60]),
+    visual: createCanvas(120, 60, paths, [
       createLayer(createNumeral(pivot), [isLarger ? 0 : 64, 0, 56, 60]),
     ]),
   };

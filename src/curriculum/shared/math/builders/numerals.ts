@@ -7,8 +7,6 @@ import type { Utterance } from '@/types/narration';
 import type { Visual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
 import type { Random } from '@/utils/random';
-import { addCaption, createNumeral } from '../../shared/math/parts';
-import { pickDistractors } from '../../shared/sampling';
 import { createTotalQuestion } from './counting';
 import {
   createFingerCard,
@@ -18,7 +16,9 @@ import {
   createSilentCard,
   type NumberRange,
 } from './numberCards';
-import { composeSpeech } from './speech';
+import { addCaption, createNumeral } from '../parts';
+import { pickDistractors } from '../../sampling';
+import { composeSpeech } from '../../speech';
 
 export function buildFingerChoice(random: Random): ActivityContent {
   const cards = createRange(1, 5).map((count) => ({

@@ -10,15 +10,15 @@ import type { QuantityDragItem, RowDragItem } from '@/types/items/drag';
 import type { Visual } from '@/types/visual';
 import { createRange } from '@/utils/array';
 import { pickElement, type Random } from '@/utils/random';
-import { createNumberCard, getWordPicture } from '../../shared/cards';
-import { createDotPattern } from '../../shared/math/dotPatterns';
-import { createBondSpeech, createNumberBond } from '../../shared/math/numberBonds';
-import { BLUE_COUNTER, createNumeral, RED_COUNTER } from '../../shared/math/parts';
-import { createComposition, createLayer } from '../../shared/visuals';
+import { createNumberCard, getWordPicture } from '../../cards';
+import { buildMatch } from '../../matching';
+import { createDotPattern } from '../dotPatterns';
+import { createBondSpeech, createNumberBond } from '../numberBonds';
+import { BLUE_COUNTER, createNumeral, RED_COUNTER } from '../parts';
+import { composeSpeech } from '../../speech';
+import { createComposition, createLayer } from '../../visuals';
 import { createFrameFillItem } from './containers';
-import { buildMatch } from './matching';
 import { createNumberOptions, createNumeralCard } from './numberCards';
-import { composeSpeech } from './speech';
 
 export type Parts = readonly [left: number, right: number];
 

@@ -4,12 +4,12 @@ import type { QuantityDragItem } from '@/types/items/drag';
 import type { Slide } from '@/types/items/item';
 import type { Utterance } from '@/types/narration';
 import { createRange } from '@/utils/array';
-import { createBondSpeech } from '../../shared/math/numberBonds';
-import { addCaption, createNumeral } from '../../shared/math/parts';
-import { BUNDLE, createStickGroups, createStickSupplies, STICK } from '../../shared/math/sticks';
-import { createComposition, createLayer } from '../../shared/visuals';
 import { createFrameNumber } from './numberCards';
-import { composeSpeech, createSlide } from './speech';
+import { createBondSpeech } from '../numberBonds';
+import { addCaption, createNumeral } from '../parts';
+import { BUNDLE, createStickGroups, createStickSupplies, STICK } from '../sticks';
+import { composeSpeech, createSlide } from '../../speech';
+import { createComposition, createLayer } from '../../visuals';
 
 /** Ten loose sticks slide together and become one bundle. */
 export function createBundlingSlide(): Slide {

@@ -4,10 +4,10 @@ import type { ChoiceItem } from '@/types/items/choice';
 import type { Slide } from '@/types/items/item';
 import type { DrawingPath, Visual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
-import { createNamedCard, getWordPicture } from '../../shared/cards';
-import { createRoundedBox } from '../../shared/math/parts';
-import { createComposition, createLayer } from '../../shared/visuals';
-import { composeSpeech, createSlide } from './speech';
+import { createNamedCard, getWordPicture } from '../../cards';
+import { createRoundedBox } from '../parts';
+import { composeSpeech, createSlide } from '../../speech';
+import { createComposition, createDrawing, createLayer } from '../../visuals';
 
 /** Draws an object at `fraction` of its full size, length or height. */
 export type SizedVisualFactory = (fraction: number) => Visual;
@@ -25,11 +25,11 @@ export function createScaledPicture(noun: string): SizedVisualFactory {
 }
 
 function createWideDrawing(paths: DrawingPath[]): Visual {
-  return { kind: 'drawing', width: 300, height: 100, paths };
+  return createDrawing(300, 100, paths);
 }
 
 function createTallDrawing(paths: DrawingPath[]): Visual {
-  return { kind: 'drawing', width: 110, height: 200, paths };
+  return createDrawing(110, 200, paths);
 }
 
 export const createPencil: SizedVisualFactory = (fraction) => {

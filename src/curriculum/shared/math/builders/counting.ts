@@ -8,12 +8,12 @@ import type { Clip, Utterance } from '@/types/narration';
 import type { Visual } from '@/types/visual';
 import { getElement } from '@/utils/array';
 import type { Random } from '@/utils/random';
-import { createStillGroup } from '../../shared/math/changingGroups';
-import { createNumeral } from '../../shared/math/parts';
-import { createComposition, createLayer } from '../../shared/visuals';
 import { createQuantitySpeech, type Countable } from './countables';
+import { createStillGroup } from '../changingGroups';
+import { createNumeral } from '../parts';
+import { composeSpeech, createSlide } from '../../speech';
+import { createComposition, createLayer } from '../../visuals';
 import { createNumberOptions, type CardFactory, type NumberRange } from './numberCards';
-import { composeSpeech, createSlide } from './speech';
 
 /** One clip, for the first units; later ones compose the sentence from shared clips. */
 export function createTotalClip({ noun, classifier }: Countable, count: number): Clip {
