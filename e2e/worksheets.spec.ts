@@ -1,6 +1,6 @@
 import { samplePath } from '@/geometry/path';
 import { isNearVertex } from '@/geometry/polyline';
-import { layOutText } from '@/tracing/textLayout';
+import { layOutGlyphs } from '@/tracing/glyphLayout';
 import { expect, test } from './support/fixtures';
 import { expectFilledA4, sharePdf } from './support/pdf';
 import { openPreview, openWorksheets, printPreview } from './support/worksheets';
@@ -13,7 +13,7 @@ const TRACING_BOX = { x: 16, y: 99, width: 56, height: 22 };
 /** Whether the dark dots in `TRACING_BOX` and the strokes of `text` cover each other. */
 function hasTracingText({ pixels, width }, text) {
   const scale = TRACING_BOX.height / 100;
-  const strokePoints = layOutText(text, 9)
+  const strokePoints = layOutGlyphs(text, 9)
     .glyphs.flatMap(({ strokePaths }) => strokePaths.flatMap((path) => samplePath(path, 2)))
     .map(([x, y]) => [x * scale, y * scale]);
   const inkPoints = [];

@@ -2,11 +2,11 @@ import { GLYPH_IDS } from '@/data/glyphs/font';
 import { getStrokeTemplate } from '@/data/glyphs/strokeTemplates';
 import {
   getDistance,
-  getPolylineBounds,
   interpolatePoint,
   measurePolyline,
   resamplePolyline,
 } from '@/geometry/polyline';
+import { getBoundingRect } from '@/geometry/rect';
 import { isDotStroke } from '@/tracing/checkStroke';
 import { createRange } from '@/utils/array';
 
@@ -97,7 +97,7 @@ export function createZigzagAlong(points, amplitude, pitch) {
 
 /** Hatches the stroke's padded bounds, from its start to its end. */
 export function createHatching(points, rowCount) {
-  const { x, y, width, height } = getPolylineBounds(points);
+  const { x, y, width, height } = getBoundingRect(points);
   const vertices = createRange(0, rowCount).map((row) => [
     row % 2 ? x - 0.08 : x + width + 0.08,
     y - 0.04 + ((height + 0.08) * row) / rowCount,

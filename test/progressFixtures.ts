@@ -4,7 +4,7 @@ import { applyAttempt } from '@/progress/applyAttempt';
 import { EMPTY_PROGRESS, type Progress } from '@/progress/progressDocument';
 import type { AttemptResult } from '@/types/attempt';
 import type { Unit } from '@/types/catalog';
-import { createRange, getElement } from '@/utils/array';
+import { createRange, getCyclicElement } from '@/utils/array';
 import { createRandom } from '@/utils/random';
 
 /** Local noon, so that adding whole days never crosses midnight in any time zone. */
@@ -67,7 +67,7 @@ export function simulateDailyUse(dayCount: number): Progress {
       confusions,
     });
     const unit = {
-      subjectId: getElement(subjects, index % subjects.length).id,
+      subjectId: getCyclicElement(subjects, index).id,
       skillIds: [createId(index % 160)],
     };
     progress = applyAttempt(progress, result, unit, startedAt + millisecondsInMinute).progress;

@@ -1,4 +1,4 @@
-import { formatEllipse } from '@/data/lineArt';
+import { formatEllipse } from '@/geometry/shapePaths';
 import type { Art } from '@/types/worksheets';
 
 const formatStar = (x: number, y: number) =>

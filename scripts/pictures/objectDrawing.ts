@@ -34,16 +34,6 @@ export function drawShadedPath(
   );
 }
 
-export function createEllipsePath(
-  x: number,
-  y: number,
-  radiusX: number,
-  radiusY = radiusX,
-): string {
-  const arc = `a${radiusX} ${radiusY} 0 1 0`;
-  return `M${x - radiusX} ${y}${arc} ${2 * radiusX} 0${arc} ${-2 * radiusX} 0Z`;
-}
-
 export function drawHighlight(pathData: string, width = 5): string {
   return drawStroke(pathData, '#FFFFFF80', width);
 }

@@ -1,6 +1,5 @@
 import svgpath from 'svgpath';
-import { formatRoundedRect } from '@/data/coloringPictures/shapes';
-import { formatEllipse } from '@/data/lineArt';
+import { formatEllipse, formatRoundedRect } from '@/geometry/shapePaths';
 import type { Art, ArtPath } from '@/types/worksheets';
 import { createRange } from '@/utils/array';
 

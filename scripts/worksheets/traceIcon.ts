@@ -2,8 +2,8 @@ import { icons } from '@iconify-json/fluent-emoji-flat';
 import sharp from 'sharp';
 import svgpath from 'svgpath';
 import { parseSync, type INode } from 'svgson';
-import { formatRoundedRect } from '@/data/coloringPictures/shapes';
-import { formatEllipse, LINE_ART_SIZE } from '@/data/lineArt';
+import { LINE_ART_SIZE } from '@/data/lineArt';
+import { formatEllipse, formatRoundedRect } from '@/geometry/shapePaths';
 import type { Art, ArtPath } from '@/types/worksheets';
 
 const ICON_SIZE = 32;

@@ -3,7 +3,7 @@ import { PRAISE_LINES } from '@/data/narration/lines/player';
 import type { Activity, ItemPool } from '@/types/activity';
 import type { Item, Slide } from '@/types/items/item';
 import type { Clip } from '@/types/narration';
-import { getElement } from '@/utils/array';
+import { getCyclicElement, getElement } from '@/utils/array';
 import { shuffleElements, type Random } from '@/utils/random';
 
 export const DEFAULT_ITEM_COUNT = 5;
@@ -50,7 +50,7 @@ export function createRounds(
     state: getDefinition(activity.type).createState(item, random),
     slides: item.slides ?? [],
     isExample: false,
-    praise: item.praise ?? getElement(praiseLines, index % praiseLines.length),
+    praise: item.praise ?? getCyclicElement(praiseLines, index),
   });
   const rounds = scoredItems.map(createRound);
   if (!hasDemonstration) return rounds;

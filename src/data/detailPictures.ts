@@ -1,3 +1,4 @@
+import { formatRelativeEllipse } from '@/geometry/shapePaths';
 import type { DrawingPath } from '@/types/visual';
 import { CONTENT_COLORS, type ColorId } from './colors';
 
@@ -16,8 +17,7 @@ function fillPath(d: string, colorId: ColorId): DrawingPath {
 }
 
 function fillCircle(x: number, y: number, radius: number, colorId: ColorId): DrawingPath {
-  const arc = `a${radius} ${radius} 0 1 0`;
-  return fillPath(`M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`, colorId);
+  return fillPath(formatRelativeEllipse(x, y, radius), colorId);
 }
 
 export const DETAIL_PICTURES: readonly DetailPicture[] = [

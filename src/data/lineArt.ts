@@ -1,3 +1,4 @@
+import { formatEllipse } from '@/geometry/shapePaths';
 import type { Point, Rect } from '@/types/geometry';
 import type { DrawingPath, DrawingVisual } from '@/types/visual';
 
@@ -9,12 +10,6 @@ export const OUTLINE_WIDTH = 1.8;
 
 export function createLineArt(paths: readonly DrawingPath[]): DrawingVisual {
   return { kind: 'drawing', width: LINE_ART_SIZE, height: LINE_ART_SIZE, paths };
-}
-
-/** SVG path data; a circle when `radiusY` is omitted. */
-export function formatEllipse(x: number, y: number, radiusX: number, radiusY = radiusX): string {
-  const arc = `A${radiusX} ${radiusY} 0 0 1`;
-  return `M${x - radiusX} ${y}${arc} ${x + radiusX} ${y}${arc} ${x - radiusX} ${y}Z`;
 }
 
 export function createLine(d: string, stroke = INK_COLOR): DrawingPath {

@@ -82,6 +82,10 @@ export function formatPolyline(polyline: Polyline): string {
   return polyline.map((point, index) => (index ? formatLine(point) : formatMove(point))).join('');
 }
 
+export function formatPolygon(polygon: readonly Point[]): string {
+  return `${formatPolyline(polygon)}Z`;
+}
+
 /** Like `formatPolyline`, with every corner rounded. */
 export function formatSmoothPolyline(polyline: Polyline): string {
   return polyline

@@ -1,4 +1,4 @@
-import type { Point, Rect } from '@/types/geometry';
+import type { Point } from '@/types/geometry';
 import { createRange, getElement } from '@/utils/array';
 
 const CIRCLE_VERTEX_COUNT = 48;
@@ -22,16 +22,4 @@ export function isInsidePolygon([x, y]: Point, polygon: readonly Point[]): boole
     [previousX, previousY] = [vertexX, vertexY];
   }
   return isInside;
-}
-
-export function getPolygonBounds(polygon: readonly Point[]): Rect {
-  const xValues = polygon.map(([x]) => x);
-  const yValues = polygon.map(([, y]) => y);
-  const [x, y] = [Math.min(...xValues), Math.min(...yValues)];
-  return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
-}
-
-/** SVG path data. */
-export function formatPolygon(polygon: readonly Point[]): string {
-  return `M${polygon.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}Z`;
 }

@@ -1,4 +1,4 @@
-import type { Point, Rect } from '@/types/geometry';
+import type { Point } from '@/types/geometry';
 import { getElement } from '@/utils/array';
 
 export type Polyline = readonly Point[];
@@ -81,12 +81,4 @@ export function getSegmentDistance(point: Point, from: Point, to: Point): number
   // A zero-length segment gives NaN, which fails the comparison and selects `from`.
   const fraction = projection > 0 ? Math.min(projection, 1) : 0;
   return Math.hypot(offsetX - deltaX * fraction, offsetY - deltaY * fraction);
-}
-
-export function getPolylineBounds(polyline: Polyline): Rect {
-  const xValues = polyline.map((point) => point[0]);
-  const yValues = polyline.map((point) => point[1]);
-  const x = Math.min(...xValues);
-  const y = Math.min(...yValues);
-  return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
 }

@@ -48,3 +48,11 @@ export function splitLeftRight(rect: Rect, leftWidth: number, gap: number): [Rec
     { ...rect, x: rect.x + leftWidth + gap, width: rect.width - leftWidth - gap },
   ];
 }
+
+export function getBoundingRect(points: readonly Point[]): Rect {
+  const xValues = points.map((point) => point[0]);
+  const yValues = points.map((point) => point[1]);
+  const x = Math.min(...xValues);
+  const y = Math.min(...yValues);
+  return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
+}

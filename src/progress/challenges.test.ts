@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { getUnits } from '@/curriculum/catalog';
 import { getStickerIds } from '@/data/stickers';
 import { CORE_SUBJECT_IDS } from '@/data/subjects';
-import { createRange } from '@/utils/array';
+import { createRange, sumValues } from '@/utils/array';
 import { createAttemptResult, SAMPLE_UNIT, START_TIME } from '../../test/progressFixtures';
 import { simulateSessions } from '../../test/simulateSessions';
 import { applyAttempt } from './applyAttempt';
@@ -14,7 +14,7 @@ import { EMPTY_PROGRESS } from './progressDocument';
 const MONDAY = getLocalDay(START_TIME);
 
 function countAwards({ challengeStickers }) {
-  return Object.values(challengeStickers).reduce((total, count) => total + count, 0);
+  return sumValues(Object.values(challengeStickers));
 }
 
 function playSubject(progress, { subjectId, dayIndex = 0, ...overrides }) {

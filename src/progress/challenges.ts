@@ -2,7 +2,7 @@ import { daysInWeek } from 'date-fns/constants';
 import { getStickerIds, type StickerId } from '@/data/stickers';
 import { CORE_SUBJECT_IDS } from '@/data/subjects';
 import type { SubjectId } from '@/types/catalog';
-import { getElement } from '@/utils/array';
+import { getCyclicElement, getElement } from '@/utils/array';
 import { getWeekStart, MAX_DAYS_AHEAD } from './localDay';
 import type { Challenge, Progress } from './progressDocument';
 
@@ -25,8 +25,7 @@ function rankChallengeStickers(counts: Progress['challengeStickers']): StickerId
 
 function generateChallenges({ challengeStickers }: Progress, weekStart: number): Challenge[] {
   const weekIndex = Math.abs(Math.floor(weekStart / daysInWeek));
-  const selectForWeek = <T>(options: readonly T[]) =>
-    getElement(options, weekIndex % options.length);
+  const selectForWeek = <T>(options: readonly T[]) => getCyclicElement(options, weekIndex);
   const stickerIds = rankChallengeStickers(challengeStickers);
   return TARGET_TYPES.map((targetType, index) => ({
     id: `${weekStart}.${targetType}`,

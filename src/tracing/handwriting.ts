@@ -2,7 +2,7 @@ import { getGlyphBounds } from '@/data/glyphs/font';
 import { WRITING_LINES } from '@/data/glyphs/glyph';
 import { transformPath } from '@/geometry/path';
 import type { DrawingVisual } from '@/types/visual';
-import { layOutText } from './textLayout';
+import { layOutGlyphs } from './glyphLayout';
 
 // Lengths in font units.
 const STROKE_WIDTH = 11;
@@ -14,7 +14,7 @@ export function createHandwriting(
   text: string,
   getGlyphStyle: (glyphIndex: number) => { color: string; highlightColor?: string },
 ): DrawingVisual {
-  const { glyphs, width } = layOutText(text);
+  const { glyphs, width } = layOutGlyphs(text);
   const bottoms = glyphs
     .map(({ glyphId }) => getGlyphBounds(glyphId))
     .map(({ y, height }) => y + height);

@@ -19,3 +19,11 @@ export function findDuplicates<T>(values: readonly T[]): T[] {
   for (const value of values) (seenValues.has(value) ? duplicates : seenValues).add(value);
   return [...duplicates];
 }
+
+export function getCyclicElement<T>(elements: readonly T[], index: number): T {
+  return getElement(elements, index % elements.length);
+}
+
+export function sumValues(values: readonly number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}

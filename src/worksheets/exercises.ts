@@ -1,5 +1,5 @@
 import type { Art, BodyOfKind } from '@/types/worksheets';
-import { createRange, getElement } from '@/utils/array';
+import { createRange, getCyclicElement, getElement } from '@/utils/array';
 import { createRandom, shuffleElements, type Random } from '@/utils/random';
 
 export const COUNT_GROUP_COUNT = 6;
@@ -18,7 +18,7 @@ export type MatchBody = BodyOfKind<'matchWords' | 'matchShadows' | 'matchLetters
 /** `count` elements in random order. One repeats only after all have been used. */
 function sampleElements<T>(elements: readonly T[], count: number, random: Random): T[] {
   const shuffled = shuffleElements(elements, random);
-  return createRange(0, count - 1).map((index) => getElement(shuffled, index % shuffled.length));
+  return createRange(0, count - 1).map((index) => getCyclicElement(shuffled, index));
 }
 
 function sampleGroups(

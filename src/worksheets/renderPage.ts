@@ -1,4 +1,4 @@
-import { layOutText } from '@/tracing/textLayout';
+import { layOutGlyphs } from '@/tracing/glyphLayout';
 import type { Rect } from '@/types/geometry';
 import type { PageBody, PageDefinition, PageOptions } from '@/types/worksheets';
 import { PRINT_AREA } from './paper';
@@ -63,7 +63,7 @@ function drawHeader({ title, instruction }: PageDefinition, childName: string): 
     drawDottedLine([15, 6.8], NAME_LINE_LENGTH),
     drawText('Tanggal:', [120, 6], 4),
     drawDottedLine([138, 6.8], 51),
-    drawLettering(fitLettering(layOutText(title), 8, width - 2), ['solid'], [[x + 0.6, 13]]),
+    drawLettering(fitLettering(layOutGlyphs(title), 8, width - 2), ['solid'], [[x + 0.6, 13]]),
     drawText(
       instruction,
       [x, 31],

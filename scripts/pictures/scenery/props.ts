@@ -1,4 +1,4 @@
-import { createRange, getElement } from '@/utils/array';
+import { createRange, getCyclicElement } from '@/utils/array';
 import {
   drawCircle,
   drawGroup,
@@ -14,7 +14,7 @@ const FESTIVE_COLORS = ['#F0634E', '#FFB92E', '#22B3A4', '#8B6CE6', '#3D8FE8'];
 const WOOD = '#A06E41';
 
 function getFestiveColor(index: number): string {
-  return getElement(FESTIVE_COLORS, index % FESTIVE_COLORS.length);
+  return getCyclicElement(FESTIVE_COLORS, index);
 }
 
 /** A sagging string of pennants, `width` wide and centered on `x`, with its ends at `y`. */

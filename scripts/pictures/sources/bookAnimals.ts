@@ -1,10 +1,5 @@
-import {
-  createDrawnSources,
-  createEllipsePath,
-  drawEye,
-  drawNotoIcon,
-  drawShadedPath,
-} from '../objectDrawing';
+import { formatRelativeEllipse } from '@/geometry/shapePaths';
+import { createDrawnSources, drawEye, drawNotoIcon, drawShadedPath } from '../objectDrawing';
 import {
   drawCircle,
   drawEllipse,
@@ -76,7 +71,7 @@ const SHELL = drawShadedPath(
 const TURTLE_LEGS =
   drawRect(36, 104, 19, 20, TURTLE_COLOR, 8) + drawRect(88, 104, 19, 20, TURTLE_COLOR, 8);
 const DUCKLING_HEAD =
-  drawShadedPath(createEllipsePath(50, 44, 25), '#FFDD55', '#F5BE2E') +
+  drawShadedPath(formatRelativeEllipse(50, 44, 25), '#FFDD55', '#F5BE2E') +
   drawRoundedPath('M30 46Q20 50 10 47Q10 57 32 56Z', '#FF8A2B', 2) +
   drawEye(42, 39, 4);
 const LIGHT =
@@ -124,7 +119,7 @@ export default createDrawnSources({
     TURTLE_LEGS,
     drawStroke('M36 104Q20 102 18 84M114 106L124 110', TURTLE_COLOR, 8),
     SHELL,
-    drawShadedPath(createEllipsePath(19, 80, 18, 17), '#C9A552', TURTLE_COLOR),
+    drawShadedPath(formatRelativeEllipse(19, 80, 18, 17), '#C9A552', TURTLE_COLOR),
     drawEye(11, 76, 3.2),
     drawEye(24, 76, 3.2),
     drawStroke('M11 85Q17 91 24 85', '#4B5D2A', 2),

@@ -1,6 +1,6 @@
+import { formatRelativeEllipse } from '@/geometry/shapePaths';
 import {
   createDrawnSources,
-  createEllipsePath,
   drawHighlight,
   drawNotoIcon,
   drawRadialPattern,
@@ -114,7 +114,7 @@ export default [
       drawLeaf(60, 40, -62, 0.7),
       ...[32, 96, 48, 80, 64].map((x) =>
         drawShadedPath(
-          createEllipsePath(x, 82, x === 64 ? 18 : 27, 41 - Math.abs(x - 64) / 8),
+          formatRelativeEllipse(x, 82, x === 64 ? 18 : 27, 41 - Math.abs(x - 64) / 8),
           '#FF9A2E',
           '#E67817',
         ),
@@ -132,7 +132,7 @@ export default [
     book_bicycle: [
       ...[27, 101].map(
         (x) =>
-          drawStroke(createEllipsePath(x, 99, 22), '#4A4F5E', 5) +
+          drawStroke(formatRelativeEllipse(x, 99, 22), '#4A4F5E', 5) +
           drawRadialPattern(x, 99, 8, drawStroke('M0 0V20', '#C5CCD6', 1)),
       ),
       drawStroke('M27 99L48 68H88L60 99ZM60 99L45 58M101 99L84 48', RED, 5),

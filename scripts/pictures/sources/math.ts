@@ -1,10 +1,5 @@
-import {
-  createDrawnSources,
-  createEllipsePath,
-  drawHighlight,
-  drawSequence,
-  drawShadedPath,
-} from '../objectDrawing';
+import { formatRelativeEllipse } from '@/geometry/shapePaths';
+import { createDrawnSources, drawHighlight, drawSequence, drawShadedPath } from '../objectDrawing';
 import { createNotoSources, wrapSvg, type PictureSource } from '../pictureSource';
 import {
   defineVerticalGradient,
@@ -68,7 +63,7 @@ const basketWeave = drawSequence(100, (index) => {
 
 function drawCounter(baseColor: string, shadeColor: string): string[] {
   return [
-    drawShadedPath(createEllipsePath(64, 64, 62), baseColor, shadeColor),
+    drawShadedPath(formatRelativeEllipse(64, 64, 62), baseColor, shadeColor),
     drawHighlight('M26 50Q32 30 52 24', 9),
   ];
 }

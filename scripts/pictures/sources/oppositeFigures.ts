@@ -1,13 +1,8 @@
 import type { ChildExpression, ChildId } from '@/data/scenes/cast';
 import { CHILD_POSES } from '@/data/scenes/childPoses';
 import { getFaceCenter, type Pose } from '@/data/scenes/rig';
-import {
-  createDrawnSources,
-  createEllipsePath,
-  drawNotoIcon,
-  drawSequence,
-  drawShadedPath,
-} from '../objectDrawing';
+import { formatRelativeEllipse } from '@/geometry/shapePaths';
+import { createDrawnSources, drawNotoIcon, drawSequence, drawShadedPath } from '../objectDrawing';
 import { drawArrow, drawBackdrop, drawDrop, drawHouse, GROUND } from '../oppositeParts';
 import { CHARACTERS } from '../story/characters';
 import { drawBody } from '../story/drawBody';
@@ -72,7 +67,7 @@ function drawBall(x: number, radius: number): string {
   return drawGroup(
     { x, y: 119 - radius, scale: radius / 46, rotation: 15 },
     drawShadedPath(
-      createEllipsePath(0, 0, 46),
+      formatRelativeEllipse(0, 0, 46),
       '#F4574A',
       '#CF3B32',
       drawPath('M0-46C-40-26-40 26 0 46C40 26 40-26 0-46Z', '#FFF6E0'),

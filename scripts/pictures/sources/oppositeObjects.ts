@@ -1,7 +1,7 @@
+import { formatRelativeEllipse } from '@/geometry/shapePaths';
 import type { Point } from '@/types/geometry';
 import {
   createDrawnSources,
-  createEllipsePath,
   drawHighlight,
   drawNotoIcon,
   drawPlate,
@@ -33,7 +33,7 @@ const TABLE = [
 function drawGlass(fill: string, surfaceColor: string): string[] {
   return [
     drawStroke(GLASS_PATH, '#86BBD8', 4, fill),
-    drawStroke(createEllipsePath(64, 16, 38, 9), '#86BBD8', 4, surfaceColor),
+    drawStroke(formatRelativeEllipse(64, 16, 38, 9), '#86BBD8', 4, surfaceColor),
     drawStroke('M36 110C44 118 84 118 92 110', '#86BBD8', 3),
     drawHighlight('M39 36L45 98', 6),
   ];
@@ -149,7 +149,7 @@ function drawOpenBox(x: number, ...contents: string[]): string {
 function drawOrange(x: number, y: number): string {
   return drawGroup(
     { x, y, scale: 0.5 },
-    drawShadedPath(createEllipsePath(0, 0, 20), '#FFA12E', '#E0740F'),
+    drawShadedPath(formatRelativeEllipse(0, 0, 20), '#FFA12E', '#E0740F'),
     drawPath('M0-14Q4-26 16-22Q12-10 0-14Z', '#4FA84F'),
   );
 }

@@ -1,6 +1,6 @@
+import { formatRelativeEllipse } from '@/geometry/shapePaths';
 import {
   createDrawnSources,
-  createEllipsePath,
   drawHighlight,
   drawRadialPattern,
   drawShadedPath,
@@ -72,8 +72,8 @@ export default [
       drawStroke('M3 82A61 18 0 0 0 125 82', '#9A6728', 3),
     ],
     shape_button: [
-      drawShadedPath(createEllipsePath(64, 64, 58), '#2FB5A8', '#1B8C82'),
-      drawStroke(createEllipsePath(64, 64, 42), '#1B8C82', 4),
+      drawShadedPath(formatRelativeEllipse(64, 64, 58), '#2FB5A8', '#1B8C82'),
+      drawStroke(formatRelativeEllipse(64, 64, 42), '#1B8C82', 4),
       drawRadialPattern(64, 64, 4, drawCircle(13, 13, 7, '#0B5E57')),
       drawHighlight('M18 50Q24 26 48 17'),
     ],

@@ -1,6 +1,6 @@
+import { formatRelativeEllipse } from '@/geometry/shapePaths';
 import {
   createDrawnSources,
-  createEllipsePath,
   drawHighlight,
   drawNotoIcon,
   drawRadialPattern,
@@ -24,7 +24,7 @@ const XYLOPHONE_BAR_COLORS = ['#F44336', '#FF9800', '#FDD835', '#7CB342', '#29A5
 function drawWheel(x: number, y: number, radius: number): string {
   return (
     drawRadialPattern(x, y, 10, drawStroke(`M0 0V${radius}`, '#A7B8C0', 1.3)) +
-    drawStroke(createEllipsePath(x, y, radius), '#4A4543', 5) +
+    drawStroke(formatRelativeEllipse(x, y, radius), '#4A4543', 5) +
     drawCircle(x, y, 3.5, '#78909C')
   );
 }
@@ -126,13 +126,13 @@ export default createDrawnSources({
     drawStroke('M6 10Q8 18 18 17H110Q120 18 122 10', '#BF3D2E', 9),
     drawRoundedPath('M46 13Q54 4 64 3Q74 4 82 13Z', '#FFC928', 1.5),
     drawStroke('M48 20L44 40M80 20L84 40', '#7A5A2E', 3),
-    drawShadedPath(createEllipsePath(64, 72, 42), '#E5A72E', '#B87A1A'),
+    drawShadedPath(formatRelativeEllipse(64, 72, 42), '#E5A72E', '#B87A1A'),
     drawCircle(63, 71, 30, '#F6C644'),
-    drawStroke(createEllipsePath(63, 71, 30), '#C98D20', 2),
-    drawShadedPath(createEllipsePath(63, 71, 13), '#FFE082', '#C98D20'),
+    drawStroke(formatRelativeEllipse(63, 71, 30), '#C98D20', 2),
+    drawShadedPath(formatRelativeEllipse(63, 71, 13), '#FFE082', '#C98D20'),
     drawHighlight('M30 62Q34 44 50 38', 4),
     drawStroke('M104 122L84 100', '#8D5A33', 5),
-    drawShadedPath(createEllipsePath(81, 97, 10), '#E53935', '#B71C1C'),
+    drawShadedPath(formatRelativeEllipse(81, 97, 10), '#E53935', '#B71C1C'),
   ],
   gendang: [
     drawStroke('M30 116L52 88M98 116L76 88M34 110H94', '#6D4222', 8),
@@ -198,7 +198,7 @@ export default createDrawnSources({
     ),
   ],
   kelereng: [
-    drawShadedPath(createEllipsePath(64, 64, 50), '#A7E6E0', '#62BFC0'),
+    drawShadedPath(formatRelativeEllipse(64, 64, 50), '#A7E6E0', '#62BFC0'),
     drawPath('M27 91C34 37 77 71 101 34C101 91 57 64 27 91Z', '#E53935'),
     drawPath('M27 91C57 64 101 91 101 34C114 104 64 81 27 91Z', '#FFE14D'),
     drawStroke('M30 52Q35 32 54 27', '#FFF', 8),

@@ -1,6 +1,6 @@
+import { formatRelativeEllipse } from '@/geometry/shapePaths';
 import {
   createDrawnSources,
-  createEllipsePath,
   drawHighlight,
   drawNotoIcon,
   drawPlate,
@@ -35,7 +35,7 @@ function drawRambutan(): string {
     drawStroke(`M1 ${-radius - 9}l-3 -4`, '#A8C23A', 1.8);
   return (
     drawRadialPattern(0, 0, 26, drawHair(24, '#D32F2F')) +
-    drawShadedPath(createEllipsePath(0, 0, 27), '#E53935', '#B71C1C') +
+    drawShadedPath(formatRelativeEllipse(0, 0, 27), '#E53935', '#B71C1C') +
     drawRadialPattern(0, 0, 13, drawHair(15, '#FF8A75')) +
     drawRadialPattern(0, 0, 6, drawHair(4, '#FF8A75'))
   );
@@ -122,7 +122,7 @@ function drawTempe(x: number, y: number): string {
 
 function drawMeatball(x: number, y: number, radius: number): string {
   return (
-    drawShadedPath(createEllipsePath(x, y, radius), '#C2A083', '#9C785C') +
+    drawShadedPath(formatRelativeEllipse(x, y, radius), '#C2A083', '#9C785C') +
     drawHighlight(`M${x - 8} ${y - 4}q2 -5 7 -5`, 3)
   );
 }
@@ -133,8 +133,8 @@ function drawKerupuk(): string {
       0,
       0,
       count,
-      drawStroke(createEllipsePath(0, -radius, 8, 11), '#DDB273', 7.5) +
-        drawStroke(createEllipsePath(0, -radius, 8, 11), '#FFF8E6', 4.6),
+      drawStroke(formatRelativeEllipse(0, -radius, 8, 11), '#DDB273', 7.5) +
+        drawStroke(formatRelativeEllipse(0, -radius, 8, 11), '#FFF8E6', 4.6),
     );
   return drawCircle(0, 0, 38, '#E9C68C') + drawLoops(13, 28) + drawLoops(6, 11);
 }
@@ -159,7 +159,7 @@ export default createDrawnSources({
     drawStroke('M62 27Q61 13 68 7', '#86592E', 7),
     drawRadialPattern(64, 71, 26, drawRoundedPath('M-6 -42L0 -52L6 -42Z', '#7C9A2A', 0.8)),
     drawShadedPath(
-      createEllipsePath(64, 71, 45),
+      formatRelativeEllipse(64, 71, 45),
       '#A9BD3F',
       '#7C9A2A',
       drawStaggeredPattern(
@@ -177,8 +177,8 @@ export default createDrawnSources({
         ),
       ),
       drawStroke('M-39 0Q0 -34 39 0Q0 40 -39 0Z', '#6C8A22', 5, '#FFF8DC'),
-      drawShadedPath(createEllipsePath(-13, 0, 16, 11), '#FFD93B', '#F2B21B'),
-      drawShadedPath(createEllipsePath(13, 0, 16, 11), '#FFD93B', '#F2B21B'),
+      drawShadedPath(formatRelativeEllipse(-13, 0, 16, 11), '#FFD93B', '#F2B21B'),
+      drawShadedPath(formatRelativeEllipse(13, 0, 16, 11), '#FFD93B', '#F2B21B'),
     ),
   ],
   rambutan: [
@@ -198,7 +198,7 @@ export default createDrawnSources({
   ],
   manggis: [
     drawShadedPath(
-      createEllipsePath(64, 73, 55, 51),
+      formatRelativeEllipse(64, 73, 55, 51),
       '#6E2A5B',
       '#4A173E',
       drawEllipse(68, 88, 38, 32, '#C8456B'),
@@ -214,10 +214,10 @@ export default createDrawnSources({
     ),
     drawHighlight('M20 66Q21 54 29 46'),
     ...[
-      createEllipsePath(39, 29, 16, 11),
-      createEllipsePath(89, 29, 16, 11),
-      createEllipsePath(52, 37, 15, 12),
-      createEllipsePath(76, 37, 15, 12),
+      formatRelativeEllipse(39, 29, 16, 11),
+      formatRelativeEllipse(89, 29, 16, 11),
+      formatRelativeEllipse(52, 37, 15, 12),
+      formatRelativeEllipse(76, 37, 15, 12),
     ].map((sepal) => drawShadedPath(sepal, '#8BC34A', '#5F9632')),
     drawStroke('M64 28Q62 14 69 7', '#6B8E2E', 9),
   ],
@@ -348,11 +348,11 @@ export default createDrawnSources({
       drawStaggeredPattern(14, 10, drawStroke('M0 0l2 -1', '#FFF1A0', 2)),
       drawPath('M40 0H90V28Q64 40 40 28Z', '#4C9F38'),
     ),
-    drawShadedPath(createEllipsePath(19, 92, 11), '#B5652B', '#8A4119'),
-    drawShadedPath(createEllipsePath(109, 92, 11), '#F44336', '#C62828'),
+    drawShadedPath(formatRelativeEllipse(19, 92, 11), '#B5652B', '#8A4119'),
+    drawShadedPath(formatRelativeEllipse(109, 92, 11), '#F44336', '#C62828'),
     drawEllipse(40, 103, 13, 10, '#FFF'),
     drawCircle(40, 102, 6, '#FFA726'),
-    drawShadedPath(createEllipsePath(65, 107, 11, 9), '#B5652B', '#8A4119'),
+    drawShadedPath(formatRelativeEllipse(65, 107, 11, 9), '#B5652B', '#8A4119'),
     drawCircle(89, 103, 11, '#2E7D32'),
     drawCircle(89, 103, 8.5, '#DCF0B4'),
   ],

@@ -1,6 +1,6 @@
+import { formatRelativeEllipse } from '@/geometry/shapePaths';
 import {
   createDrawnSources,
-  createEllipsePath,
   drawEye,
   drawHighlight,
   drawNotoIcon,
@@ -126,8 +126,8 @@ export default createDrawnSources({
       drawPath('M0 0C-26 -14 -20 -40 2 -39C24 -38 16 -14 0 0Z', '#2F96E8'),
     ),
     drawRadialPattern(64, 50, 18, drawStroke('M0 0V45', '#8FB5C999', 1.1)),
-    drawStroke(createEllipsePath(64, 50, 45), '#7FAAC2', 4),
-    drawShadedPath(createEllipsePath(64, 50, 10), '#FFF', '#C9DEE8'),
+    drawStroke(formatRelativeEllipse(64, 50, 45), '#7FAAC2', 4),
+    drawShadedPath(formatRelativeEllipse(64, 50, 10), '#FFF', '#C9DEE8'),
   ],
   tikar: [
     drawSequence(15, (index) => drawStroke(`M${7 + index * 8.1} 104v7`, '#C8933F', 2.6)),
@@ -170,13 +170,13 @@ export default createDrawnSources({
       drawStroke('M50 50L53 104M78 50L75 104', '#B0DBEF', 4),
     ),
     drawEllipse(64, 110, 28, 7, '#9CCFE8'),
-    drawStroke(createEllipsePath(64, 16, 39, 10), '#8CC4E0', 3, '#EAF7FD'),
+    drawStroke(formatRelativeEllipse(64, 16, 39, 10), '#8CC4E0', 3, '#EAF7FD'),
     drawStroke('M36 36L42 98', '#FFF', 5),
   ],
   piring: [
-    drawShadedPath(createEllipsePath(64, 64, 61, 50), '#F4FAFD', '#B9D6E5'),
-    drawStroke(createEllipsePath(64, 63, 59, 47), '#3F94D9', 4),
-    drawShadedPath(createEllipsePath(64, 64, 38, 29), '#D5E7F0', '#E8F3F8'),
+    drawShadedPath(formatRelativeEllipse(64, 64, 61, 50), '#F4FAFD', '#B9D6E5'),
+    drawStroke(formatRelativeEllipse(64, 63, 59, 47), '#3F94D9', 4),
+    drawShadedPath(formatRelativeEllipse(64, 64, 38, 29), '#D5E7F0', '#E8F3F8'),
     drawEllipse(66, 67, 35, 25, '#FFF'),
     drawStroke(
       'M64 25h.1M64 102h.1M15 63h.1M113 63h.1M29 36h.1M99 36h.1M29 91h.1M99 91h.1',
@@ -265,9 +265,9 @@ export default createDrawnSources({
   ],
   tali: [
     ...[
-      createEllipsePath(60, 42, 46, 27),
-      createEllipsePath(62, 54, 46, 27),
-      createEllipsePath(64, 66, 46, 27),
+      formatRelativeEllipse(60, 42, 46, 27),
+      formatRelativeEllipse(62, 54, 46, 27),
+      formatRelativeEllipse(64, 66, 46, 27),
       'M18 68C16 108 60 96 78 108Q94 118 110 110',
     ].map(
       (pathData) =>

@@ -1,6 +1,6 @@
+import { formatRelativeEllipse } from '@/geometry/shapePaths';
 import {
   createDrawnSources,
-  createEllipsePath,
   drawEye,
   drawHighlight,
   drawNotoIcon,
@@ -112,7 +112,7 @@ export default createDrawnSources({
           ),
         ),
       ),
-      drawShadedPath(createEllipsePath(0, -48, 14, 18), '#7CCBA2', '#54A980'),
+      drawShadedPath(formatRelativeEllipse(0, -48, 14, 18), '#7CCBA2', '#54A980'),
       drawEye(-8, -53, 3),
       drawEye(8, -53, 3),
       drawShadedPath(
@@ -145,7 +145,7 @@ export default createDrawnSources({
     ),
     drawStroke('M64 56V121', '#E5482F', 7),
     drawStroke('M61 74h6M61 84h6M61 94h6M61 104h6M61 113h6', '#A82A1A', 1.8),
-    drawShadedPath(createEllipsePath(64, 46, 9, 16), '#F0603F', '#C93A22'),
+    drawShadedPath(formatRelativeEllipse(64, 46, 9, 16), '#F0603F', '#C93A22'),
     drawCircle(64, 23, 10, '#F0603F'),
     drawEye(56, 19, 6),
     drawEye(72, 19, 6),
@@ -246,7 +246,7 @@ export default createDrawnSources({
   ],
   voli: [
     drawShadedPath(
-      createEllipsePath(64, 64, 59),
+      formatRelativeEllipse(64, 64, 59),
       '#FFF',
       '#DCE5EA',
       drawRadialPattern(

@@ -1,6 +1,6 @@
+import { formatRelativeEllipse } from '@/geometry/shapePaths';
 import {
   createDrawnSources,
-  createEllipsePath,
   drawEye,
   drawNotoIcon,
   drawRadialPattern,
@@ -134,7 +134,7 @@ export default createDrawnSources({
     drawGroup(
       { x: 62, y: 74, scale: 0.9 },
       drawStroke('M14 20L34 50', '#37474F', 11),
-      drawShadedPath(createEllipsePath(9, 13, 13), '#CFD8DC', '#90A4AE'),
+      drawShadedPath(formatRelativeEllipse(9, 13, 13), '#CFD8DC', '#90A4AE'),
       drawCircle(28, 41, 10, '#BA8D68'),
     ),
     drawNotoIcon('musical-notes', 89, 8, 38),

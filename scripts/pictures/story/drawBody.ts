@@ -1,5 +1,5 @@
 import { ADULT_LIMB_SCALE, getDirectionDegrees, offsetPoint, type Pose } from '@/data/scenes/rig';
-import { formatPolygon } from '@/geometry/polygon';
+import { formatPolygon } from '@/geometry/path';
 import { getDistance, interpolatePoint } from '@/geometry/polyline';
 import type { Point } from '@/types/geometry';
 import { getElement } from '@/utils/array';

@@ -1,4 +1,4 @@
-import { getElement } from '@/utils/array';
+import { getCyclicElement } from '@/utils/array';
 
 export const RED = '#F4564A';
 export const BLUE = '#3E9BEA';
@@ -9,5 +9,5 @@ const ACCENT_COLORS = [RED, BLUE, YELLOW, GREEN, '#A07BE3'];
 
 /** Cycles through the colors of toys, books and packets. */
 export function getAccentColor(index: number): string {
-  return getElement(ACCENT_COLORS, index % ACCENT_COLORS.length);
+  return getCyclicElement(ACCENT_COLORS, index);
 }

@@ -1,5 +1,5 @@
 import { TRACE_LINES } from '@/data/narration/lines/trace';
-import { getGlyphIds } from '@/tracing/textLayout';
+import { getGlyphIds } from '@/tracing/glyphLayout';
 import type { StrokeTraceItem, TraceItem } from '@/types/items/trace';
 import { getElement } from '@/utils/array';
 import type { HintedActivityDefinition, HintPolicy } from '../activityDefinition';

@@ -4,7 +4,7 @@ import { createLineClip, createWordClip } from '@/data/narration/clips';
 import { COLORING_LINES } from '@/data/narration/lines/coloring';
 import type { ActivityContent } from '@/types/activity';
 import type { ColoringPicture } from '@/types/items/colour';
-import { getElement } from '@/utils/array';
+import { getCyclicElement, getElement } from '@/utils/array';
 import type { GameDefinition, LevelDefinition } from './gameDefinition';
 
 const PRAISE_TEXTS = [
@@ -26,7 +26,7 @@ function buildActivity(picture: ColoringPicture, pictureIndex: number): Activity
           createWordClip(picture.name),
           COLORING_LINES.tapPicture,
         ],
-        praise: createLineClip(getElement(PRAISE_TEXTS, pictureIndex % PRAISE_TEXTS.length)),
+        praise: createLineClip(getCyclicElement(PRAISE_TEXTS, pictureIndex)),
       },
     ],
     isOrdered: true,

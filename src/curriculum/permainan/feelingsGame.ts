@@ -9,7 +9,7 @@ import type { FeelingStory } from '@/data/feelings/types';
 import { CHILD_IDS } from '@/data/scenes/cast';
 import type { ActivityContent } from '@/types/activity';
 import type { ChoiceItem } from '@/types/items/choice';
-import { getElement } from '@/utils/array';
+import { getCyclicElement, getElement } from '@/utils/array';
 import type { Random } from '@/utils/random';
 import { createNamedCard } from '../shared/cards';
 import { buildMatch } from '../shared/matching';
@@ -52,7 +52,7 @@ function buildFaceChoice(feelings: readonly Feeling[], random: Random): Activity
 
 /** The two columns show different children, so only the feeling connects them. */
 function buildPoseMatch(random: Random): ActivityContent {
-  const getChildId = (index: number) => getElement(CHILD_IDS, index % CHILD_IDS.length);
+  const getChildId = (index: number) => getCyclicElement(CHILD_IDS, index);
   return buildMatch(
     'Tarik garis ke teman yang perasaannya sama.',
     Object.keys(FEELINGS) as Feeling[],

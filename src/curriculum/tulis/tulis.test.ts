@@ -1,7 +1,7 @@
 import { GLYPH_IDS } from '@/data/glyphs/font';
 import { getWord } from '@/data/words';
 import { parseChildName } from '@/profiles/childName';
-import { getGlyphIds } from '@/tracing/textLayout';
+import { getGlyphIds } from '@/tracing/glyphLayout';
 import { createRandom } from '@/utils/random';
 import { auditActivity } from '../../../scripts/content/audit/auditActivity';
 import { getActivity, getUnits } from '../catalog';

@@ -1,6 +1,7 @@
+import { formatEllipse, formatRoundedRect } from '@/geometry/shapePaths';
 import type { ColoringPicture } from '@/types/items/colour';
-import { createEye, createFace, createLine, formatEllipse, INK_COLOR } from '../lineArt';
-import { createRegion, formatCloud, formatGround, formatRoundedRect, FRAME_PATH } from './shapes';
+import { createEye, createFace, createLine, INK_COLOR } from '../lineArt';
+import { createRegion, formatCloud, formatGround, FRAME_PATH } from './shapes';
 
 export const LEVEL_FOUR_PICTURES: readonly ColoringPicture[] = [
   {

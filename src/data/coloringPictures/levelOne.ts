@@ -1,5 +1,6 @@
+import { formatEllipse } from '@/geometry/shapePaths';
 import type { ColoringPicture } from '@/types/items/colour';
-import { createEye, createFace, createLine, formatEllipse, INK_COLOR } from '../lineArt';
+import { createEye, createFace, createLine, INK_COLOR } from '../lineArt';
 import { createRegion } from './shapes';
 
 export const LEVEL_ONE_PICTURES: readonly ColoringPicture[] = [

@@ -25,19 +25,3 @@ export function formatGround(horizonPath: string): string {
 export function formatCloud(x: number, y: number): string {
   return `M${x + 2} ${y}c-5-1-4-9 2-8c1-7 12-7 14-1c7-2 9 8 3 9Z`;
 }
-
-export function formatRoundedRect(
-  x: number,
-  y: number,
-  width: number,
-  height: number,
-  radius: number,
-): string {
-  const [right, bottom] = [x + width, y + height];
-  const arc = `A${radius} ${radius} 0 0 1`;
-  return (
-    `M${x + radius} ${y}H${right - radius}${arc} ${right} ${y + radius}` +
-    `V${bottom - radius}${arc} ${right - radius} ${bottom}` +
-    `H${x + radius}${arc} ${x} ${bottom - radius}V${y + radius}${arc} ${x + radius} ${y}Z`
-  );
-}

@@ -1,5 +1,6 @@
+import { formatEllipse } from '@/geometry/shapePaths';
 import type { DotPicture } from '@/types/items/dots';
-import { createEye, createLine, createOutlinedShape, formatEllipse } from '../lineArt';
+import { createEye, createLine, createOutlinedShape } from '../lineArt';
 import { FILLS } from './palette';
 
 export const FIFTEEN_DOT_PICTURES: readonly DotPicture[] = [

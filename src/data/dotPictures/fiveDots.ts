@@ -1,10 +1,10 @@
+import { formatEllipse } from '@/geometry/shapePaths';
 import type { DotPicture } from '@/types/items/dots';
 import {
   createEye,
   createFace,
   createLine,
   createOutlinedShape,
-  formatEllipse,
   INK_COLOR,
   PAPER_COLOR,
 } from '../lineArt';

@@ -1,11 +1,6 @@
+import { formatEllipse } from '@/geometry/shapePaths';
 import type { DotPicture } from '@/types/items/dots';
-import {
-  createFace,
-  createLine,
-  createOutlinedShape,
-  formatEllipse,
-  PAPER_COLOR,
-} from '../lineArt';
+import { createFace, createLine, createOutlinedShape, PAPER_COLOR } from '../lineArt';
 import { FILLS } from './palette';
 
 export const TEN_DOT_PICTURES: readonly DotPicture[] = [

@@ -1,5 +1,6 @@
+import { formatEllipse } from '@/geometry/shapePaths';
 import type { DotPicture } from '@/types/items/dots';
-import { createEye, createLine, createOutlinedShape, formatEllipse, PAPER_COLOR } from '../lineArt';
+import { createEye, createLine, createOutlinedShape, PAPER_COLOR } from '../lineArt';
 import { FILLS } from './palette';
 
 export const TWENTY_DOT_PICTURES: readonly DotPicture[] = [

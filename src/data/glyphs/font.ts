@@ -1,5 +1,5 @@
 import { samplePath } from '@/geometry/path';
-import { getPolylineBounds } from '@/geometry/polyline';
+import { getBoundingRect } from '@/geometry/rect';
 import type { Rect } from '@/types/geometry';
 import { DIGIT_GLYPHS, LOWERCASE_GLYPHS, PUNCTUATION_GLYPHS, UPPERCASE_GLYPHS } from './characters';
 import type { Glyph } from './glyph';
@@ -33,7 +33,7 @@ const boundsCache = new Map<GlyphId, Rect>();
 export function getGlyphBounds(glyphId: GlyphId): Rect {
   const bounds =
     boundsCache.get(glyphId) ??
-    getPolylineBounds(
+    getBoundingRect(
       GLYPHS[glyphId].strokePaths.flatMap((path) => samplePath(path, BOUNDS_SAMPLE_SPACING)),
     );
   boundsCache.set(glyphId, bounds);

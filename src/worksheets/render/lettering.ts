@@ -2,7 +2,7 @@ import { getGlyphBounds } from '@/data/glyphs/font';
 import { WRITING_LINES } from '@/data/glyphs/glyph';
 import { formatPolyline } from '@/geometry/path';
 import type { Polyline } from '@/geometry/polyline';
-import { layOutText, type TextLayout } from '@/tracing/textLayout';
+import { layOutGlyphs, type GlyphLayout } from '@/tracing/glyphLayout';
 import type { Point } from '@/types/geometry';
 import { getArrowLines, getGuideDots, getStartPoints, isContinuous } from './glyphGuides';
 import { createElement, drawStroke, formatTransform, INKS, roundLength } from './svgMarkup';
@@ -16,7 +16,7 @@ export type LetteringLayer = 'solid' | 'model' | 'dots' | 'faintDots' | 'startDo
 
 /** A line of glyphs at one size. Lengths are in millimeters. */
 export interface Lettering {
-  layout: TextLayout;
+  layout: GlyphLayout;
   /** Millimeters per font unit. */
   scale: number;
   width: number;
@@ -28,7 +28,7 @@ export interface Lettering {
 
 /** Shrinks `maxLetterHeight` as far as `layout` needs to fit `maxWidth`. */
 export function fitLettering(
-  layout: TextLayout,
+  layout: GlyphLayout,
   maxLetterHeight: number,
   maxWidth = Infinity,
 ): Lettering {
@@ -51,7 +51,7 @@ export function fitTracingText(
   maxLetterHeight: number,
   maxWidth?: number,
 ): Lettering {
-  return fitLettering(layOutText(text, TRACING_LETTER_SPACING), maxLetterHeight, maxWidth);
+  return fitLettering(layOutGlyphs(text, TRACING_LETTER_SPACING), maxLetterHeight, maxWidth);
 }
 
 function shiftPoints(points: Polyline, offsetX: number): Polyline {
@@ -123,7 +123,7 @@ export function drawLabel(
   maxLetterHeight: number,
   maxWidth?: number,
 ): string {
-  const lettering = fitLettering(layOutText(text), maxLetterHeight, maxWidth);
+  const lettering = fitLettering(layOutGlyphs(text), maxLetterHeight, maxWidth);
   return drawLettering(
     lettering,
     ['solid'],

@@ -4,7 +4,7 @@ import { getSegmentDistance } from '@/geometry/polyline';
 import { insetRect, splitTopBottom } from '@/geometry/rect';
 import type { Point, Rect } from '@/types/geometry';
 import type { BodyOfKind } from '@/types/worksheets';
-import { createRange, getElement } from '@/utils/array';
+import { createRange, getCyclicElement, getElement } from '@/utils/array';
 import { drawLabel } from './lettering';
 import { drawCaptionRow } from './practiceRows';
 import { drawArt, drawDisc, drawRing, INKS } from './svgMarkup';
@@ -19,7 +19,7 @@ function findNumberPoint([x, y]: Point, dots: readonly Point[]): Point {
     const point: Point = [x + NUMBER_OFFSET * Math.cos(angle), y + NUMBER_OFFSET * Math.sin(angle)];
     const clearance = Math.min(
       ...dots.map((dot, dotIndex) =>
-        getSegmentDistance(point, dot, getElement(dots, (dotIndex + 1) % dots.length)),
+        getSegmentDistance(point, dot, getCyclicElement(dots, dotIndex + 1)),
       ),
     );
     return { point, score: isInsidePolygon(point, dots) ? clearance * 0.6 : clearance };

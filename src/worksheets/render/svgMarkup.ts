@@ -1,5 +1,6 @@
-import { formatEllipse, LINE_ART_SIZE } from '@/data/lineArt';
+import { LINE_ART_SIZE } from '@/data/lineArt';
 import { fitRect } from '@/geometry/rect';
+import { formatEllipse } from '@/geometry/shapePaths';
 import type { Point, Rect } from '@/types/geometry';
 import type { Art, ArtPath } from '@/types/worksheets';
 

@@ -4,7 +4,7 @@ import { spellNumber } from '@/data/numberWords';
 import { layOutCells } from '@/geometry/grid';
 import { isNearVertex } from '@/geometry/polyline';
 import { getCenter, insetRect, splitLeftRight, splitTopBottom } from '@/geometry/rect';
-import { layOutText, translateStrokes, type TextLayout } from '@/tracing/textLayout';
+import { layOutGlyphs, translateStrokes, type GlyphLayout } from '@/tracing/glyphLayout';
 import type { Point, Rect } from '@/types/geometry';
 import type { BodyOfKind, PageOptions } from '@/types/worksheets';
 import { createRange, getElement } from '@/utils/array';
@@ -27,7 +27,7 @@ const STROKE_NUMBER_RADIUS = 2.4;
 
 /** A large glyph with arrows, and the number of each stroke at its start. */
 function drawModelGlyph(character: string, bounds: Rect, isLeftHanded: boolean): string {
-  const layout = layOutText(character);
+  const layout = layOutGlyphs(character);
   const heightRatio = fitLettering(layout, 1).height;
   const lettering = fitLettering(
     layout,
@@ -153,7 +153,7 @@ export function drawWordsBody(
     .join('');
 }
 
-function layOutPattern(patternId: PatternId, copyCount: number): TextLayout {
+function layOutPattern(patternId: PatternId, copyCount: number): GlyphLayout {
   const { advanceWidth } = getGlyph(patternId);
   const bounds = getGlyphBounds(patternId);
   return {

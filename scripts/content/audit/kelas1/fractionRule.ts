@@ -4,11 +4,10 @@ import type { ChoiceItem } from '@/types/items/choice';
 import type { ColourItem } from '@/types/items/colour';
 import type { Card } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
-import { getElement } from '@/utils/array';
+import { getCyclicElement, sumValues } from '@/utils/array';
 import { flattenVisual } from '../math/flattenVisual';
 import { checkPairs, checkSorting, compareValues } from '../math/itemRule';
 import { getVertices } from '../math/readGeometry';
-import { sumValues } from '../math/readNumbers';
 import { checkChoice, readTexts, type LessonRule } from './lessonRule';
 
 const PERCENTAGES: Readonly<Record<string, number>> = { utuh: 100, setengah: 50, seperempat: 25 };
@@ -16,7 +15,7 @@ const PERCENTAGES: Readonly<Record<string, number>> = { utuh: 100, setengah: 50,
 /** Shoelace formula. */
 function calculateArea(polygon: readonly Point[]): number {
   const products = polygon.map(([x, y], index) => {
-    const [nextX, nextY] = getElement(polygon, (index + 1) % polygon.length);
+    const [nextX, nextY] = getCyclicElement(polygon, index + 1);
     return x * nextY - nextX * y;
   });
   return Math.abs(sumValues(products)) / 2;

@@ -1,6 +1,5 @@
 import { CONTENT_COLORS } from '@/data/colors';
-import { getPolygonBounds } from '@/geometry/polygon';
-import { getCenter } from '@/geometry/rect';
+import { getBoundingRect, getCenter } from '@/geometry/rect';
 import type { ColourItem } from '@/types/items/colour';
 import type { Card } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
@@ -68,7 +67,7 @@ function readTableRelation({ visual }: Card): string {
 function checkPanes({ goals, regions, backdrop }: ColourItem, text: string): string[] {
   const instructions = goals.map(({ colorId, regionIndexes, count }) => {
     const corners = regionIndexes.map((index) => {
-      const [x, y] = getCenter(getPolygonBounds(getElement(regions, index).polygon));
+      const [x, y] = getCenter(getBoundingRect(getElement(regions, index).polygon));
       return `${x < backdrop.width / 2 ? 'kiri' : 'kanan'} ${y < backdrop.height / 2 ? 'atas' : 'bawah'}`;
     });
     return `${count} kaca ${corners} dengan warna ${CONTENT_COLORS[colorId].name}`;

@@ -1,11 +1,11 @@
 import type { DotsItem } from '@/types/items/dots';
 import type { GroupsDragItem, RowDragItem } from '@/types/items/drag';
 import type { OrderingItem } from '@/types/items/sequence';
-import { getElement } from '@/utils/array';
+import { getElement, sumValues } from '@/utils/array';
 import { flattenVisual, getLeafText } from './flattenVisual';
 import { checkSorting, compareValues, requireAll, type ItemRule } from './itemRule';
 import { readCardNumber, solveTask } from './numberRules';
-import { readEquation, readNumbers, sumValues } from './readNumbers';
+import { readEquation, readNumbers } from './readNumbers';
 import { findNumbers, readSpokenTask, transcribeSpeech } from './readSpeech';
 
 /** Rules for items in which the child arranges or sorts numbers. */

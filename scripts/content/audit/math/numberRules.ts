@@ -6,6 +6,7 @@ import type { QuantityDragItem } from '@/types/items/drag';
 import type { Card, Item } from '@/types/items/item';
 import type { MatchItem } from '@/types/items/match';
 import type { Visual } from '@/types/visual';
+import { sumValues } from '@/utils/array';
 import { flattenVisual, getLeafText, getPictureKey } from './flattenVisual';
 import {
   checkOptions,
@@ -15,7 +16,7 @@ import {
   requireAll,
   type ItemRule,
 } from './itemRule';
-import { findObjects, readEquation, readNumbers, sumValues, type Reading } from './readNumbers';
+import { findObjects, readEquation, readNumbers, type Reading } from './readNumbers';
 import { findNumbers, readSpokenTask, transcribeSpeech, type SpokenTask } from './readSpeech';
 
 const DISPLAY_QUESTION_PATTERN =

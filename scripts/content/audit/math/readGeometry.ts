@@ -1,10 +1,9 @@
 import svgpath from 'svgpath';
 import { SHAPES } from '@/data/shapes';
-import { getPolygonBounds } from '@/geometry/polygon';
-import { fitRect } from '@/geometry/rect';
+import { fitRect, getBoundingRect } from '@/geometry/rect';
 import type { Point, Size } from '@/types/geometry';
 import type { Visual } from '@/types/visual';
-import { getElement } from '@/utils/array';
+import { getCyclicElement, getElement } from '@/utils/array';
 import { flattenVisual } from './flattenVisual';
 
 /** The shape of each pictured object, kept apart from the curriculum's lists. Model-labelled. */
@@ -44,7 +43,7 @@ export function classifyPolygon(
 ): string | undefined {
   const getChords = (stride: number) =>
     vertices.map(([x, y], index) => {
-      const [otherX, otherY] = getElement(vertices, (index + stride) % vertices.length);
+      const [otherX, otherY] = getCyclicElement(vertices, index + stride);
       return Math.hypot(x - otherX, y - otherY);
     });
   const hasEqualDiagonals = isUniform(getChords(Math.floor(vertices.length / 2)));
@@ -82,6 +81,6 @@ export function measureVisual(visual: Visual): Size | undefined {
     return { width: side, height: side };
   }
   const scale = fitRect(leaf.visual, leaf.rect).width / leaf.visual.width;
-  const { width, height } = getPolygonBounds(leaf.visual.paths.flatMap(({ d }) => getVertices(d)));
+  const { width, height } = getBoundingRect(leaf.visual.paths.flatMap(({ d }) => getVertices(d)));
   return { width: width * scale, height: height * scale };
 }

@@ -1,6 +1,6 @@
 import { getCenter } from '@/geometry/rect';
 import type { Visual } from '@/types/visual';
-import { createRange, getElement } from '@/utils/array';
+import { createRange, getElement, sumValues } from '@/utils/array';
 import {
   flattenVisual,
   getLeafText,
@@ -21,10 +21,6 @@ export interface Reading {
 }
 
 const SCENERY_PATTERN = /^(math_(ground|curtain|strike|speech)|scene_|cast_|prop_shadow)/;
-
-export function sumValues(values: readonly number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
 
 function getNumerals(leaves: readonly Leaf[]): number[] {
   return leaves

@@ -1,5 +1,5 @@
 import { CONTENT_COLORS, type ColorId } from '@/data/colors';
-import { getPolygonBounds } from '@/geometry/polygon';
+import { getBoundingRect } from '@/geometry/rect';
 import type { Visual } from '@/types/visual';
 import { getElement } from '@/utils/array';
 import type { AnswerRule } from './answerRule';
@@ -107,7 +107,7 @@ export const COMPARISON_RULES: readonly AnswerRule[] = [
     getRegionColors({ regions }, prompt) {
       const figures = regions.map(({ polygon }) => ({
         name: POLYGON_NAMES[polygon.length] ?? (/balon/.test(prompt) ? 'balon' : 'lingkaran'),
-        width: Math.round(getPolygonBounds(polygon).width),
+        width: Math.round(getBoundingRect(polygon).width),
       }));
       const spokenSize = /besar|sedang|kecil/.exec(prompt)?.[0];
       return figures.map(({ name, width }) => {

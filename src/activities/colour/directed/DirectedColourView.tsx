@@ -1,6 +1,7 @@
 import { PositionedVisual } from '@/components/visuals/VisualView';
 import { CONTENT_COLORS } from '@/data/colors';
-import { formatPolygon, isInsidePolygon } from '@/geometry/polygon';
+import { formatPolygon } from '@/geometry/path';
+import { isInsidePolygon } from '@/geometry/polygon';
 import { colors } from '@/theme/tokens';
 import type { Point } from '@/types/geometry';
 import type { DrawingPath } from '@/types/visual';

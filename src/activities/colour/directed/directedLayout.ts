@@ -1,6 +1,5 @@
 import { layOutGrid } from '@/geometry/grid';
-import { getPolygonBounds } from '@/geometry/polygon';
-import { fitRect, insetRect, splitTopBottom } from '@/geometry/rect';
+import { fitRect, getBoundingRect, insetRect, splitTopBottom } from '@/geometry/rect';
 import type { Point, Rect, Size } from '@/types/geometry';
 import type { ColourItem } from '@/types/items/colour';
 import type { StageLayout, Target } from '../../activityDefinition';
@@ -31,7 +30,7 @@ export function layOutDirectedStage(item: ColourItem, stageSize: Size): Directed
   );
   const regionTargets = regionPolygons.map((polygon, index): Target => ({
     id: getRegionId(index),
-    rect: getPolygonBounds(polygon),
+    rect: getBoundingRect(polygon),
     role: 'destination',
   }));
   const paletteTargets = layOutGrid(item.palette.length, paletteRect, {

@@ -4,7 +4,7 @@ import { createLetterNameClip } from '@/data/narration/clips';
 import { TRACE_LINES } from '@/data/narration/lines/trace';
 import type { Polyline } from '@/geometry/polyline';
 import { checkGesture } from '@/tracing/checkGesture';
-import { getGlyphIds } from '@/tracing/textLayout';
+import { getGlyphIds } from '@/tracing/glyphLayout';
 import type { GuideLevel, StrokeTraceItem } from '@/types/items/trace';
 import { getElement } from '@/utils/array';
 import type { Grade } from '../../activityDefinition';

@@ -1,5 +1,5 @@
 import type { ActivityContent } from '@/types/activity';
-import { createRange, getElement } from '@/utils/array';
+import { createRange, getCyclicElement } from '@/utils/array';
 import type { Random } from '@/utils/random';
 import { createQuantityCard, getWordPicture } from '../../shared/cards';
 import { buildMatch, MATCH_PROMPTS } from '../../shared/matching';
@@ -49,11 +49,7 @@ export const UP_TO_FIVE: UnitDefinition = {
     numerals: (random) => buildSpokenNumeralChoice(COUNTS, random),
     match: (random) =>
       buildMatch(MATCH_PROMPTS.numeral, COUNTS, random, (count, itemIndex) => ({
-        left: createQuantityCard(
-          getWordPicture(getElement(FRUITS, itemIndex % FRUITS.length)),
-          count,
-          5,
-        ),
+        left: createQuantityCard(getWordPicture(getCyclicElement(FRUITS, itemIndex)), count, 5),
         right: createNumeralCard(count),
       })),
     review: (random) => ({

@@ -1,6 +1,7 @@
 import { CONTENT_COLORS, type ColorId } from '@/data/colors';
 import { composeFigure } from '@/data/scenes/composeScene';
-import { createCirclePolygon, formatPolygon } from '@/geometry/polygon';
+import { formatPolygon } from '@/geometry/path';
+import { createCirclePolygon } from '@/geometry/polygon';
 import { colors } from '@/theme/tokens';
 import type { ActivityContent } from '@/types/activity';
 import type { Point } from '@/types/geometry';

@@ -3,7 +3,7 @@ import type { PictureKey } from '@/data/pictureKeys.generated';
 import type { ChoiceItem } from '@/types/items/choice';
 import type { Card } from '@/types/items/item';
 import type { OrderingItem } from '@/types/items/sequence';
-import { createRange, getElement } from '@/utils/array';
+import { createRange, getCyclicElement, getElement } from '@/utils/array';
 import { createNamedCard, getWordPicture, markCardSilent } from '../../shared/cards';
 import { addCaption, createNumeral } from '../../shared/math/parts';
 import { composeSpeech, createSlide } from '../../shared/speech';
@@ -44,7 +44,7 @@ function createDayCard(dayIndex: number): Card {
 }
 
 function createDayPartCard(index: number): Card {
-  const { name, pictureKey } = getElement(DAY_PARTS, index % DAY_PARTS.length);
+  const { name, pictureKey } = getCyclicElement(DAY_PARTS, index);
   return createNamedCard(name, addCaption(createPicture(pictureKey), createText(name), 30));
 }
 

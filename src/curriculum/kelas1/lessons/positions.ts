@@ -1,4 +1,5 @@
 import { CONTENT_COLORS } from '@/data/colors';
+import { formatRect } from '@/geometry/shapePaths';
 import { colors } from '@/theme/tokens';
 import type { ActivityContent } from '@/types/activity';
 import type { RowDragItem } from '@/types/items/drag';
@@ -17,7 +18,7 @@ import {
 import { CRAYON_COLOR_IDS } from '../builders/instructions';
 import { defineLesson } from '../builders/lesson';
 import { createOptions, createSamples } from '../builders/options';
-import { createBoxPolygon, createBoxRect, formatBox, type Box } from '../visuals/canvas';
+import { createBoxPolygon, createBoxRect, type Box } from '../visuals/canvas';
 import {
   createPositionScene,
   createShelf,
@@ -234,7 +235,7 @@ export const SPATIAL_LANGUAGE = defineLesson({
               width: 260,
               height: 240,
               paths: [
-                { d: formatBox(12, 0, 236, 230) + formatBox(0, 226, 260, 14), fill: colors.wood },
+                { d: formatRect(12, 0, 236, 230) + formatRect(0, 226, 260, 14), fill: colors.wood },
               ],
             },
             regions: WINDOW_PANES.map((_, index) => ({

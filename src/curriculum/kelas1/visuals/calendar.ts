@@ -1,11 +1,10 @@
-import { formatEllipse } from '@/data/lineArt';
+import { formatEllipse, formatRect } from '@/geometry/shapePaths';
 import { colors, subjectPalettes } from '@/theme/tokens';
 import type { Point } from '@/types/geometry';
 import type { CompositionVisual, Visual } from '@/types/visual';
-import { createRange, getElement } from '@/utils/array';
+import { createRange, getCyclicElement } from '@/utils/array';
 import { createNumeral } from '../../shared/math/parts';
 import { createCanvas, createComposition, createLayer, createText } from '../../shared/visuals';
-import { formatBox } from './canvas';
 
 export const DAYS = ['Senin', 'Selasa', 'Rabu', 'Kamis', 'Jumat', 'Sabtu', 'Minggu'];
 
@@ -13,7 +12,7 @@ const BLUE = subjectPalettes.kelas1.base;
 
 /** `dayIndex` is 0 for Senin, and wraps around from −7 upwards. */
 export function getDay(dayIndex: number): string {
-  return getElement(DAYS, (dayIndex + DAYS.length) % DAYS.length);
+  return getCyclicElement(DAYS, dayIndex + DAYS.length);
 }
 
 /** A page of a tear-off calendar. Minggu is red, as on an Indonesian calendar. */
@@ -23,8 +22,8 @@ export function createCalendarPage(text: string): CompositionVisual {
     120,
     72,
     [
-      { d: formatBox(2, 7, 116, 63), fill: colors.card, stroke: color },
-      { d: formatBox(2, 7, 116, 15), fill: color },
+      { d: formatRect(2, 7, 116, 63), fill: colors.card, stroke: color },
+      { d: formatRect(2, 7, 116, 15), fill: color },
       { d: 'M28 3v10M92 3v10', stroke: colors.text, strokeWidth: 5 },
     ],
     [createLayer(createText(text), [6, 28, 108, 35])],
@@ -37,7 +36,7 @@ export function createWeek(): CompositionVisual {
     200,
     7 * 42,
     DAYS.map((day, index) => ({
-      d: formatBox(6, index * 42 + 5, 188, 32),
+      d: formatRect(6, index * 42 + 5, 188, 32),
       fill: day === 'Minggu' ? colors.accentText : BLUE,
       stroke: day === 'Minggu' ? colors.accentText : BLUE,
       strokeWidth: 6,

@@ -17,11 +17,6 @@ export function createBoxPolygon([x, y, width, height]: Box): Point[] {
   ];
 }
 
-/** SVG path data. */
-export function formatBox(...[x, y, width, height]: Box): string {
-  return `M${x} ${y}h${width}v${height}h${-width}Z`;
-}
-
 /** `visuals` from left to right, with an arrow between each two. */
 export function createSteps(visuals: readonly Visual[]): CompositionVisual {
   return createComposition(

@@ -1,9 +1,11 @@
 import { CONTENT_COLORS } from '@/data/colors';
 import type { PictureKey } from '@/data/pictureKeys.generated';
-import { createCirclePolygon, formatPolygon } from '@/geometry/polygon';
+import { formatPolygon } from '@/geometry/path';
+import { createCirclePolygon } from '@/geometry/polygon';
 import { colors } from '@/theme/tokens';
 import type { Point } from '@/types/geometry';
 import type { CompositionVisual, DrawingVisual } from '@/types/visual';
+import { sumValues } from '@/utils/array';
 import { createNumeral } from '../../shared/math/parts';
 import {
   createCanvas,
@@ -47,8 +49,7 @@ export function splitWhole(shape: WholeShape, partition: Partition): Point[][] {
       createBoxPolygon([8 + (index % 2) * 56, 8 + Math.floor(index / 2) * 56, 56, 56]),
     );
   }
-  const sumParts = (partCount: number) =>
-    partition.slice(0, partCount).reduce((sum, size) => sum + size, 0);
+  const sumParts = (partCount: number) => sumValues(partition.slice(0, partCount));
   const total = sumParts(partition.length);
   return partition.map((_, index) =>
     createPart(shape, sumParts(index) / total, sumParts(index + 1) / total),

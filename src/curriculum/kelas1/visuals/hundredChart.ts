@@ -1,9 +1,10 @@
+import { formatRect } from '@/geometry/shapePaths';
 import { colors, subjectPalettes } from '@/theme/tokens';
 import type { CompositionVisual, Visual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
 import { createNumeral } from '../../shared/math/parts';
 import { createCanvas, createLayer } from '../../shared/visuals';
-import { formatBox, type Box } from './canvas';
+import type { Box } from './canvas';
 
 const CELL_SIZE = 40;
 const MARGIN = 1;
@@ -35,7 +36,7 @@ export function createChartPiece(
 ): CompositionVisual {
   const boxes = values.map((value) => getChartCellBox(values, value, 0));
   const formatCells = (cellValues: readonly number[]) =>
-    cellValues.map((value) => formatBox(...getElement(boxes, values.indexOf(value)))).join('');
+    cellValues.map((value) => formatRect(...getElement(boxes, values.indexOf(value)))).join('');
   const outline = { stroke: subjectPalettes.kelas1.base, strokeWidth: 1.2 };
   return createCanvas(
     Math.max(...boxes.map(([x]) => x)) + CELL_SIZE + MARGIN,

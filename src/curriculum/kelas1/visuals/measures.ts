@@ -1,13 +1,13 @@
 import { CONTENT_COLORS } from '@/data/colors';
-import { formatEllipse } from '@/data/lineArt';
 import type { PictureKey } from '@/data/pictureKeys.generated';
+import { formatEllipse, formatRect } from '@/geometry/shapePaths';
 import { colors } from '@/theme/tokens';
 import type { CompositionVisual, DrawingVisual, Layer, Visual } from '@/types/visual';
 import { createRange } from '@/utils/array';
 import { getWordPicture } from '../../shared/cards';
 import { createPencil, createTrain, createWorm } from '../../shared/math/builders/sizes';
 import { createCanvas, createLayer, createPicture } from '../../shared/visuals';
-import { formatBox, type Box } from './canvas';
+import type { Box } from './canvas';
 
 /** Where every long object starts in its 300 × 100 drawing. */
 const START_X = 6;
@@ -20,14 +20,14 @@ export const LENGTH_UNITS = {
 } satisfies Record<string, { pictureKey: PictureKey; length: number }>;
 
 function drawTable(endX: number): DrawingVisual {
-  const legs = formatBox(START_X + 10, 40, 12, 44) + formatBox(endX - 22, 40, 12, 44);
+  const legs = formatRect(START_X + 10, 40, 12, 44) + formatRect(endX - 22, 40, 12, 44);
   return {
     kind: 'drawing',
     width: 300,
     height: 100,
     paths: [
-      { d: legs + formatBox(START_X + 10, 34, endX - START_X - 20, 14), fill: '#96603A' },
-      { d: formatBox(START_X, 20, endX - START_X, 16), fill: colors.wood },
+      { d: legs + formatRect(START_X + 10, 34, endX - START_X - 20, 14), fill: '#96603A' },
+      { d: formatRect(START_X, 20, endX - START_X, 16), fill: colors.wood },
     ],
   };
 }
@@ -42,7 +42,7 @@ function drawMat(endX: number): DrawingVisual {
     height: 100,
     paths: [
       {
-        d: formatBox(START_X, 20, endX - START_X, 62),
+        d: formatRect(START_X, 20, endX - START_X, 62),
         fill: '#F1DAAB',
         stroke: CONTENT_COLORS.red.edge,
       },

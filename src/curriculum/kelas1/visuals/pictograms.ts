@@ -1,3 +1,4 @@
+import { formatRect } from '@/geometry/shapePaths';
 import { colors, subjectPalettes } from '@/theme/tokens';
 import type { CompositionVisual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
@@ -10,7 +11,7 @@ import {
   createPicture,
   createText,
 } from '../../shared/visuals';
-import { formatBox, type Box } from './canvas';
+import type { Box } from './canvas';
 
 export interface Category {
   noun: string;
@@ -40,7 +41,7 @@ function createPictogram(
     Math.max(...cells.map(({ box: [x, , width] }) => x + width)) + 1,
     Math.max(...cells.map(({ box: [, y, , height] }) => y + height)) + 1,
     cells.map(({ box, cellIndex }) => ({
-      d: formatBox(...box),
+      d: formatRect(...box),
       fill: cellIndex < 0 ? subjectPalettes.kelas1.tint : colors.card,
       ...GRID_STYLE,
     })),

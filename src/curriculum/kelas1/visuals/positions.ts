@@ -1,9 +1,10 @@
 import type { PictureKey } from '@/data/pictureKeys.generated';
+import { formatRect } from '@/geometry/shapePaths';
 import { colors } from '@/theme/tokens';
 import type { CompositionVisual, Layer } from '@/types/visual';
 import { getWordPicture } from '../../shared/cards';
 import { createCanvas, createComposition, createLayer, createPicture } from '../../shared/visuals';
-import { formatBox, type Box } from './canvas';
+import type { Box } from './canvas';
 
 /** The pictures of each reference object, back to front. */
 const ANCHOR_PARTS = {
@@ -72,7 +73,7 @@ export function createShelf(nouns: readonly (string | null)[]): CompositionVisua
     248,
     [
       {
-        d: `${formatBox(4, 4, 288, 240)}M100 4V244M196 4V244M4 84H292M4 164H292`,
+        d: `${formatRect(4, 4, 288, 240)}M100 4V244M196 4V244M4 84H292M4 164H292`,
         fill: colors.childPage,
         stroke: colors.wood,
         strokeWidth: 7,

@@ -1,10 +1,9 @@
-import { formatEllipse } from '@/data/lineArt';
 import type { PictureKey } from '@/data/pictureKeys.generated';
+import { formatEllipse, formatRect } from '@/geometry/shapePaths';
 import { measureText } from '@/geometry/textLayout';
 import { colors, subjectPalettes } from '@/theme/tokens';
 import type { CompositionVisual, TextVisual, Visual } from '@/types/visual';
 import { createCanvas, createLayer, createPicture, createText } from '../../shared/visuals';
-import { formatBox } from './canvas';
 
 const BOARD_COLOR = '#2F6B52';
 const PAPER_STYLE = { fill: colors.card, stroke: colors.borderStrong, strokeWidth: 2 };
@@ -20,8 +19,8 @@ export function createLabeledBox(label: string): CompositionVisual {
     110,
     [
       { d: 'M8 22H152L146 106H14Z', fill: BLUE, stroke: BLUE, strokeWidth: 6 },
-      { d: formatBox(4, 8, 152, 14), fill: DARK_BLUE, stroke: DARK_BLUE, strokeWidth: 6 },
-      { d: formatBox(15, 36, 130, 60), ...PAPER_STYLE },
+      { d: formatRect(4, 8, 152, 14), fill: DARK_BLUE, stroke: DARK_BLUE, strokeWidth: 6 },
+      { d: formatRect(15, 36, 130, 60), ...PAPER_STYLE },
     ],
     [createLayer(createText(label), [16, 41, 128, 50])],
   );
@@ -33,9 +32,9 @@ export function createExerciseBook(name: string): CompositionVisual {
     120,
     140,
     [
-      { d: formatBox(6, 4, 108, 132), fill: colors.wood, stroke: colors.wood, strokeWidth: 6 },
+      { d: formatRect(6, 4, 108, 132), fill: colors.wood, stroke: colors.wood, strokeWidth: 6 },
       { d: 'M8 4V136', stroke: '#96603A', strokeWidth: 8 },
-      { d: formatBox(20, 28, 88, 70), ...PAPER_STYLE },
+      { d: formatRect(20, 28, 88, 70), ...PAPER_STYLE },
       { d: 'M28 74H100', stroke: BLUE, strokeWidth: 1 },
     ],
     [
@@ -52,7 +51,7 @@ export function createRoomPlate(name: string): CompositionVisual {
     104,
     [
       { d: 'M60 26L120 4L180 26', stroke: colors.textSecondary, strokeWidth: 2 },
-      { d: formatBox(4, 24, 232, 76), fill: BOARD_COLOR, stroke: colors.wood, strokeWidth: 5 },
+      { d: formatRect(4, 24, 232, 76), fill: BOARD_COLOR, stroke: colors.wood, strokeWidth: 5 },
     ],
     [createLayer(createWhiteText(name), [8, 34, 224, 56])],
   );
@@ -64,9 +63,9 @@ export function createDoorway(name: string, contentKey: PictureKey): Composition
     260,
     300,
     [
-      { d: formatBox(0, 0, 260, 300), fill: '#FFF1D2' },
-      { d: formatBox(0, 210, 260, 90), fill: '#CFE8CF' },
-      { d: formatBox(50, 100, 160, 204), fill: PALE_BLUE, stroke: '#96603A', strokeWidth: 8 },
+      { d: formatRect(0, 0, 260, 300), fill: '#FFF1D2' },
+      { d: formatRect(0, 210, 260, 90), fill: '#CFE8CF' },
+      { d: formatRect(50, 100, 160, 204), fill: PALE_BLUE, stroke: '#96603A', strokeWidth: 8 },
       { d: 'M50 100L18 116V300H50Z', fill: colors.wood, stroke: '#96603A' },
       { d: formatEllipse(27, 210, 4), fill: colors.text },
     ],
@@ -86,7 +85,7 @@ export function createRuleSign(text: string, iconKey?: PictureKey): CompositionV
     100,
     [
       {
-        d: formatBox(4, 4, width - 8, 92),
+        d: formatRect(4, 4, width - 8, 92),
         fill: colors.card,
         stroke: text.startsWith('Dilarang') ? colors.accentText : BLUE,
         strokeWidth: 6,
@@ -104,7 +103,7 @@ export function createChalkboard(message: string): CompositionVisual {
     300,
     180,
     [
-      { d: formatBox(8, 6, 284, 162), fill: BOARD_COLOR, stroke: colors.wood, strokeWidth: 10 },
+      { d: formatRect(8, 6, 284, 162), fill: BOARD_COLOR, stroke: colors.wood, strokeWidth: 10 },
       { d: 'M4 173H296', stroke: '#96603A', strokeWidth: 8 },
       { d: 'M230 165h26', stroke: colors.card, strokeWidth: 6 },
     ],
@@ -119,10 +118,10 @@ export function createChecklist(lines: readonly string[]): CompositionVisual {
     200,
     height,
     [
-      { d: formatBox(2, 8, 196, height - 10), ...PAPER_STYLE, fill: colors.childPage },
+      { d: formatRect(2, 8, 196, height - 10), ...PAPER_STYLE, fill: colors.childPage },
       { d: formatEllipse(100, 8, 7), fill: colors.accentText },
       ...lines.map((_, index) => ({
-        d: `${formatBox(16, 29 + index * 40, 16, 16)}M14 ${56 + index * 40}H186`,
+        d: `${formatRect(16, 29 + index * 40, 16, 16)}M14 ${56 + index * 40}H186`,
         stroke: BLUE,
         strokeWidth: 1.5,
       })),
@@ -143,10 +142,10 @@ export function createTimetable(
     260,
     getRowY(rows.length) + 2,
     [
-      { d: formatBox(2, 2, 256, 36), fill: BLUE, stroke: BLUE, strokeWidth: 2 },
+      { d: formatRect(2, 2, 256, 36), fill: BLUE, stroke: BLUE, strokeWidth: 2 },
       ...rows.flatMap((_, index) =>
         [PALE_BLUE, colors.card].map((fill, column) => ({
-          d: formatBox(2 + column * 128, getRowY(index), 128, 48),
+          d: formatRect(2 + column * 128, getRowY(index), 128, 48),
           fill,
           stroke: BLUE,
           strokeWidth: 2,

@@ -5,7 +5,7 @@ import { colors, subjectPalettes } from '@/theme/tokens';
 import type { GroupsDragItem, RowDragItem } from '@/types/items/drag';
 import type { Card } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
-import { createRange, getElement } from '@/utils/array';
+import { createRange, getCyclicElement } from '@/utils/array';
 import { createNamedCard } from '../../shared/cards';
 import { createCanvas, createDrawing, createLayer, createShape } from '../../shared/visuals';
 import { createCirclePath } from '../visuals/paths';
@@ -25,11 +25,11 @@ const PAINT_SPLASH =
   'M44 22Q50 -2 62 10Q68 18 66 28Q88 16 92 32Q92 42 78 48Q100 60 88 72Q80 76 68 70Q70 96 54 94Q44 90 43 76Q24 94 15 78Q12 68 25 59Q0 54 7 40Q13 33 27 37Q16 16 29 13Q38 12 44 22Z';
 
 export function getColorId(index: number): ColorId {
-  return getElement(COLOR_IDS, index % COLOR_IDS.length);
+  return getCyclicElement(COLOR_IDS, index);
 }
 
 function getShapeId(index: number): ShapeId {
-  return getElement(SHAPE_IDS, index % SHAPE_IDS.length);
+  return getCyclicElement(SHAPE_IDS, index);
 }
 
 /** A shape that is named by both attributes: "segitiga merah". */

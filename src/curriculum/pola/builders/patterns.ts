@@ -4,7 +4,7 @@ import type { ChoiceItem } from '@/types/items/choice';
 import type { RowDragItem } from '@/types/items/drag';
 import type { Card, Slide } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
-import { createRange, getElement } from '@/utils/array';
+import { createRange, getCyclicElement, getElement } from '@/utils/array';
 import { createPictureCard } from '../../shared/cards';
 import { createWindows } from '../../shared/sampling';
 import { createComposition, createDrawing, createLayer } from '../../shared/visuals';
@@ -16,7 +16,7 @@ type Carrier = 'line' | 'skewer' | TrackTheme;
 
 /** The first `length` elements of the pattern that repeats `motif`. */
 export function repeatMotif<T>(motif: readonly T[], length: number): T[] {
-  return Array.from({ length }, (_, index) => getElement(motif, index % motif.length));
+  return Array.from({ length }, (_, index) => getCyclicElement(motif, index));
 }
 
 /** Reads `form`, such as "AAB", with A as the first of `elements`. */
@@ -27,7 +27,7 @@ export function createMotif<T>(form: string, elements: readonly T[]): T[] {
 /** One motif per element, cycling through `forms`, with a distractor that is not in the motif. */
 export function createMotifs<T>(forms: readonly string[], elements: readonly T[]) {
   return createWindows(elements, 4).map((neighbors, index) => ({
-    motif: createMotif(getElement(forms, index % forms.length), neighbors),
+    motif: createMotif(getCyclicElement(forms, index), neighbors),
     distractor: getElement(neighbors, 3),
   }));
 }

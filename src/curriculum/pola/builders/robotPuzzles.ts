@@ -1,7 +1,7 @@
 import type { Program } from '@/activities/sequence/program/runProgram';
 import type { Point } from '@/types/geometry';
 import type { Direction, ProgramGrid } from '@/types/items/sequence';
-import { getElement } from '@/utils/array';
+import { getCyclicElement, getElement } from '@/utils/array';
 import { getWordPicture } from '../../shared/cards';
 
 const SETTINGS = {
@@ -56,7 +56,7 @@ function parseNotation(
 ): Omit<Puzzle, 'topic'> {
   const { rows, arrows } = splitNotation(notation);
   const { goalWords, ...scenery } = SETTINGS[settingId];
-  const goalWord = getElement(goalWords, goalIndex % goalWords.length);
+  const goalWord = getCyclicElement(goalWords, goalIndex);
   const findCells = (expectedSymbol: string) =>
     rows.flatMap((symbols, row) =>
       [...symbols].flatMap((symbol, column): Point[] =>

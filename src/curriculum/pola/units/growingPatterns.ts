@@ -2,7 +2,7 @@ import type { ColorId } from '@/data/colors';
 import { createLineClip, createNumberClip } from '@/data/narration/clips';
 import type { Card, Slide } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
-import { createRange, getElement } from '@/utils/array';
+import { createRange, getCyclicElement, getElement } from '@/utils/array';
 import {
   createNamedCard,
   createNumberCard,
@@ -128,7 +128,7 @@ export const GROWING_PATTERNS: UnitDefinition = {
       type: 'drag',
       thumbnail: createTowerRow([1, 2, null], 3, 'blue'),
       items: [...GROWING_COUNTS, ...SHRINKING_COUNTS.slice(0, 2)].map((counts, index) => {
-        const colorId = getElement(TOWER_COLOR_IDS, index % TOWER_COLOR_IDS.length);
+        const colorId = getCyclicElement(TOWER_COLOR_IDS, index);
         return {
           ...createGrowthQuestion(
             counts,
@@ -159,7 +159,7 @@ export const GROWING_PATTERNS: UnitDefinition = {
         [1, 4, 7],
       ].map((counts, index) => {
         const step = getElement(counts, 1) - getElement(counts, 0);
-        const colorId = getElement(TOWER_COLOR_IDS, index % TOWER_COLOR_IDS.length);
+        const colorId = getCyclicElement(TOWER_COLOR_IDS, index);
         return {
           topic: String(step),
           prompt: [

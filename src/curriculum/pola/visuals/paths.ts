@@ -1,3 +1,4 @@
+import { formatRelativeEllipse } from '@/geometry/shapePaths';
 import type { Point } from '@/types/geometry';
 import type { DrawingPath } from '@/types/visual';
 
@@ -7,8 +8,7 @@ export function createCirclePath(
   fill: string,
   stroke?: string,
 ): DrawingPath {
-  const arc = `a${radius} ${radius} 0 1 0`;
-  return { d: `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`, fill, stroke };
+  return { d: formatRelativeEllipse(x, y, radius), fill, stroke };
 }
 
 /** Eyes, cheeks and a smile for a head of `radius`. */

@@ -11,13 +11,13 @@ import { colors } from '@/theme/tokens';
 import { createHandwriting } from '@/tracing/handwriting';
 import type { ActivityContent } from '@/types/activity';
 import type { Layer, Visual } from '@/types/visual';
+import { getCyclicElement } from '@/utils/array';
 import { getWordPicture } from '../../shared/cards';
 import { createComposition, createLayer } from '../../shared/visuals';
 import {
   createInkedText,
   createStrokeContent,
   FADING_GUIDE_LEVELS,
-  getCyclicElement,
   getStartHint,
   INK_COLORS,
 } from './traceContent';

@@ -1,20 +1,14 @@
 import { createLetterNameClip, createLineClip } from '@/data/narration/clips';
 import { removeAccents } from '@/profiles/childName';
 import { colors } from '@/theme/tokens';
+import { getGlyphIds } from '@/tracing/glyphLayout';
 import { createHandwriting } from '@/tracing/handwriting';
-import { getGlyphIds } from '@/tracing/textLayout';
 import type { ActivityContent } from '@/types/activity';
 import type { RowDragItem } from '@/types/items/drag';
 import type { TextTraceItem } from '@/types/items/trace';
-import { createRange, getElement } from '@/utils/array';
+import { createRange, getCyclicElement, getElement } from '@/utils/array';
 import { createComposition, createLayer, createPicture, createRow } from '../../shared/visuals';
-import {
-  createInkedText,
-  createStrokeContent,
-  getCyclicElement,
-  getStartHint,
-  INK_COLORS,
-} from './traceContent';
+import { createInkedText, createStrokeContent, getStartHint, INK_COLORS } from './traceContent';
 
 /** A name is traced up to three times, as often as fits in this many glyphs. */
 const MAX_TRACED_GLYPHS = 12;

@@ -3,7 +3,7 @@ import type { PictureKey } from '@/data/pictureKeys.generated';
 import { generateCrossingRoads, generateWindingRoad } from '@/geometry/pathPuzzle';
 import type { ActivityContent } from '@/types/activity';
 import type { RouteTraceItem, Terrain } from '@/types/items/trace';
-import { getElement } from '@/utils/array';
+import { getCyclicElement, getElement } from '@/utils/array';
 import { shuffleElements, type Random } from '@/utils/random';
 import { pickDistractors } from '../../shared/sampling';
 import { createPicture } from '../../shared/visuals';
@@ -76,7 +76,7 @@ export function buildMazeTrace(
   const items = JOURNEYS.map((journey, index): RouteTraceItem => ({
     ...journey,
     variant: 'maze',
-    size: getElement(sizes, index % sizes.length),
+    size: getCyclicElement(sizes, index),
   }));
   const itemCount = Math.max(...sizes) >= LARGE_MAZE_SIZE ? 3 : undefined;
   return { ...createRouteContent(thumbnailKey, items), itemCount };

@@ -5,7 +5,7 @@ import type { ActivityContent } from '@/types/activity';
 import type { GuideLevel, TraceItem } from '@/types/items/trace';
 import type { Utterance } from '@/types/narration';
 import type { DrawingVisual, Visual } from '@/types/visual';
-import { getElement } from '@/utils/array';
+import { getCyclicElement } from '@/utils/array';
 
 export const FADING_GUIDE_LEVELS: readonly GuideLevel[] = ['full', 'dotted', 'faint'];
 
@@ -14,10 +14,6 @@ export function getInkColors(...colorIds: ColorId[]): string[] {
 }
 
 export const INK_COLORS = getInkColors('blue', 'red', 'purple', 'green', 'orange');
-
-export function getCyclicElement<T>(elements: readonly T[], index: number): T {
-  return getElement(elements, index % elements.length);
-}
 
 /** The first item of an activity also says where to start. */
 export function getStartHint(itemIndex: number): Utterance {

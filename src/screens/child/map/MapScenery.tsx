@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Picture } from '@/components/Picture';
 import { mapColors, mapGeometry } from '@/theme/scenery';
 import type { SubjectId } from '@/types/catalog';
-import { getElement } from '@/utils/array';
+import { getCyclicElement } from '@/utils/array';
 import { getRowSide, getSquareStyle, type MapLayout } from './mapLayout';
 
 const LANDMARK_NAMES = ([0, 1, 2, 3, 4, 5] as const).map((index) => `landmark_${index}` as const);
@@ -59,7 +59,7 @@ export function RowScenery({ subjectId, layout, rowIndex }: SceneryProps & { row
       {SCENERY_SPOTS.filter(({ x }) => Math.abs(x) < maxDistance).map(({ x, y, names, shift }) => (
         <Picture
           key={x}
-          pictureKey={`map_${subjectId}_${getElement(names, (rowIndex + shift) % names.length)}`}
+          pictureKey={`map_${subjectId}_${getCyclicElement(names, rowIndex + shift)}`}
           style={[
             getSquareStyle(layout, -side * x, y, mapGeometry.landmarkSize * layout.scale),
             side * x > 0 && styles.mirrored,

@@ -3,7 +3,7 @@ import { getPicturedWord } from '@/data/words';
 import type { Utterance } from '@/types/narration';
 import type { CompositionVisual, Visual } from '@/types/visual';
 import type { Classifier } from '@/types/word';
-import { getElement } from '@/utils/array';
+import { getCyclicElement } from '@/utils/array';
 import type { GroupSetting } from '../changingGroups';
 import { composeSpeech } from '../../speech';
 import { createComposition, createLayer, createPicture } from '../../visuals';
@@ -36,7 +36,7 @@ export function mapWithCountables<Value, Result>(
   mapValue: (value: Value, countable: Countable) => Result,
 ): Result[] {
   return values.map((value, index) =>
-    mapValue(value, getCountable(getElement(nouns, index % nouns.length))),
+    mapValue(value, getCountable(getCyclicElement(nouns, index))),
   );
 }
 

@@ -1,6 +1,7 @@
 import { samplePath } from '@/geometry/path';
-import { getDistance, getPolylineBounds } from '@/geometry/polyline';
-import { getGlyphIds, layOutText } from './textLayout';
+import { getDistance } from '@/geometry/polyline';
+import { getBoundingRect } from '@/geometry/rect';
+import { getGlyphIds, layOutGlyphs } from './glyphLayout';
 
 const LOWERCASE_LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 
@@ -17,24 +18,24 @@ test.each([
   ['André', 'Andre'],
 ])('%s is written as %s', (text, expectedGlyphs) => {
   expect(getGlyphIds(text).join('')).toBe(expectedGlyphs);
-  expect(layOutText(text).glyphs.map(({ glyphId }) => glyphId)).toEqual([...expectedGlyphs]);
+  expect(layOutGlyphs(text).glyphs.map(({ glyphId }) => glyphId)).toEqual([...expectedGlyphs]);
 });
 
 test('the strokes span 0 to width, also when the first glyph overhangs its origin', () => {
-  const { glyphs, width } = layOutText('jeruk');
-  const bounds = getPolylineBounds(glyphs.flatMap(sampleGlyph));
+  const { glyphs, width } = layOutGlyphs('jeruk');
+  const bounds = getBoundingRect(glyphs.flatMap(sampleGlyph));
   expect(bounds.x).toBeCloseTo(0, 1);
   expect(bounds.width).toBeCloseTo(width, 1);
 });
 
 test('a space widens the text', () => {
-  expect(layOutText('Siti Nur').width).toBeGreaterThan(layOutText('SitiNur').width + 20);
+  expect(layOutGlyphs('Siti Nur').width).toBeGreaterThan(layOutGlyphs('SitiNur').width + 20);
 });
 
 test('no two lowercase letters touch at a stroke width of 10', () => {
   const pairs = LOWERCASE_LETTERS.flatMap((left) => LOWERCASE_LETTERS.map((right) => left + right));
   const touchingPairs = pairs.filter((pair) => {
-    const [left, right] = layOutText(pair).glyphs.map(sampleGlyph);
+    const [left, right] = layOutGlyphs(pair).glyphs.map(sampleGlyph);
     return left.some((point) => right.some((other) => getDistance(point, other) < 10));
   });
   expect(touchingPairs).toEqual([]);

@@ -12,7 +12,7 @@ interface PositionedGlyph {
 }
 
 /** One line of text in font units. The stroke center lines span x = 0 to `width`. */
-export interface TextLayout {
+export interface GlyphLayout {
   width: number;
   glyphs: readonly PositionedGlyph[];
 }
@@ -43,7 +43,7 @@ export function getGlyphIds(text: string): GlyphId[] {
   return splitCharacters(text).filter(isGlyphId);
 }
 
-export function layOutText(text: string, letterSpacing = 0): TextLayout {
+export function layOutGlyphs(text: string, letterSpacing = 0): GlyphLayout {
   const glyphs: PositionedGlyph[] = [];
   let x = 0;
   let width = 0;
