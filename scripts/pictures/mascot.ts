@@ -3,7 +3,7 @@ import {
   defineRadialGradient,
   defineVerticalGradient,
   drawCircle,
-  drawClipped,
+  drawClippedGroup,
   drawEllipse,
   drawGroup,
   drawPath,
@@ -66,7 +66,7 @@ function drawOpenMouth(scale: number): string {
   return drawGroup(
     { x: 136, y: 129, scale },
     outline,
-    drawClipped('mouth', outline, drawEllipse(0, 15, 9, 7, '#FF8593')),
+    drawClippedGroup('mouth', outline, drawEllipse(0, 15, 9, 7, '#FF8593')),
   );
 }
 

@@ -2,7 +2,7 @@ import { getNotoBody, type PictureSource, wrapSvg } from './pictureSource';
 import {
   defineVerticalGradient,
   drawCircle,
-  drawClipped,
+  drawClippedGroup,
   drawEllipse,
   drawGroup,
   drawPath,
@@ -23,7 +23,7 @@ export function drawShadedPath(
   ...details: string[]
 ): string {
   const id = `shaded${shadedPathCount++}`;
-  return drawClipped(
+  return drawClippedGroup(
     id,
     drawPath(pathData, baseColor),
     drawPath(pathData, shadeColor),

@@ -1,5 +1,5 @@
 import {
-  drawClipped,
+  drawClippedGroup,
   drawGroup,
   drawPath,
   drawRect,
@@ -19,7 +19,7 @@ export function drawBackdrop(
   horizonY: number,
   ...elements: string[]
 ): string {
-  return drawClipped(
+  return drawClippedGroup(
     'backdrop',
     drawRect(1, 1, 126, 126, upperColor, 14),
     drawRect(0, 0, 128, 128, upperColor),

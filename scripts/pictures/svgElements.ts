@@ -29,8 +29,23 @@ export function drawPath(pathData: string, fill: string): string {
   return `<path d="${pathData}" fill="${fill}"/>`;
 }
 
+function drawStrokedPath(
+  pathData: string,
+  color: string,
+  width: number,
+  fill: string,
+  lineCap: 'round' | 'butt',
+): string {
+  return `<path d="${pathData}" fill="${fill}" stroke="${color}" stroke-width="${width}" stroke-linecap="${lineCap}" stroke-linejoin="round"/>`;
+}
+
 export function drawStroke(pathData: string, color: string, width: number, fill = 'none'): string {
-  return `<path d="${pathData}" fill="${fill}" stroke="${color}" stroke-width="${width}" stroke-linecap="round" stroke-linejoin="round"/>`;
+  return drawStrokedPath(pathData, color, width, fill, 'round');
+}
+
+/** A stroke with flat ends. */
+export function drawButtStroke(pathData: string, color: string, width: number): string {
+  return drawStrokedPath(pathData, color, width, 'none', 'butt');
 }
 
 /** A filled path, grown by `radius` so that its corners are round. */
@@ -56,7 +71,7 @@ export function drawGroup(placement: Placement, ...elements: string[]): string {
 }
 
 /** Draws `elements` only inside the shape `clipElement`. */
-export function drawClipped(id: string, clipElement: string, ...elements: string[]): string {
+export function drawClippedGroup(id: string, clipElement: string, ...elements: string[]): string {
   return `<clipPath id="${id}">${clipElement}</clipPath><g clip-path="url(#${id})">${elements.join('')}</g>`;
 }
 
@@ -84,4 +99,9 @@ export function drawSparkle(x: number, y: number, radius: number, fill: string):
     { x, y, scale: radius / 10 },
     drawRoundedPath('M0-10Q1.5-1.5 10 0Q1.5 1.5 0 10Q-1.5 1.5-10 0Q-1.5-1.5 0-10Z', fill, 0.8),
   );
+}
+
+/** `cornerRadius` expands the shape by that distance and rounds its corners. */
+export function drawShape(d: string, fill: string, cornerRadius = 0): string {
+  return `<path d="${d}" fill="${fill}" stroke="${fill}" stroke-width="${cornerRadius * 2}" stroke-linejoin="round"/>`;
 }

@@ -255,7 +255,9 @@ export const LANDSCAPES: Record<SubjectId, Landscape> = {
         drawFigure('basket', 54, 20, 38),
       ],
       [
-        drawPlot(0, -36, SOIL_COLORS, 4, (x, y) => drawIcon('leafy-green', x, y - 10, 28, -40)),
+        drawPlot(0, -36, SOIL_COLORS, 4, (x, y) =>
+          drawIcon('leafy-green', x, y - 10, 28, { rotation: -40 }),
+        ),
         drawFigure('rabbit', 26, 22, 54),
         drawIcon('carrot', -22, 10, 30),
       ],
@@ -323,7 +325,7 @@ export const LANDSCAPES: Record<SubjectId, Landscape> = {
       [
         drawTree(26, -22, 0.96, FOLIAGE.violet),
         drawFigure('deer', -26, 16, 78),
-        drawIcon('butterfly', -52, -90, 28, -20),
+        drawIcon('butterfly', -52, -90, 28, { rotation: -20 }),
       ],
       [
         drawFern(-36, -38, 0.9),
@@ -370,7 +372,7 @@ export const LANDSCAPES: Record<SubjectId, Landscape> = {
     landmarks: [
       [drawFerrisWheel(0, 10, 1.1), drawFern(54, 18, 0.55)],
       [
-        drawIcon('balloon', -44, -86, 58, -10),
+        drawIcon('balloon', -44, -86, 58, { rotation: -10 }),
         drawFigure('elephant', 12, 12, 104),
         drawFigure('soccer-ball', -56, 20, 28),
       ],

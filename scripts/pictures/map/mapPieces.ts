@@ -6,7 +6,7 @@ import { drawBoat, drawGate } from '../scenery/props';
 import { drawCloud, drawFigure, drawIcon, drawRock } from '../scenery/terrain';
 import {
   defineVerticalGradient,
-  drawClipped,
+  drawClippedGroup,
   drawEllipse,
   drawGroup,
   drawPath,
@@ -89,7 +89,7 @@ export function drawStartPiece(landscape: Landscape): string {
     fullWidth,
     startHeight,
     defineVerticalGradient('sky', ...landscape.skyColors),
-    drawClipped(
+    drawClippedGroup(
       'aboveGround',
       drawPath(`${groundLine}V0H-480Z`, '#000000'),
       drawRect(-480, 0, fullWidth, HORIZON_Y + 20, 'url(#sky)'),

@@ -8,6 +8,7 @@ import {
   drawRect,
   drawRoundedPath,
   drawStroke,
+  type Placement,
 } from '../svgElements';
 
 /** The contact shadow of an object that stands at the origin. */
@@ -21,10 +22,10 @@ export function drawIcon(
   x: number,
   y: number,
   size: number,
-  rotation = 0,
+  placement?: Placement,
 ): string {
   return drawGroup(
-    { x, y, scale: size / 128, rotation },
+    { x, y, scale: size / 128, ...placement },
     drawGroup({ x: -64, y: -64 }, getNotoBody(iconName)),
   );
 }

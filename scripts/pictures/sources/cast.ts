@@ -19,7 +19,7 @@ import { CHARACTERS } from '../story/characters';
 import { drawBody } from '../story/drawBody';
 import { drawHead } from '../story/drawHead';
 import { drawForearm } from '../story/drawLimbs';
-import { createSource } from '../story/svg';
+import { createFramedSource } from '../story/markup';
 
 /** Higher than the default, because a head is also shown alone as a close-up. */
 const HEAD_PIXELS_PER_UNIT = 2.4;
@@ -33,21 +33,21 @@ function createCharacterSources(characterId: CharacterId, isAdult: boolean): Pic
   );
   return [
     ...poseEntries.map(([poseId, pose]) =>
-      createSource(
+      createFramedSource(
         `cast_${characterId}_${poseId}`,
         getBodyFrame(pose),
         drawBody(character, pose, isAdult),
       ),
     ),
     ...(isAdult ? ADULT_EXPRESSIONS : CHILD_EXPRESSIONS).map((expression) =>
-      createSource(
+      createFramedSource(
         `cast_${characterId}_face_${expression}`,
         headFrame,
         drawHead(character, expression, !isAdult),
         HEAD_PIXELS_PER_UNIT,
       ),
     ),
-    createSource(
+    createFramedSource(
       `cast_${characterId}_hand`,
       createSquare([0, 0], HAND_FRAME_SIZE),
       drawForearm(character),

@@ -2,7 +2,7 @@ import { createNotoSources, wrapSvg, type PictureSource } from '../pictureSource
 
 const FIELD_SIZE = 400;
 
-function placeCopies(body: string, positions: readonly (readonly number[])[]): string {
+function drawCopies(body: string, positions: readonly (readonly number[])[]): string {
   return positions
     .map(([x, y, scale = 1]) => `<g transform="translate(${x} ${y}) scale(${scale})">${body}</g>`)
     .join('');
@@ -34,11 +34,11 @@ const grassField = createField(
   '#E4F6C9',
   '#C9EBA5',
   '<rect width="400" height="62" fill="#DDF2FD"/><path d="M0 44Q70 6 150 36T300 30T400 26V64H0Z" fill="#BFE5B2"/><path d="M0 44H400M0 56H400" stroke="#E3C592" stroke-width="4"/>' +
-    placeCopies(
+    drawCopies(
       FENCE_POST,
       Array.from({ length: 17 }, (_, index) => [8 + index * 24, 66]),
     ) +
-    placeCopies(GRASS_TUFT, [
+    drawCopies(GRASS_TUFT, [
       [70, 110],
       [250, 96],
       [330, 170],
@@ -55,14 +55,14 @@ const waterField = createField(
   'field_water',
   '#E3F6FF',
   '#B9E4F7',
-  placeCopies(RIPPLE, [
+  drawCopies(RIPPLE, [
     [60, 34],
     [250, 52],
     [160, 150],
     [310, 200],
     [40, 236],
   ]) +
-    placeCopies(SEAWEED, [
+    drawCopies(SEAWEED, [
       [72, 384],
       [28, 380, 0.7],
       [318, 388, 1.1],

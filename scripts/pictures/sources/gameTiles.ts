@@ -8,7 +8,7 @@ import { drawCloud, drawFigure, drawIcon } from '../scenery/terrain';
 import { createTileSource, drawBackdrop, drawFace, INK } from '../scenery/tile';
 import { CHARACTERS } from '../story/characters';
 import { drawHead } from '../story/drawHead';
-import { positionMarkup } from '../story/svg';
+import { positionMarkup } from '../story/markup';
 import {
   defineVerticalGradient,
   drawCircle,
@@ -99,7 +99,7 @@ function drawCard(x: number, y: number, content: string): string {
 const TILE_ELEMENTS: Record<GameId, string[]> = {
   coloring: [
     drawBackdrop('#FFB9C9', '#FFEDE0', '#F79B7E'),
-    drawIcon('artist-palette', -196, 166, 116, -10),
+    drawIcon('artist-palette', -196, 166, 116, { rotation: -10 }),
     drawFigure('tulip', -306, 228, 96),
     ...['#43B649', '#FF8F1F', '#9455D9', '#EF4136'].map((color, index) =>
       drawCrayon(color, {

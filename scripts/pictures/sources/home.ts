@@ -81,7 +81,7 @@ function drawWelcomeScene(width: number): string {
     drawIcon('kite', 400, -400, 84),
     drawKampung(250),
     ...grassTufts,
-    drawIcon('butterfly', -196, 60, 44, -20),
+    drawIcon('butterfly', -196, 60, 44, { rotation: -20 }),
     drawIcon('snail', 200, 96, 44),
     drawGroup({ y: 250 }, drawForeground()),
   );

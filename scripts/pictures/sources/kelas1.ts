@@ -7,12 +7,12 @@ import {
 } from '../objectDrawing';
 import { createNotoSources, wrapSvg, type PictureSource } from '../pictureSource';
 import { createBackgroundSources } from '../story/backgroundSource';
+import { positionMarkup } from '../story/markup';
 import { drawLawn, drawPalm, drawSky } from '../story/outdoorScenery';
-import { positionMarkup } from '../story/svg';
 import {
   defineVerticalGradient,
   drawCircle,
-  drawClipped,
+  drawClippedGroup,
   drawEllipse,
   drawGroup,
   drawPath,
@@ -58,7 +58,7 @@ function drawDayPart(
 ): string[] {
   return [
     defineVerticalGradient('sky', ...skyColors),
-    drawClipped(
+    drawClippedGroup(
       'frame',
       drawRect(0, 0, 128, 128, '#FFF', 16),
       drawRect(0, 0, 128, 128, 'url(#sky)'),

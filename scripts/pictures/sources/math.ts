@@ -4,7 +4,7 @@ import { createNotoSources, wrapSvg, type PictureSource } from '../pictureSource
 import {
   defineVerticalGradient,
   drawCircle,
-  drawClipped,
+  drawClippedGroup,
   drawGroup,
   drawPath,
   drawRect,
@@ -38,7 +38,7 @@ function createGround(name: string, rimColor: string, fillColors: string[], ...d
     900,
     defineVerticalGradient('fill', ...fillColors),
     drawRect(0, 0, 320, 180, rimColor, 24),
-    drawClipped(
+    drawClippedGroup(
       'inside',
       drawRect(6, 6, 308, 168, '#FFF', 19),
       drawRect(0, 0, 320, 180, 'url(#fill)'),
@@ -96,7 +96,7 @@ export default [
     'math_curtain',
     [160, 100],
     800,
-    drawClipped(
+    drawClippedGroup(
       'cloth',
       drawRect(0, 0, 160, 100, '#FFF', 6),
       drawRect(0, 0, 160, 100, '#6C45BE'),

@@ -8,7 +8,7 @@ import { CHARACTERS } from '../story/characters';
 import { drawBody } from '../story/drawBody';
 import { drawHead } from '../story/drawHead';
 import { drawForearm } from '../story/drawLimbs';
-import { positionMarkup } from '../story/svg';
+import { positionMarkup } from '../story/markup';
 import {
   drawCircle,
   drawGroup,

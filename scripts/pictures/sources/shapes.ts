@@ -8,7 +8,7 @@ import {
 import { createNotoSources } from '../pictureSource';
 import {
   drawCircle,
-  drawClipped,
+  drawClippedGroup,
   drawEllipse,
   drawPath,
   drawRect,
@@ -51,7 +51,7 @@ export default [
     ],
     solid_party_hat: [
       defineSurfaceGradient('#9455D9', '#BE92F2', '#66349E'),
-      drawClipped(
+      drawClippedGroup(
         'hat',
         drawPath(CONE_PATH, '#FFF'),
         drawPath(CONE_PATH, 'url(#surface)'),

@@ -1,4 +1,12 @@
-import { drawCircle, drawEllipse, drawRect } from '../svgElements';
+import { darkenColor, lightenColor, WHITE } from '../colors';
+import {
+  drawShadedShape,
+  drawSymmetricPair,
+  positionMarkup,
+  repeatMarkup,
+  type Markup,
+} from '../story/markup';
+import { drawCircle, drawEllipse, drawRect, drawShape, drawStroke } from '../svgElements';
 import { createBackgroundSources } from '../story/backgroundSource';
 import { DARK_WOOD, drawBooks, PLANT, TOWEL, WOOD } from '../story/furniture';
 import {
@@ -12,25 +20,16 @@ import {
 } from '../story/indoorScenery';
 import { drawAwning, drawGround } from '../story/outdoorScenery';
 import { getAccentColor, RED } from '../story/palette';
-import {
-  darkenColor,
-  drawLine,
-  drawPath,
-  drawShaded,
-  drawSymmetric,
-  lightenColor,
-  positionMarkup,
-  repeatMarkup,
-  WHITE,
-  type Markup,
-} from '../story/svg';
 
 const STEEL = '#9AA9B8';
 
 function drawBedroom(isNight: boolean): Markup {
   const wardrobe = [
     drawRect(-46, -172, 92, 172, '#D9A572', 6),
-    drawSymmetric([drawRect(3, -163, 36, 122, '#E8BE90', 4), drawCircle(10, -100, 3.4, DARK_WOOD)]),
+    drawSymmetricPair([
+      drawRect(3, -163, 36, 122, '#E8BE90', 4),
+      drawCircle(10, -100, 3.4, DARK_WOOD),
+    ]),
     drawRect(-39, -34, 78, 24, '#E8BE90', 4),
     drawCircle(0, -22, 3.4, DARK_WOOD),
   ];
@@ -48,8 +47,8 @@ function drawBedroom(isNight: boolean): Markup {
           drawCircle(34, 176, 35, '#FFF0B040'),
         ]
       : '',
-    drawLine('M34 184V205M25 206H43', DARK_WOOD, 4),
-    drawPath('M24 162H44L52 186H16Z', isNight ? '#FFEFA8' : '#F7A58F', 2),
+    drawStroke('M34 184V205M25 206H43', DARK_WOOD, 4),
+    drawShape('M24 162H44L52 186H16Z', isNight ? '#FFEFA8' : '#F7A58F', 2),
     positionMarkup([110, 34], drawWindow(isNight ? '#5DA0B0' : '#8AD0C6', isNight)),
   ];
 }
@@ -58,34 +57,34 @@ const BATHROOM = [
   drawRoom('#E4F6F7', '#BBDDE8'),
   drawRect(0, 110, 480, 150, '#CDEDF2'),
   repeatMarkup(16, (index) =>
-    drawLine(`M${index * 30} 110V260M0 ${110 + (index % 5) * 30}H480`, '#EAF9FB', 2),
+    drawStroke(`M${index * 30} 110V260M0 ${110 + (index % 5) * 30}H480`, '#EAF9FB', 2),
   ),
   drawRect(0, 102, 480, 9, '#93D0DE'),
   repeatMarkup(3, (index) => drawRect(196 + index * 31, 26, 26, 26, '#B7E2F5', 5)),
   // The bak mandi, with its tap and gayung.
-  drawPath('M12 168H128L142 188H2Z', '#EFF9FD', 3),
-  drawPath('M20 172H123L131 184H14Z', '#55B8EE'),
+  drawShape('M12 168H128L142 188H2Z', '#EFF9FD', 3),
+  drawShape('M20 172H123L131 184H14Z', '#55B8EE'),
   drawRect(0, 190, 144, 84, '#6DB6DD', 3),
-  drawLine('M29 192V272M58 192V272M87 192V272M116 192V272M2 218H142M2 246H142', '#A5D6EE', 2),
-  drawLine('M38 132H56Q66 132 66 143M50 131V121M43 120H57', STEEL, 7),
-  drawLine('M66 151V176', '#7CCBF2', 4),
-  drawLine('M120 162L146 155', darkenColor(RED, 0.1), 6),
-  drawShaded('M92 156H126L122 182Q109 186 96 182Z', RED),
+  drawStroke('M29 192V272M58 192V272M87 192V272M116 192V272M2 218H142M2 246H142', '#A5D6EE', 2),
+  drawStroke('M38 132H56Q66 132 66 143M50 131V121M43 120H57', STEEL, 7),
+  drawStroke('M66 151V176', '#7CCBF2', 4),
+  drawStroke('M120 162L146 155', darkenColor(RED, 0.1), 6),
+  drawShadedShape('M92 156H126L122 182Q109 186 96 182Z', RED),
   drawEllipse(109, 156, 17, 4, darkenColor(RED, 0.25)),
-  drawLine('M396 138H466', STEEL, 5),
+  drawStroke('M396 138H466', STEEL, 5),
   positionMarkup([432, 208], TOWEL),
   drawCircle(430, 54, 32, WHITE),
   drawCircle(430, 54, 27, '#BFE6F7'),
-  drawLine('M416 54L431 39M425 62L441 46', WHITE, 3),
+  drawStroke('M416 54L431 39M425 62L441 46', WHITE, 3),
 ];
 
 const KITCHEN = [
   drawRoom('#E9F5D5', '#F0DFC4'),
   positionMarkup([396, 44], drawWindow('#F7B37A')),
   positionMarkup([12, 72], drawWallShelf(130, drawJars(4))),
-  drawLine('M250 0V22', STEEL, 3),
+  drawStroke('M250 0V22', STEEL, 3),
   drawCircle(250, 44, 8, '#FFEFA8'),
-  drawPath('M224 44C226 14 274 14 276 44Z', '#F29A7E'),
+  drawShape('M224 44C226 14 274 14 276 44Z', '#F29A7E'),
   drawRect(-4, 182, 150, 82, '#8CC7B5', 4),
   [6, 76].map((x) => [
     drawRect(x, 194, 62, 60, '#A8D9C9', 4),
@@ -95,9 +94,9 @@ const KITCHEN = [
   // A wok on a gas stove, and a rice cooker.
   drawRect(12, 160, 68, 14, STEEL, 3),
   drawCircle(46, 167, 3.5, WHITE),
-  drawPath('M16 140H76C70 166 22 166 16 140Z', '#5A6478'),
-  drawLine('M8 139H84', '#5A6478', 4),
-  drawLine('M36 128q-6-8 0-14t0-14M56 128q-6-8 0-14t0-14', WHITE, 4),
+  drawShape('M16 140H76C70 166 22 166 16 140Z', '#5A6478'),
+  drawStroke('M8 139H84', '#5A6478', 4),
+  drawStroke('M36 128q-6-8 0-14t0-14M56 128q-6-8 0-14t0-14', WHITE, 4),
   drawRect(97, 134, 44, 40, '#F7A9B4', 11),
   drawRect(97, 131, 44, 13, WHITE, 6),
   drawRect(111, 126, 16, 7, STEEL, 3),
@@ -116,7 +115,7 @@ const LIVING_ROOM = [
     [
       drawRect(-70, -92, 140, 70, '#8CC2B8', 18),
       drawRect(-66, -44, 132, 34, '#A9D6CD', 8),
-      drawSymmetric([
+      drawSymmetricPair([
         drawRect(56, -12, 9, 12, DARK_WOOD, 2),
         drawRect(58, -60, 22, 52, '#7AB3A9', 10),
         drawRect(20, -74, 34, 32, '#FBE0A0', 9),
@@ -129,13 +128,13 @@ const LIVING_ROOM = [
 const CLASSROOM = [
   drawRoom('#FFF5D9', '#E3D9C8'),
   drawRect(0, 186, 480, 64, '#D3EBCB'),
-  drawLine('M0 9H480', '#D9C59A', 2),
+  drawStroke('M0 9H480', '#D9C59A', 2),
   repeatMarkup(15, (index) =>
-    drawPath(`M${4 + index * 32} 10h24l-12 21Z`, lightenColor(getAccentColor(index), 0.3)),
+    drawShape(`M${4 + index * 32} 10h24l-12 21Z`, lightenColor(getAccentColor(index), 0.3)),
   ),
   drawRect(14, 52, 182, 116, WOOD, 6),
   drawRect(21, 59, 168, 102, '#5C9C84', 3),
-  drawLine(
+  drawStroke(
     'M36 104L48 74L60 104M41 94H55M72 74V104C98 104 96 88 76 88C94 88 92 74 72 74M126 78C100 64 96 114 126 100',
     WHITE,
     3.5,
@@ -150,7 +149,7 @@ const CLASSROOM = [
 
 const WARUNG = [
   drawRect(0, 0, 480, 261, '#F8E6C4'),
-  repeatMarkup(11, (index) => drawLine(`M0 ${index * 24}H480`, '#EED7AE', 2)),
+  repeatMarkup(11, (index) => drawStroke(`M0 ${index * 24}H480`, '#EED7AE', 2)),
   drawGround('#DDD0BC'),
   [104, 152].map((y) => positionMarkup([348, y], drawWallShelf(132, drawJars(4)))),
   // Hanging strips of sachets.
@@ -166,7 +165,7 @@ const WARUNG = [
     ),
   ),
   drawRect(0, 198, 480, 64, '#A3D1BC'),
-  repeatMarkup(16, (index) => drawLine(`M${index * 32} 200V261`, '#92C4AD', 2)),
+  repeatMarkup(16, (index) => drawStroke(`M${index * 32} 200V261`, '#92C4AD', 2)),
   drawRect(0, 190, 480, 10, '#D9A572'),
   // A tin of kerupuk.
   drawRect(14, 148, 42, 42, '#5AA9EE', 4),
@@ -175,12 +174,12 @@ const WARUNG = [
   drawCircle(40, 166, 7, '#F6DDA8'),
   positionMarkup([66, 190], drawJars(2)),
   // A gas cylinder.
-  drawLine('M440 230V218H460V230M440 270H460', '#6FB23F', 5),
+  drawStroke('M440 230V218H460V230M440 270H460', '#6FB23F', 5),
   drawRect(429, 228, 42, 40, '#8FD054', 16),
-  drawLine('M430 248H470', '#6FB23F', 2),
+  drawStroke('M430 248H470', '#6FB23F', 2),
   drawAwning(16, '#F2806E'),
   drawRect(166, 6, 148, 38, '#2F8F7F', 7),
-  drawLine(
+  drawStroke(
     'M180 16l5 18l6-15l6 15l5-18M206 34l8-18l8 18M209 28h10M229 34V16c15 0 15 10 2 10l10 8M248 16v11c0 10 14 10 14 0V16M270 34V16l13 18V16M303 18c-17-9-18 22 0 15v-7h-5',
     WHITE,
     3.2,

@@ -1,4 +1,12 @@
-import { drawCircle, drawEllipse, drawRect } from '../svgElements';
+import { darkenColor, lightenColor, WHITE } from '../colors';
+import {
+  drawGradient,
+  drawSymmetricPair,
+  positionMarkup,
+  repeatMarkup,
+  type Markup,
+} from '../story/markup';
+import { drawCircle, drawEllipse, drawRect, drawShape, drawStroke } from '../svgElements';
 import { createBackgroundSources } from '../story/backgroundSource';
 import { DARK_WOOD, drawFlower, WOOD } from '../story/furniture';
 import {
@@ -21,18 +29,6 @@ import {
   TREE,
 } from '../story/outdoorScenery';
 import { GREEN, RED, YELLOW } from '../story/palette';
-import {
-  darkenColor,
-  drawGradient,
-  drawLine,
-  drawPath,
-  drawSymmetric,
-  lightenColor,
-  positionMarkup,
-  repeatMarkup,
-  WHITE,
-  type Markup,
-} from '../story/svg';
 
 function drawFloweringBush(flowerColor: string): Markup {
   return [
@@ -47,7 +43,7 @@ const YARD = [
   DAY_SKY,
   drawTreeLine(),
   drawLawn(),
-  drawPath('M44 262H88Q130 310 250 360H90Q50 310 44 262Z', '#EADCB4'),
+  drawShape('M44 262H88Q130 310 250 360H90Q50 310 44 262Z', '#EADCB4'),
   positionMarkup([160, 262], drawFence(18, '#F3E3B5')),
   positionMarkup([66, 266], drawHouse('#FFF0CC'), 1.2),
   positionMarkup([446, 268], TREE, 1.08),
@@ -75,7 +71,9 @@ const RAINY_STREET = [
   repeatMarkup(3, (index) =>
     drawEllipse(70 + index * 170, 296 + (index % 2) * 34, 48, 7, '#A9CDE8'),
   ),
-  repeatMarkup(80, (index) => drawLine(`M${getScatterPoint(index, 345)}l-6 17`, '#E6F4FFD8', 2.8)),
+  repeatMarkup(80, (index) =>
+    drawStroke(`M${getScatterPoint(index, 345)}l-6 17`, '#E6F4FFD8', 2.8),
+  ),
 ];
 
 const SCHOOL_YARD = [
@@ -84,27 +82,27 @@ const SCHOOL_YARD = [
   drawGround('#E8D9B8'),
   drawRect(0, 150, 310, 112, '#FFF8E6'),
   drawRect(0, 228, 310, 34, '#BFDDB5'),
-  drawPath('M0 104H288L326 152H0Z', '#E39271', 2),
-  drawLine('M0 120H298M0 136H310', '#D5805F', 2),
+  drawShape('M0 104H288L326 152H0Z', '#E39271', 2),
+  drawStroke('M0 120H298M0 136H310', '#D5805F', 2),
   repeatMarkup(4, (index) =>
     index === 1
       ? drawRect(92, 176, 44, 86, '#8DBBDD', 3)
       : [0, 25].map((x) => drawRect(16 + index * 74 + x, 176, 22, 40, '#BFE3F5', 2)),
   ),
   // The national flag.
-  drawLine('M34 272V24', '#9AA9B8', 4),
+  drawStroke('M34 272V24', '#9AA9B8', 4),
   drawRect(16, 268, 36, 10, '#C3CCD6', 3),
-  drawPath('M36 26q16-6 32 0t32 0v42q-16 6-32 0t-32 0Z', WHITE),
-  drawPath('M36 26q16-6 32 0t32 0v21q-16 6-32 0t-32 0Z', '#EE3B36'),
+  drawShape('M36 26q16-6 32 0t32 0v42q-16 6-32 0t-32 0Z', WHITE),
+  drawShape('M36 26q16-6 32 0t32 0v21q-16 6-32 0t-32 0Z', '#EE3B36'),
   positionMarkup([456, 260], TREE, 0.95),
   // A slide.
-  drawLine('M440 272V166M468 272V166M440 250H468M440 228H468M440 206H468', '#6DB6EE', 5),
-  drawLine('M468 188H438C408 190 400 266 358 268', '#F7A04E', 10),
+  drawStroke('M440 272V166M468 272V166M440 250H468M440 228H468M440 206H468', '#6DB6EE', 5),
+  drawStroke('M468 188H438C408 190 400 266 358 268', '#F7A04E', 10),
 ];
 
 function drawStall(awningColor: string, produceColors: string[]): Markup {
   return [
-    drawLine('M8-170V0M142-170V0', WOOD, 6),
+    drawStroke('M8-170V0M142-170V0', WOOD, 6),
     positionMarkup([0, -190], drawAwning(5, awningColor)),
     produceColors.map((color, index) =>
       positionMarkup(
@@ -113,12 +111,12 @@ function drawStall(awningColor: string, produceColors: string[]): Markup {
           [-13, 0, 13].map((x) => drawCircle(x, -4, 7.5, darkenColor(color, 0.08))),
           [-7, 7].map((x) => drawCircle(x, -14, 7.5, color)),
           drawCircle(0, -24, 7.5, lightenColor(color, 0.15)),
-          drawPath('M-21-2H21L16 14H-16Z', '#E3BC7A', 1),
+          drawShape('M-21-2H21L16 14H-16Z', '#E3BC7A', 1),
         ],
       ),
     ),
     drawRect(2, -56, 146, 56, '#D9A572'),
-    drawLine('M4-36H146M4-18H146', WOOD, 2),
+    drawStroke('M4-36H146M4-18H146', WOOD, 2),
     drawRect(-2, -60, 154, 8, WOOD, 3),
   ];
 }
@@ -144,10 +142,10 @@ const RICE_FIELD = [
   TERRACE_COLORS.map((color, row) => {
     const edge = `M0 ${186 + row * 19}q120 ${row % 2 ? 10 : -12} 240 0t240 0`;
     return [
-      drawPath(`${edge}V270H0Z`, color),
-      drawLine(edge, '#7DB866', 2),
+      drawShape(`${edge}V270H0Z`, color),
+      drawStroke(edge, '#7DB866', 2),
       repeatMarkup(20, (column) =>
-        drawLine(`M${column * 25 + (row % 2) * 12} ${194 + row * 19}l3 6l3-6`, '#6FB25E', 1.5),
+        drawStroke(`M${column * 25 + (row % 2) * 12} ${194 + row * 19}l3 6l3-6`, '#6FB25E', 1.5),
       ),
     ];
   }),
@@ -157,14 +155,14 @@ const RICE_FIELD = [
   positionMarkup(
     [56, 236],
     [
-      drawSymmetric(drawLine('M24 0V-52', DARK_WOOD, 4)),
+      drawSymmetricPair(drawStroke('M24 0V-52', DARK_WOOD, 4)),
       drawRect(-30, -24, 60, 10, WOOD, 2),
-      drawPath('M-42-48L0-80L42-48Z', '#D9B266', 3),
+      drawShape('M-42-48L0-80L42-48Z', '#D9B266', 3),
     ],
   ),
   positionMarkup([440, 266], drawPalm(), 1.05),
   repeatMarkup(25, (index) =>
-    drawLine(`M${index * 20} 362l-6-12m6 12v-16m0 16l6-12`, '#8CCB72', 3),
+    drawStroke(`M${index * 20} 362l-6-12m6 12v-16m0 16l6-12`, '#8CCB72', 3),
   ),
 ];
 
@@ -194,14 +192,18 @@ const BEACH = [
   positionMarkup([420, 52], SUN),
   positionMarkup([130, 190], drawVolcano('#9CCFC0'), 0.36),
   drawGradient('M0 188H480V270H0Z', '#55B8E8', '#9FE6E6'),
-  drawLine('M90 214q10 5 20 0t20 0M230 204q10 5 20 0t20 0M320 232q10 5 20 0t20 0', '#E4F9FF', 2.5),
+  drawStroke(
+    'M90 214q10 5 20 0t20 0M230 204q10 5 20 0t20 0M320 232q10 5 20 0t20 0',
+    '#E4F9FF',
+    2.5,
+  ),
   drawGround('#F6DFA8'),
-  drawLine(`M-10 259q30-7 60 0${'t60 0'.repeat(8)}`, WHITE, 9),
+  drawStroke(`M-10 259q30-7 60 0${'t60 0'.repeat(8)}`, WHITE, 9),
   positionMarkup(
     [424, 208],
     [
-      drawPath('M-4-8L-16-52Q14-44 26-14Z', '#FFFAF0'),
-      drawPath('M-32-12Q0-2 32-12Q24 4 0 4T-32-12Z', '#E8745C'),
+      drawShape('M-4-8L-16-52Q14-44 26-14Z', '#FFFAF0'),
+      drawShape('M-32-12Q0-2 32-12Q24 4 0 4T-32-12Z', '#E8745C'),
     ],
   ),
   positionMarkup([26, 284], drawPalm(), 1.28),

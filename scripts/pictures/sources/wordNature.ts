@@ -12,7 +12,7 @@ import {
 import {
   defineVerticalGradient,
   drawCircle,
-  drawClipped,
+  drawClippedGroup,
   drawEllipse,
   drawGroup,
   drawPath,
@@ -24,7 +24,7 @@ import {
 function drawLandscape(...elements: string[]): string[] {
   return [
     defineVerticalGradient('sky', '#7CCBF7', '#E1F5FE', '#E1F5FE'),
-    drawClipped(
+    drawClippedGroup(
       'landscape',
       drawRect(4, 4, 120, 120, '#000', 12),
       drawRect(0, 0, 128, 128, 'url(#sky)'),

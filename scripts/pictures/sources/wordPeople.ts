@@ -9,7 +9,7 @@ import {
 } from '../objectDrawing';
 import {
   drawCircle,
-  drawClipped,
+  drawClippedGroup,
   drawEllipse,
   drawGroup,
   drawPath,
@@ -37,7 +37,7 @@ function drawHijabHead(baseColor: string, shadeColor: string, lightColor: string
     '#a23dc9': lightColor,
   });
   // The icon's own gray shoulders are cut off.
-  return drawClipped(
+  return drawClippedGroup(
     'hijab',
     drawPath('M0 0H128V84H97Q98 114 64 115Q30 114 31 84H0Z', '#000'),
     icon,
@@ -49,7 +49,7 @@ function drawHead(iconName: string): string {
 }
 
 function cropPortrait(...elements: string[]): string[] {
-  return [drawClipped('portrait', drawRect(0, 0, 128, 125, '#000', 6), ...elements)];
+  return [drawClippedGroup('portrait', drawRect(0, 0, 128, 125, '#000', 6), ...elements)];
 }
 
 function drawParentWithChild(
@@ -144,7 +144,7 @@ export default createDrawnSources({
       { x: 64, y: 64, rotation: -6 },
       drawRect(-49, -56, 98, 112, '#B8CBD6', 5),
       drawRect(-47, -54, 94, 107, '#FFF', 4),
-      drawClipped(
+      drawClippedGroup(
         'photo',
         drawRect(-40, -47, 80, 82, '#000', 2),
         drawRect(-40, -47, 80, 82, '#9BDCFB'),

@@ -1,11 +1,11 @@
 import { SCENE_HEIGHT, SCENE_WIDTH } from '@/data/scenes/sceneLayout';
 import type { PictureSource } from '../pictureSource';
-import { createSource, type Markup } from './svg';
+import { createFramedSource, type Markup } from './markup';
 
 /** `backgrounds` maps background ids to drawings in scene coordinates. */
 export function createBackgroundSources(backgrounds: Record<string, Markup>): PictureSource[] {
   const frame = { x: 0, y: 0, width: SCENE_WIDTH, height: SCENE_HEIGHT };
   return Object.entries(backgrounds).map(([backgroundId, markup]) =>
-    createSource(`scene_${backgroundId}`, frame, markup),
+    createFramedSource(`scene_${backgroundId}`, frame, markup),
   );
 }

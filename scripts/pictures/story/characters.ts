@@ -1,5 +1,6 @@
 import type { CharacterId } from '@/data/scenes/cast';
-import { drawCircle, drawEllipse, drawRect } from '../svgElements';
+import { WHITE } from '../colors';
+import { drawCircle, drawEllipse, drawRect, drawShape, drawStroke } from '../svgElements';
 import {
   BOB,
   createHijab,
@@ -12,15 +13,7 @@ import {
   SIDE_PART,
   type Hairstyle,
 } from './hairstyles';
-import {
-  drawLine,
-  drawPath,
-  drawSymmetric,
-  positionMarkup,
-  repeatMarkup,
-  WHITE,
-  type Markup,
-} from './svg';
+import { drawSymmetricPair, positionMarkup, repeatMarkup, type Markup } from './markup';
 
 export interface Character {
   skinColor: string;
@@ -37,12 +30,12 @@ export interface Character {
 }
 
 function drawRoundCollar(color: string): Markup {
-  return drawSymmetric(drawPath('M0 5Q3 17 12 15Q19 12 16 0Z', color));
+  return drawSymmetricPair(drawShape('M0 5Q3 17 12 15Q19 12 16 0Z', color));
 }
 
 function drawShirtCollar(color: string): Markup {
   return [
-    drawSymmetric(drawPath('M0 8L8 15L14 4L9 0Z', color, 1)),
+    drawSymmetricPair(drawShape('M0 8L8 15L14 4L9 0Z', color, 1)),
     repeatMarkup(4, (index) => drawCircle(0, 20 + index * 11, 1.5, color)),
   ];
 }
@@ -89,7 +82,7 @@ export const CHARACTERS: Record<CharacterId, Character> = {
     topColor: '#FFC02E',
     topPattern: [
       drawEllipse(0, 2, 14, 10, '#F07F24'),
-      drawPath('M2 24L5 31L12 32L7 37L8 44L2 40L-4 44L-3 37L-8 32L-1 31Z', '#F0642A', 1),
+      drawShape('M2 24L5 31L12 32L7 37L8 44L2 40L-4 44L-3 37L-8 32L-1 31Z', '#F0642A', 1),
     ],
     bottom: 'shorts',
     bottomColor: '#23875A',
@@ -162,7 +155,7 @@ export const CHARACTERS: Record<CharacterId, Character> = {
     topColor: '#B565B8',
     hasLongSleeves: true,
     topPattern: [
-      drawLine('M-11 2L0 24L11 2M0 24V60', '#F3D3F0', 4),
+      drawStroke('M-11 2L0 24L11 2M0 24V60', '#F3D3F0', 4),
       drawCircle(0, 24, 3, '#FFC02E'),
     ],
     bottom: 'longSkirt',
@@ -175,8 +168,8 @@ export const CHARACTERS: Record<CharacterId, Character> = {
     hairstyle: PECI,
     topColor: '#F6EFE0',
     topPattern: [
-      drawLine('M-11 0V22M11 0V22', '#3E9B4F', 3.5),
-      drawPath('M-14 20H14Q15 36 26 40V70H-26V40Q-15 36-14 20Z', '#3E9B4F'),
+      drawStroke('M-11 0V22M11 0V22', '#3E9B4F', 3.5),
+      drawShape('M-14 20H14Q15 36 26 40V70H-26V40Q-15 36-14 20Z', '#3E9B4F'),
       drawRect(-9, 42, 18, 13, '#74C27C', 3),
     ],
     bottom: 'trousers',

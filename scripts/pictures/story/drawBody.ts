@@ -3,21 +3,20 @@ import { formatPolygon } from '@/geometry/path';
 import { getDistance, interpolatePoint } from '@/geometry/polyline';
 import type { Point } from '@/types/geometry';
 import { getElement } from '@/utils/array';
+import { darkenColor } from '../colors';
+import { drawShape, drawStroke } from '../svgElements';
 import { ATTACHMENTS } from './attachments';
 import type { Character } from './characters';
 import { drawArm, drawLeg } from './drawLimbs';
 import {
   applyTransform,
   clipMarkup,
-  darkenColor,
-  drawLine,
-  drawPath,
-  drawShaded,
-  drawShadow,
+  drawGroundShadow,
+  drawShadedShape,
   positionMarkup,
   repeatMarkup,
   type Markup,
-} from './svg';
+} from './markup';
 
 const TORSO_LENGTH = 60;
 const UNTUCKED_TOP =
@@ -101,8 +100,8 @@ function drawSkirt(
     ),
   );
   return [
-    drawPath(outline, darkenColor(bottomColor, 0.14), 2),
-    clipMarkup(outline, [positionMarkup([3, -1], drawPath(outline, bottomColor)), motifs]),
+    drawShape(outline, darkenColor(bottomColor, 0.14), 2),
+    clipMarkup(outline, [positionMarkup([3, -1], drawShape(outline, bottomColor)), motifs]),
   ];
 }
 
@@ -134,7 +133,7 @@ export function drawBody(dressedCharacter: Character, pose: Pose, isAdult: boole
   const lowerBody = [
     hasSkirt
       ? ''
-      : drawLine(`M${mapPoint(-11, 63)}L${mapPoint(11, 63)}`, character.bottomColor, 22),
+      : drawStroke(`M${mapPoint(-11, 63)}L${mapPoint(11, 63)}`, character.bottomColor, 22),
     drawLeg(character, mapPoint(11, 60), pose.rightLeg, limbScale),
     drawLeg(character, mapPoint(-11, 60), pose.leftLeg, limbScale),
     hasSkirt ? drawSkirt(character, pose, mapPoint) : '',
@@ -143,14 +142,14 @@ export function drawBody(dressedCharacter: Character, pose: Pose, isAdult: boole
     drawArms(true),
     hiddenParts === 'legs' ? '' : lowerBody,
     applyTransform(transform, [
-      drawShaded(topOutline, character.topColor),
+      drawShadedShape(topOutline, character.topColor),
       clipMarkup(topOutline, character.topPattern),
     ]),
     drawArms(false),
   ];
   const isNearGround = pose.hip[1] > -28;
   return [
-    hasShadow ? '' : drawShadow(0, isNearGround ? 74 : 42),
+    hasShadow ? '' : drawGroundShadow(0, isNearGround ? 74 : 42),
     back,
     hiddenParts === 'body' ? '' : figure,
     front,

@@ -1,18 +1,10 @@
 import { getDirectionDegrees, type Arm, type Leg } from '@/data/scenes/rig';
 import { getDistance, interpolatePoint } from '@/geometry/polyline';
 import type { Point } from '@/types/geometry';
-import { drawCircle, drawRect } from '../svgElements';
+import { darkenColor, lightenColor } from '../colors';
+import { drawButtStroke, drawCircle, drawRect, drawShape, drawStroke } from '../svgElements';
 import type { Character } from './characters';
-import {
-  applyTransform,
-  darkenColor,
-  drawLine,
-  drawPath,
-  lightenColor,
-  mirrorMarkup,
-  positionMarkup,
-  type Markup,
-} from './svg';
+import { applyTransform, mirrorMarkup, positionMarkup, type Markup } from './markup';
 
 const ARM_WIDTH = 13;
 const SLEEVE_WIDTH = 16;
@@ -31,11 +23,13 @@ function createLimbPath(root: Point, joint: Point, end: Point): string {
   return `M${root}L${interpolatePoint(root, joint, 0.72)}Q${joint} ${interpolatePoint(joint, end, 0.28)}L${end}`;
 }
 
-function drawRimmedLine(d: string, color: string, width: number, lineCap?: string): Markup {
-  return [
-    drawLine(d, darkenColor(color, 0.26), width + RIM_WIDTH, lineCap),
-    drawLine(d, color, width, lineCap),
-  ];
+function drawRimmedLine(
+  d: string,
+  color: string,
+  width: number,
+  drawLine: typeof drawButtStroke = drawStroke,
+): Markup {
+  return [drawLine(d, darkenColor(color, 0.26), width + RIM_WIDTH), drawLine(d, color, width)];
 }
 
 /** A hand that points right, centered on the palm. */
@@ -43,12 +37,12 @@ function drawHand(character: Character, shape: keyof typeof FINGER_PATHS): Marku
   const { skinColor, topColor, hasLongSleeves } = character;
   const drawSilhouette = (color: string, rimWidth: number) => [
     drawCircle(0, 0, 7.6 + rimWidth / 2, color),
-    drawLine(FINGER_PATHS[shape], color, 4.8 + rimWidth),
+    drawStroke(FINGER_PATHS[shape], color, 4.8 + rimWidth),
   ];
   return [
     drawSilhouette(darkenColor(skinColor, 0.26), RIM_WIDTH),
     drawSilhouette(skinColor, 0),
-    drawLine('M-10 0H-2', skinColor, ARM_WIDTH, 'butt'),
+    drawButtStroke('M-10 0H-2', skinColor, ARM_WIDTH),
     hasLongSleeves ? drawRect(-WRIST_OFFSET - 3, -9, 5, 18, lightenColor(topColor, 0.5), 2) : '',
   ];
 }
@@ -58,8 +52,8 @@ export function drawForearm(character: Character): Markup {
   const { skinColor, topColor, hasLongSleeves } = character;
   return [
     hasLongSleeves
-      ? drawRimmedLine(`M-22 0H${-WRIST_OFFSET}`, topColor, SLEEVE_WIDTH, 'butt')
-      : drawRimmedLine('M-20 0H0', skinColor, ARM_WIDTH, 'butt'),
+      ? drawRimmedLine(`M-22 0H${-WRIST_OFFSET}`, topColor, SLEEVE_WIDTH, drawButtStroke)
+      : drawRimmedLine('M-20 0H0', skinColor, ARM_WIDTH, drawButtStroke),
     drawHand(character, 'fist'),
   ];
 }
@@ -77,7 +71,7 @@ export function drawArm(character: Character, shoulder: Point, arm: Arm, scale: 
   const thumbSide = shape === 'open' && hand[0] < shoulder[0] ? -1 : 1;
   return [
     drawRimmedLine(createLimbPath(shoulder, elbow, hand), skinColor, ARM_WIDTH * scale),
-    drawRimmedLine(sleevePath, topColor, sleeveWidth, 'butt'),
+    drawRimmedLine(sleevePath, topColor, sleeveWidth, drawButtStroke),
     drawCircle(...shoulder, (sleeveWidth + RIM_WIDTH / 2) / 2, topColor),
     positionMarkup(
       hand,
@@ -93,9 +87,9 @@ function drawFoot({ skinColor, sandalColor }: Character, leg: Leg, scale: number
   const foot = positionMarkup(
     [0, 0],
     [
-      drawPath(outline, skinColor, 0.5),
-      drawLine('M10 1.5L5 8M-7.5-0.5H8', sandalColor, 4.2),
-      drawLine('M-8 9H20', darkenColor(sandalColor), 4.4),
+      drawShape(outline, skinColor, 0.5),
+      drawStroke('M10 1.5L5 8M-7.5-0.5H8', sandalColor, 4.2),
+      drawStroke('M-8 9H20', darkenColor(sandalColor), 4.4),
     ],
     scale,
     leg.footDegrees,
@@ -119,7 +113,7 @@ export function drawLeg(character: Character, hipJoint: Point, leg: Leg, scale: 
       : createLimbPath(hipJoint, knee, interpolatePoint(knee, ankle, 0.9));
   return [
     bareLeg,
-    drawRimmedLine(trouserPath, bottomColor, width, 'butt'),
+    drawRimmedLine(trouserPath, bottomColor, width, drawButtStroke),
     drawCircle(...hipJoint, width / 2, bottomColor),
   ];
 }

@@ -1,18 +1,15 @@
 // Side views, with the origin on the ground below the center. Props and poses share them.
-import { drawCircle, drawRect } from '../svgElements';
-import { getAccentColor, GREEN, RED, YELLOW } from './palette';
+import { lightenColor, WHITE } from '../colors';
+import { drawButtStroke, drawCircle, drawRect, drawShape, drawStroke } from '../svgElements';
 import {
   clipMarkup,
-  drawLine,
-  drawPath,
-  drawShaded,
-  drawSymmetric,
-  lightenColor,
+  drawShadedShape,
+  drawSymmetricPair,
   positionMarkup,
   repeatMarkup,
-  WHITE,
   type Markup,
-} from './svg';
+} from './markup';
+import { getAccentColor, GREEN, RED, YELLOW } from './palette';
 
 export const WOOD = '#C98648';
 export const DARK_WOOD = '#9C5F32';
@@ -33,14 +30,14 @@ export const BED = [
   drawRect(106, -74, 14, 74, DARK_WOOD, 7),
   drawRect(-108, -56, 216, 30, '#FFF6E6', 10),
   drawRect(-110, -32, 220, 18, WOOD, 3),
-  drawShaded('M-104-64Q-116-124-92-122L-30-92Q-12-70-30-52H-92Q-102-52-104-64Z', '#FFFDF7', 4),
+  drawShadedShape('M-104-64Q-116-124-92-122L-30-92Q-12-70-30-52H-92Q-102-52-104-64Z', '#FFFDF7', 4),
 ];
 
 /** `topEdge` is path data from the left end of the blanket to x = 106. */
 export function drawBlanket(topEdge: string, leftX: number): Markup {
   const outline = `${topEdge}V-30Q106-22 98-22H${leftX + 8}Q${leftX}-22 ${leftX}-30Z`;
   return [
-    drawShaded(outline, BLANKET),
+    drawShadedShape(outline, BLANKET),
     clipMarkup(outline, [
       repeatMarkup(32, (index) =>
         drawCircle(
@@ -56,19 +53,19 @@ export function drawBlanket(topEdge: string, leftX: number): Markup {
 }
 
 export const SWING = [
-  drawSymmetric([
-    drawLine('M88-260L80-8', '#C93F38', 8),
-    drawLine('M88-260L104-3', '#F4564A', 9),
-    drawLine('M60-260V-84L44-48', '#B98A55', 4),
+  drawSymmetricPair([
+    drawStroke('M88-260L80-8', '#C93F38', 8),
+    drawStroke('M88-260L104-3', '#F4564A', 9),
+    drawStroke('M60-260V-84L44-48', '#B98A55', 4),
   ]),
-  drawLine('M-96-262H96', '#FFB52E', 12),
+  drawStroke('M-96-262H96', '#FFB52E', 12),
   drawRect(-52, -52, 104, 11, DARK_WOOD, 5),
 ];
 
 export const TOWEL = [
   drawRect(-20, -75, 45, 62, '#E2709A', 6),
   drawRect(-25, -75, 45, 74, '#F794B8', 6),
-  drawLine('M-25-14H20M-25-23H20', WHITE, 4, 'butt'),
+  drawButtStroke('M-25-14H20M-25-23H20', WHITE, 4),
 ];
 
 /** Centered on the origin. */
@@ -82,13 +79,13 @@ export function drawFlower(color: string): Markup {
 }
 
 export const POT = [
-  drawShaded('M-22-32H22L17-4Q16 0 12 0H-12Q-16 0-17-4Z', '#D9784A'),
+  drawShadedShape('M-22-32H22L17-4Q16 0 12 0H-12Q-16 0-17-4Z', '#D9784A'),
   drawRect(-26, -40, 52, 11, '#E8935F', 4),
 ];
 
 export const PLANT = [
-  drawLine('M0-36V-96', '#3E9B4F', 4.5),
-  drawSymmetric(drawPath('M0-48Q6-80 38-78Q34-48 0-48Z', GREEN)),
+  drawStroke('M0-36V-96', '#3E9B4F', 4.5),
+  drawSymmetricPair(drawShape('M0-48Q6-80 38-78Q34-48 0-48Z', GREEN)),
   positionMarkup([0, -101], drawFlower(RED), 2),
   POT,
 ];

@@ -1,21 +1,17 @@
 import { FLOOR_LINE_Y, SCENE_HEIGHT, SCENE_WIDTH } from '@/data/scenes/sceneLayout';
-import { drawCircle, drawEllipse, drawRect } from '../svgElements';
+import { darkenColor, lightenColor, WHITE } from '../colors';
+import { drawCircle, drawEllipse, drawRect, drawShape, drawStroke } from '../svgElements';
 import { WOOD } from './furniture';
-import { CLOUD, drawCrescent, drawStars } from './outdoorScenery';
-import { getAccentColor } from './palette';
 import {
   clipMarkup,
-  darkenColor,
   drawGradient,
-  drawLine,
-  drawPath,
-  drawSymmetric,
-  lightenColor,
+  drawSymmetricPair,
   positionMarkup,
   repeatMarkup,
-  WHITE,
   type Markup,
-} from './svg';
+} from './markup';
+import { CLOUD, drawCrescent, drawStars } from './outdoorScenery';
+import { getAccentColor } from './palette';
 
 /** A wall above a tiled floor. */
 export function drawRoom(wallColor: string, floorColor: string): Markup {
@@ -24,13 +20,13 @@ export function drawRoom(wallColor: string, floorColor: string): Markup {
     drawGradient(`M0 0H${SCENE_WIDTH}V${FLOOR_LINE_Y}H0Z`, wallColor, lightenColor(wallColor, 0.2)),
     drawRect(0, FLOOR_LINE_Y, SCENE_WIDTH, SCENE_HEIGHT - FLOOR_LINE_Y, floorColor),
     repeatMarkup(9, (index) =>
-      drawLine(
+      drawStroke(
         `M${index * 60} ${FLOOR_LINE_Y}L${index * 90 - 120} ${SCENE_HEIGHT}`,
         groutColor,
         1.5,
       ),
     ),
-    drawLine('M0 284H480M0 318H480', groutColor, 1.5),
+    drawStroke('M0 284H480M0 318H480', groutColor, 1.5),
     drawRect(0, FLOOR_LINE_Y - 10, SCENE_WIDTH, 10, darkenColor(wallColor, 0.12)),
   ];
 }
@@ -52,12 +48,12 @@ export function drawWindow(curtainColor: string, isNight = false): Markup {
   return [
     drawRect(-48, 0, 96, 100, '#FFFAF0', 5),
     clipMarkup('M-42 6H42V94H-42Z', view),
-    drawLine('M0 4V96M-44 54H44', '#FFFAF0', 4),
-    drawSymmetric([
-      drawPath('M24-4H56V106H40Q40 84 47 68Q26 44 24-4Z', curtainColor, 1),
-      drawLine('M46 68H56', darkenColor(curtainColor), 4),
+    drawStroke('M0 4V96M-44 54H44', '#FFFAF0', 4),
+    drawSymmetricPair([
+      drawShape('M24-4H56V106H40Q40 84 47 68Q26 44 24-4Z', curtainColor, 1),
+      drawStroke('M46 68H56', darkenColor(curtainColor), 4),
     ]),
-    drawLine('M-61-5H61', WOOD, 5),
+    drawStroke('M-61-5H61', WOOD, 5),
   ];
 }
 
@@ -83,14 +79,14 @@ export function drawJars(count: number): Markup {
 export const WALL_CLOCK = [
   drawCircle(0, 0, 20, '#E8846B'),
   drawCircle(0, 0, 16, WHITE),
-  drawLine('M0-11V0L-5 7', '#5A6478', 2.5),
+  drawStroke('M0-11V0L-5 7', '#5A6478', 2.5),
 ];
 
 export const FRAMED_PICTURE = [
   drawRect(-36, -26, 72, 52, WOOD, 4),
   drawRect(-31, -21, 62, 42, '#D6F0FF'),
   drawCircle(1, -3, 8, '#FFD36B'),
-  drawPath('M-31 14L-15-10L1 10L16-8L31 14Z', '#86B3CE'),
+  drawShape('M-31 14L-15-10L1 10L16-8L31 14Z', '#86B3CE'),
   drawRect(-31, 12, 62, 9, '#9AD47F'),
 ];
 

@@ -1,20 +1,16 @@
 // Unless stated otherwise, the origin of an element is on the ground below its center.
 import { FLOOR_LINE_Y, SCENE_HEIGHT, SCENE_WIDTH } from '@/data/scenes/sceneLayout';
 import type { Point } from '@/types/geometry';
-import { drawCircle, drawRect } from '../svgElements';
+import { darkenColor, lightenColor, WHITE } from '../colors';
+import { drawCircle, drawRect, drawShape, drawStroke } from '../svgElements';
 import {
   clipMarkup,
-  darkenColor,
   drawGradient,
-  drawLine,
-  drawPath,
-  drawSymmetric,
-  lightenColor,
+  drawSymmetricPair,
   positionMarkup,
   repeatMarkup,
-  WHITE,
   type Markup,
-} from './svg';
+} from './markup';
 
 export const CLOUD = [
   drawRect(-42, -18, 84, 20, WHITE, 10),
@@ -42,7 +38,7 @@ export function drawGround(color: string): Markup {
 }
 
 export function drawLawn(color = '#A8D97C'): Markup {
-  const tuft = drawLine('M-5 0L-8-6M0 0V-9M5 0L8-6', '#3E8B4F40', 2.4);
+  const tuft = drawStroke('M-5 0L-8-6M0 0V-9M5 0L8-6', '#3E8B4F40', 2.4);
   return [
     drawGround(color),
     repeatMarkup(9, (index) => positionMarkup([22 + index * 55, 284 + ((index * 47) % 70)], tuft)),
@@ -51,8 +47,8 @@ export function drawLawn(color = '#A8D97C'): Markup {
 
 export function drawBush(color = '#7CC46E'): Markup {
   return [
-    drawPath('M-44 0C-56-22-36-38-22-30C-18-54 18-54 22-32C42-40 56-18 44 0Z', color),
-    drawLine('M-8-36Q2-42 11-34M27-24Q35-25 38-17', lightenColor(color, 0.22), 4),
+    drawShape('M-44 0C-56-22-36-38-22-30C-18-54 18-54 22-32C42-40 56-18 44 0Z', color),
+    drawStroke('M-8-36Q2-42 11-34M27-24Q35-25 38-17', lightenColor(color, 0.22), 4),
   ];
 }
 
@@ -64,24 +60,26 @@ export function drawTreeLine(color = '#B5E0AE'): Markup {
 }
 
 export const TREE = [
-  drawPath('M-16 0Q-8-50-12-130H12Q8-50 16 0Z', '#A9744A'),
+  drawShape('M-16 0Q-8-50-12-130H12Q8-50 16 0Z', '#A9744A'),
   drawCircle(-42, -138, 38, '#5FB25E'),
   drawCircle(42, -140, 38, '#5FB25E'),
   drawCircle(0, -134, 34, '#5FB25E'),
   drawCircle(-18, -174, 42, '#78C468'),
   drawCircle(26, -170, 36, '#78C468'),
-  drawLine('M-34-190Q-22-202-6-198M22-186Q36-188 44-176', '#A0DA88', 5),
+  drawStroke('M-34-190Q-22-202-6-198M22-186Q36-188 44-176', '#A0DA88', 5),
 ];
 
 export function drawPalm(leafColor = '#4FAE62', trunkColor = '#B88A5A'): Markup {
-  const frond = drawPath('M0 0Q34-30 70 8Q34-6 0 0Z', leafColor, 2);
+  const frond = drawShape('M0 0Q34-30 70 8Q34-6 0 0Z', leafColor, 2);
   return [
-    drawPath('M-9 0Q-8-90 8-170H17Q4-90 9 0Z', trunkColor),
+    drawShape('M-9 0Q-8-90 8-170H17Q4-90 9 0Z', trunkColor),
     positionMarkup(
       [12, -170],
       [
-        drawSymmetric([-52, -12, 28].map((degrees) => positionMarkup([0, 0], frond, 1, degrees))),
-        drawSymmetric(drawCircle(7, 7, 7.5, darkenColor(trunkColor))),
+        drawSymmetricPair(
+          [-52, -12, 28].map((degrees) => positionMarkup([0, 0], frond, 1, degrees)),
+        ),
+        drawSymmetricPair(drawCircle(7, 7, 7.5, darkenColor(trunkColor))),
       ],
     ),
   ];
@@ -89,8 +87,8 @@ export function drawPalm(leafColor = '#4FAE62', trunkColor = '#B88A5A'): Markup 
 
 export function drawVolcano(color = '#A9CBE3'): Markup {
   return [
-    drawPath('M-190 0Q-70-50-22-124Q0-118 22-124Q70-50 190 0Z', color),
-    drawPath('M6-121L22-124Q70-50 190 0H70Q24-56 6-121Z', lightenColor(color, 0.16)),
+    drawShape('M-190 0Q-70-50-22-124Q0-118 22-124Q70-50 190 0Z', color),
+    drawShape('M6-121L22-124Q70-50 190 0H70Q24-56 6-121Z', lightenColor(color, 0.16)),
   ];
 }
 
@@ -101,11 +99,11 @@ export function drawHouse(wallColor: string): Markup {
     drawRect(-84, -106, 168, 106, wallColor),
     drawRect(-84, -104, 168, 12, darkenColor(wallColor, 0.1)),
     drawRect(-88, -12, 176, 12, '#CDBBA5', 2),
-    drawPath(roof, '#DD7A55', 3),
+    drawShape(roof, '#DD7A55', 3),
     clipMarkup(
       roof,
       repeatMarkup(4, (row) =>
-        drawLine(
+        drawStroke(
           `M${-112 + (row % 2) * 8} ${-156 + row * 14}${'q8 9 16 0'.repeat(14)}`,
           '#C66543',
           2,
@@ -114,7 +112,7 @@ export function drawHouse(wallColor: string): Markup {
     ),
     drawRect(-19, -84, 38, 72, '#B57C4E', 3),
     drawCircle(11, -46, 2.6, '#FFE28A'),
-    drawSymmetric([
+    drawSymmetricPair([
       drawRect(33, -82, 38, 42, WHITE, 3),
       drawRect(37, -78, 13, 34, '#9ED6F0'),
       drawRect(54, -78, 13, 34, '#9ED6F0'),
@@ -125,7 +123,7 @@ export function drawHouse(wallColor: string): Markup {
 /** From x = 0 rightward. */
 export function drawFence(postCount: number, color: string): Markup {
   return [
-    drawLine(`M0-14H${postCount * 18}M0-34H${postCount * 18}`, darkenColor(color, 0.1), 4),
+    drawStroke(`M0-14H${postCount * 18}M0-34H${postCount * 18}`, darkenColor(color, 0.1), 4),
     repeatMarkup(postCount, (index) => drawRect(index * 18 + 4, -46, 9, 46, color, 4)),
   ];
 }
@@ -133,13 +131,13 @@ export function drawFence(postCount: number, color: string): Markup {
 /** A scalloped awning whose top left corner is the origin; each stripe is 30 wide. */
 export function drawAwning(stripeCount: number, color: string): Markup {
   return repeatMarkup(stripeCount, (index) =>
-    drawPath(`M${index * 30} 0h30v26a15 12 0 0 1-30 0Z`, index % 2 ? '#FFFAF0' : color),
+    drawShape(`M${index * 30} 0h30v26a15 12 0 0 1-30 0Z`, index % 2 ? '#FFFAF0' : color),
   );
 }
 
 /** Centered on the origin. */
 export function drawCrescent(): Markup {
-  return drawPath('M4-26A26 26 0 1 0 25 9A21 21 0 0 1 4-26Z', '#FFEFA8', 1);
+  return drawShape('M4-26A26 26 0 1 0 25 9A21 21 0 0 1 4-26Z', '#FFEFA8', 1);
 }
 
 /** An evenly scattered point in the top `height` units of the scene (the R2 low-discrepancy sequence). */
@@ -149,7 +147,7 @@ export function getScatterPoint(index: number, height: number): Point {
 
 /** Scattered over the upper half of the scene. */
 export function drawStars(count: number): Markup {
-  const star = drawPath('M0-5Q1-1 5 0Q1 1 0 5Q-1 1-5 0Q-1-1 0-5Z', '#FFF6CF');
+  const star = drawShape('M0-5Q1-1 5 0Q1 1 0 5Q-1 1-5 0Q-1-1 0-5Z', '#FFF6CF');
   return repeatMarkup(count, (index) =>
     positionMarkup(getScatterPoint(index, SCENE_HEIGHT / 2), star, 0.6 + (index % 3) * 0.35),
   );

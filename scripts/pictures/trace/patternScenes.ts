@@ -1,4 +1,6 @@
 import { PATTERN_GLYPHS, type PatternId } from '@/data/glyphs/patterns';
+import { WHITE } from '../colors';
+import { drawIcon } from '../scenery/terrain';
 import {
   drawCircle,
   drawEllipse,
@@ -7,17 +9,7 @@ import {
   drawRoundedPath,
   drawStroke,
 } from '../svgElements';
-import {
-  drawBand,
-  drawCloud,
-  drawIcon,
-  drawMeadow,
-  drawWater,
-  SKY,
-  STORM_SKY,
-  WHITE,
-  WOOD,
-} from './scenery';
+import { drawBand, drawCloud, drawMeadow, drawWater, SKY, STORM_SKY, WOOD } from './scenery';
 
 const MIRRORED = { isMirrored: true };
 

@@ -1,5 +1,5 @@
 // Coordinates are the font units of a pattern. A backdrop is wider than any scene.
-import { getNotoBody } from '../pictureSource';
+import { WHITE } from '../colors';
 import {
   defineVerticalGradient,
   drawCircle,
@@ -7,17 +7,9 @@ import {
   drawGroup,
   drawRect,
   drawStroke,
-  type Placement,
 } from '../svgElements';
 
-export const WHITE = '#FFFFFF';
 export const WOOD = '#B9834F';
-
-/** A Noto Emoji icon of side `size`, centered on `x`, `y`. */
-export function drawIcon(name: string, x: number, y: number, size: number, placement?: Placement) {
-  const centeredIcon = drawGroup({ x: -64, y: -64 }, getNotoBody(name));
-  return drawGroup({ x, y, scale: size / 128, ...placement }, centeredIcon);
-}
 
 /** Fills the scene below `y`. */
 export function drawBand(y: number, topColor: string, bottomColor: string): string {

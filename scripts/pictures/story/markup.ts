@@ -1,45 +1,17 @@
 import type { Point, Rect } from '@/types/geometry';
 import { createRange } from '@/utils/array';
-import { drawEllipse } from '../svgElements';
+import { darkenColor } from '../colors';
+import { drawEllipse, drawShape } from '../svgElements';
 import { wrapSvg, type PictureSource } from '../pictureSource';
 
 /** SVG elements, back to front. */
 export type Markup = string | readonly Markup[];
 
-export const WHITE = '#FFFFFF';
-
 function joinMarkup(markup: Markup): string {
   return typeof markup === 'string' ? markup : markup.map(joinMarkup).join('');
 }
 
-function mixColors(color: string, otherColor: string, ratio: number): string {
-  const channels = [1, 3, 5].map((offset) => {
-    const readChannel = (hex: string) => parseInt(hex.slice(offset, offset + 2), 16);
-    const value = readChannel(color) * (1 - ratio) + readChannel(otherColor) * ratio;
-    return Math.round(value).toString(16).padStart(2, '0');
-  });
-  return `#${channels.join('')}`;
-}
-
-/** Mixes with a warm brown, because black makes skin tones gray. */
-export function darkenColor(color: string, ratio = 0.18): string {
-  return mixColors(color, '#4A1C18', ratio);
-}
-
-export function lightenColor(color: string, ratio = 0.25): string {
-  return mixColors(color, WHITE, ratio);
-}
-
-/** `cornerRadius` expands the shape by that distance and rounds its corners. */
-export function drawPath(d: string, fill: string, cornerRadius = 0): string {
-  return `<path d="${d}" fill="${fill}" stroke="${fill}" stroke-width="${cornerRadius * 2}" stroke-linejoin="round"/>`;
-}
-
-export function drawLine(d: string, color: string, width: number, lineCap = 'round'): string {
-  return `<path d="${d}" fill="none" stroke="${color}" stroke-width="${width}" stroke-linecap="${lineCap}" stroke-linejoin="round"/>`;
-}
-
-export function drawShadow(x: number, radius: number): string {
+export function drawGroundShadow(x: number, radius: number): string {
   return drawEllipse(x, 0, radius, 7, '#3A2A2026');
 }
 
@@ -56,7 +28,7 @@ export function mirrorMarkup(markup: Markup): string {
 }
 
 /** `markup` and its reflection in x = 0. */
-export function drawSymmetric(markup: Markup): Markup {
+export function drawSymmetricPair(markup: Markup): Markup {
   return [markup, mirrorMarkup(markup)];
 }
 
@@ -77,15 +49,15 @@ export function drawGradient(d: string, topColor: string, bottomColor: string): 
 }
 
 /** Fills `d` and leaves a darker crescent, `depth` wide, along its lower left edge. */
-export function drawShaded(d: string, color: string, depth = 4): Markup {
+export function drawShadedShape(d: string, color: string, depth = 4): Markup {
   return [
-    drawPath(d, darkenColor(color, 0.14)),
-    clipMarkup(d, positionMarkup([depth, -depth * 0.7], drawPath(d, color))),
+    drawShape(d, darkenColor(color, 0.14)),
+    clipMarkup(d, positionMarkup([depth, -depth * 0.7], drawShape(d, color))),
   ];
 }
 
 /** The part of `markup` inside `frame`, rasterized at `pixelsPerUnit`. */
-export function createSource(
+export function createFramedSource(
   key: string,
   frame: Rect,
   markup: Markup,
