@@ -3,6 +3,7 @@ import { getBook } from '@/data/books';
 import { answerQuestions, openBook, openBookshelf, readPages } from './support/books';
 import { expect, test } from './support/fixtures';
 import { passParentLock } from './support/parentLock';
+import { readProgress } from './support/storage';
 
 const FREE_BOOK = getBook('giant-yam');
 const PAID_BOOK = getBook('teachers-glasses');
@@ -27,13 +28,6 @@ function hasPlayed(page, audioKey) {
     (key) => window.playedUrls.some((url) => url.includes(`/${key}.`)),
     audioKey,
   );
-}
-
-function readProgress(page) {
-  return page.evaluate(() => {
-    const key = Object.keys(localStorage).find((name) => /^kunang.progress/.test(name));
-    return JSON.parse(localStorage[key]).data;
-  });
 }
 
 test('a free book is read along, stops for one word per page and earns stars', async ({ page }) => {

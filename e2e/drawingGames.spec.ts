@@ -3,7 +3,7 @@ import { CONTENT_COLORS } from '@/data/colors';
 import { accelerateNarration } from './support/accelerateNarration';
 import { expect, test } from './support/fixtures';
 import { openActivity, openUnit } from './support/openActivity';
-import { startWithProfile } from './support/storage';
+import { readProgress, startWithProfile } from './support/storage';
 import { getCenter } from './support/touchscreen';
 
 const PALM_POINTER_ID = 1;
@@ -13,10 +13,6 @@ async function openPicture(page, activityId) {
   const driver = await openActivity(page, activityId);
   await driver.waitForRound(0);
   return driver.touchscreen;
-}
-
-function readProgress(page) {
-  return page.evaluate(() => JSON.parse(localStorage.getItem('kunang.progress.child1')).data);
 }
 
 test('one drag joins the dots without an error, across another dot and beside a resting palm', async ({

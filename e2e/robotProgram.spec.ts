@@ -3,6 +3,7 @@ import { DIRECTIONS, findRoute, runProgram } from '@/activities/sequence/program
 import { accelerateNarration } from './support/accelerateNarration';
 import { expect, test } from './support/fixtures';
 import { openActivity } from './support/openActivity';
+import { getCenter } from './support/touchscreen';
 
 test('a program is built, run, repaired and run again by touch', async ({ page }) => {
   await accelerateNarration(page);
@@ -15,13 +16,10 @@ test('a program is built, run, repaired and run again by touch', async ({ page }
     (direction) => runProgram(grid, route.with(1, direction)).moves[1].blocker,
   );
   const getSlot = (index) => page.getByTestId(`program-slot-${index}`);
-  const getCenter = async (testId) => {
-    const { x, y, width, height } = await page.getByTestId(testId).boundingBox();
-    return [Math.round(x + width / 2), Math.round(y + height / 2)];
-  };
+  const getTargetCenter = (testId) => getCenter(page.getByTestId(testId));
   const touchTargets = async (...testIds) =>
-    driver.touchscreen.followPath(await Promise.all(testIds.map(getCenter)));
-  const startPosition = await getCenter('program-robot');
+    driver.touchscreen.followPath(await Promise.all(testIds.map(getTargetCenter)));
+  const startPosition = await getTargetCenter('program-robot');
 
   await test.step('run the empty program, then drag an arrow in and tap it out', async () => {
     await touchTargets('program-run');
@@ -36,13 +34,13 @@ test('a program is built, run, repaired and run again by touch', async ({ page }
       await touchTargets(getArrowId(direction));
     await touchTargets('program-run');
     await expect(getSlot(1)).toHaveAccessibleName(/perlu diperbaiki/);
-    await expect.poll(() => getCenter('program-robot')).not.toEqual(startPosition);
+    await expect.poll(() => getTargetCenter('program-robot')).not.toEqual(startPosition);
     await expect(page.getByTestId('progress-dots')).toHaveAttribute('aria-valuenow', '0');
   });
 
   await test.step('one tap replaces it, and the next run solves the item', async () => {
     await touchTargets(getArrowId(route[1]));
-    await expect.poll(() => getCenter('program-robot')).toEqual(startPosition);
+    await expect.poll(() => getTargetCenter('program-robot')).toEqual(startPosition);
     await touchTargets('program-run');
     await driver.finishActivity(1);
     await expect(page.getByTestId('result-stars')).toHaveAccessibleName('2 bintang');

@@ -19,7 +19,7 @@ function measureMargins({ pixels, width, height }) {
 }
 
 /** Each page's size in points, text, grayscale pixels and distances from the ink to the edges. */
-export async function readPdfPages(bytes, pixelsPerMm = 2) {
+async function readPdfPages(bytes, pixelsPerMm = 2) {
   const library = await PDFiumLibrary.init();
   const pdf = await library.loadDocument(bytes);
   const pages = [];

@@ -85,3 +85,8 @@ export async function wipeKeyValueStorage(page: Page) {
       if (key.startsWith('kunang.')) localStorage.removeItem(key);
   });
 }
+
+/** The stored progress of the first child. */
+export function readProgress(page: Page): Promise<Progress> {
+  return page.evaluate(() => JSON.parse(localStorage['kunang.progress.child1']).data);
+}

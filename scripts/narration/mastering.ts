@@ -1,6 +1,7 @@
 import type { Clip } from '@/types/narration';
+import { getMedian } from '../getMedian';
 import { encodeAudioFile, filterSignal } from './ffmpeg';
-import { getMedian, getRms, type Signal } from './signal';
+import { getRms, type Signal } from './signal';
 
 const SPEECH_LUFS = -16;
 /** A hiss or a burst is harsh at the loudness of a vowel. */

@@ -1,5 +1,3 @@
-import { getElement } from '@/utils/array';
-
 /** Mono samples from -1 to 1. */
 export interface Signal {
   samples: Float32Array;
@@ -12,9 +10,4 @@ export function getRms(samples: Float32Array): number {
 
 export function getPeak(samples: Float32Array): number {
   return samples.reduce((peak, value) => Math.max(peak, Math.abs(value)), 0);
-}
-
-export function getMedian(values: number[]): number {
-  const sortedValues = values.toSorted((first, second) => first - second);
-  return getElement(sortedValues, Math.floor(values.length / 2));
 }

@@ -1,10 +1,8 @@
 import fc from 'fast-check';
 import { getDefinition } from '@/activities/definitions';
-import { getActivity } from '@/curriculum/catalog';
 import { getCaption } from '@/data/narration/caption';
-import { createRandom } from '@/utils/random';
-import { createRounds } from './createRounds';
-import { createPlayerState, reducePlayer } from './playerReducer';
+import { endStep, startPlayer, submitAction } from '../../test/playerDriver';
+import { reducePlayer } from './playerReducer';
 import { getRound, isCompleted, isHandVisible } from './playerState';
 
 const ACTIVITY_IDS = [
@@ -16,15 +14,6 @@ const ACTIVITY_IDS = [
   'pola.ab.beads',
 ];
 
-function startPlayer(activityId, { seed = 1, hasDemonstration = false } = {}) {
-  const activity = getActivity(activityId);
-  const rounds = createRounds(activity, createRandom(seed), hasDemonstration);
-  return createPlayerState(activity.type, rounds);
-}
-
-const endStep = (state) => reducePlayer(state, { type: 'stepEnded', step: state.step });
-const submitAction = (state, action) =>
-  reducePlayer(state, { type: 'acted', roundIndex: state.roundIndex, action });
 const getStepText = (state) => getCaption(state.step.cues.flatMap((cue) => cue.speech));
 
 function submitNextAction(state) {

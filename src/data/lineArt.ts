@@ -6,7 +6,7 @@ import type { DrawingPath, DrawingVisual } from '@/types/visual';
 export const LINE_ART_SIZE = 100;
 export const INK_COLOR = '#1B2433';
 export const PAPER_COLOR = '#FFFFFF';
-export const OUTLINE_WIDTH = 1.8;
+const OUTLINE_WIDTH = 1.8;
 
 export function createLineArt(paths: readonly DrawingPath[]): DrawingVisual {
   return { kind: 'drawing', width: LINE_ART_SIZE, height: LINE_ART_SIZE, paths };

@@ -1,4 +1,4 @@
-import { getMedian } from '../signal';
+import { getMedian } from '../../getMedian';
 import { FRAME_SAMPLE_COUNT, SAMPLE_RATE } from './htsEngine';
 
 /** The pitch at the end of a question, relative to the clip's median. */

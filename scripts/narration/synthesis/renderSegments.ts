@@ -1,5 +1,6 @@
 import { getElement } from '@/utils/array';
-import { getMedian, getRms } from '../signal';
+import { getMedian } from '../../getMedian';
+import { getRms } from '../signal';
 import { FRAME_SAMPLE_COUNT, FRAME_TIME_UNITS, runEngine, SAMPLE_RATE } from './htsEngine';
 import type { LabeledSegment } from './labels';
 import { GLOTTAL_STOP, isVowel } from './phonology';

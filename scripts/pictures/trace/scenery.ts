@@ -29,11 +29,11 @@ export function drawCloud(x: number, y: number, scale = 1, color = WHITE): strin
   );
 }
 
-export function drawTuft(x: number, y: number): string {
+function drawTuft(x: number, y: number): string {
   return drawStroke(`M${x - 2} ${y}l-1.2-2.6m3.2 2.6v-3.8m2 3.8l1.2-2.6`, '#4E9A4F66', 1);
 }
 
-export function drawRipple(x: number, y: number): string {
+function drawRipple(x: number, y: number): string {
   return drawStroke(`M${x - 5} ${y}q2.5 2.5 5 0q2.5 2.5 5 0`, '#FFFFFF99', 1);
 }
 

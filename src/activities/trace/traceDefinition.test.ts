@@ -1,23 +1,17 @@
-import { createRounds } from '@/activityPlayer/createRounds';
-import { createPlayerState, reducePlayer } from '@/activityPlayer/playerReducer';
+import { reducePlayer } from '@/activityPlayer/playerReducer';
 import { getRound, isHandVisible } from '@/activityPlayer/playerState';
-import { getActivity } from '@/curriculum/catalog';
 import { TRACE_LINES } from '@/data/narration/lines/trace';
 import { getAncestry } from '@/geometry/maze';
-import { createRandom } from '@/utils/random';
 import {
   addOvershoot,
   createZigzagAlong,
   getStrokePoints,
   sliceStroke,
 } from '../../../test/inkGenerators';
+import { startPlayer } from '../../../test/playerDriver';
 
 const [LEFT_LEG, RIGHT_LEG, CROSSBAR] = getStrokePoints('A');
 const WRONG_START = RIGHT_LEG.toReversed();
-
-function startPlayer(activityId) {
-  return createPlayerState('trace', createRounds(getActivity(activityId), createRandom(1), false));
-}
 
 function applyGestures(initialState, gestures, isCancelled = false) {
   return gestures.reduce(

@@ -5,7 +5,7 @@ export interface StoryPage extends SceneDefinition {
   sentence: string;
 }
 
-export interface StoryQuestion {
+interface StoryQuestion {
   text: string;
   /** The page whose sentence holds the answer. */
   pageIndex: number;

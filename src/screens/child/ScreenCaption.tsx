@@ -1,11 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { NarrationCaption } from '@/components/NarrationCaption';
-import { useNarrationStatus } from '@/hooks/useNarrationStatus';
+import { FallbackCaption } from './activity/FallbackCaption';
 
-/** The narrator's words while they cannot be heard. It takes room in the layout, so it covers nothing. */
+/** A `FallbackCaption` on the focused screen only. It takes room in the layout, so it covers nothing. */
 export function ScreenCaption({ style }: { style?: StyleProp<ViewStyle> }) {
-  const { caption, isMuted } = useNarrationStatus();
   const isFocused = useIsFocused();
-  return isFocused && <NarrationCaption text={caption} isMuted={isMuted} style={style} />;
+  return isFocused && <FallbackCaption style={style} />;
 }

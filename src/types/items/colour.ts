@@ -3,7 +3,7 @@ import type { Point } from '../geometry';
 import type { DrawingPath, DrawingVisual } from '../visual';
 import type { Item } from './item';
 
-export interface ColourRegion {
+interface ColourRegion {
   /** A convex outline, in the coordinates of the item's `backdrop`. */
   polygon: readonly Point[];
   /** Set when the region is already painted. */

@@ -23,7 +23,7 @@ export interface RowDragItem extends Item {
   diagram?: CellDiagram;
 }
 
-export interface DragGroup {
+interface DragGroup {
   label: Card;
   /** One tile value for each tile that belongs in the group. */
   expectedValues: readonly string[];

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
-import { createPlayerState, reducePlayer } from '@/activityPlayer/playerReducer';
+import { createPlayerState } from '@/activityPlayer/playerReducer';
 import { getPromptCues, getRound, isHandVisible } from '@/activityPlayer/playerState';
 import { createPuzzles } from '@/curriculum/pola/builders/robotPuzzles';
 import { PRAISE_LINES } from '@/data/narration/lines/player';
 import { FAULT_LINES, PROGRAM_LINES } from '@/data/narration/lines/program';
 import { solveRound } from '../../../../scripts/content/solveRound';
+import { endStep, submitAction } from '../../../../test/playerDriver';
 import { programDefinition } from './programDefinition';
 import { DIRECTIONS, runProgram } from './runProgram';
 
@@ -16,7 +17,7 @@ function createItem(notation) {
   return { variant: 'program', prompt: [PROGRAM_LINES.addArrow], grid, initialProgram: program };
 }
 
-function startPlayer(notation, isExample = false) {
+function startProgramPlayer(notation, isExample = false) {
   const item = createItem(notation);
   const round = {
     item,
@@ -28,13 +29,9 @@ function startPlayer(notation, isExample = false) {
   return createPlayerState('sequence', [round]);
 }
 
-const endStep = (player) => reducePlayer(player, { type: 'stepEnded', step: player.step });
-const startAction = (player, action) =>
-  reducePlayer(player, { type: 'acted', roundIndex: 0, action });
-
 function playActions(initialPlayer, ...actions) {
   return actions.reduce((previousPlayer, action) => {
-    let player = startAction(previousPlayer, action);
+    let player = submitAction(previousPlayer, action);
     while (player.phase === 'frames') player = endStep(player);
     return player;
   }, initialPlayer);
@@ -58,11 +55,14 @@ test.each([
 });
 
 test('shows each move and ignores input before it announces the outcome', () => {
-  let player = startAction(playActions(startPlayer('S.G >_'), createPlacement('right')), RUN);
+  let player = submitAction(
+    playActions(startProgramPlayer('S.G >_'), createPlacement('right')),
+    RUN,
+  );
   const moveCounts = [];
   for (; player.phase === 'frames'; player = endStep(player)) {
     expect(player).toMatchObject({ feedback: null, correctCount: 0 });
-    expect(startAction(player, { kind: 'remove', slotIndex: 0 })).toBe(player);
+    expect(submitAction(player, { kind: 'remove', slotIndex: 0 })).toBe(player);
     moveCounts.push(getRound(player).state.moves.length);
   }
   expect(moveCounts).toEqual([0, 1, 2]);
@@ -70,12 +70,12 @@ test('shows each move and ignores input before it announces the outcome', () => 
 });
 
 test.each(['S.G __', 'S.G >^'])('running %s unchanged is no error', (notation) => {
-  expect(playActions(startPlayer(notation), RUN, RUN).wrongCount).toBe(0);
+  expect(playActions(startProgramPlayer(notation), RUN, RUN).wrongCount).toBe(0);
 });
 
 test('says why a run failed, and a tapped arrow then replaces the marked one', () => {
   const failedPlayer = playActions(
-    startPlayer('S#/.G __'),
+    startProgramPlayer('S#/.G __'),
     createPlacement('right'),
     createPlacement('right'),
     RUN,
@@ -92,7 +92,7 @@ test('says why a run failed, and a tapped arrow then replaces the marked one', (
 
 test('a repeated failure costs no second error, and the hand then stays through each edit', () => {
   const player = playActions(
-    startPlayer('S..G ___'),
+    startProgramPlayer('S..G ___'),
     createPlacement('up'),
     RUN,
     RUN,
@@ -102,7 +102,11 @@ test('a repeated failure costs no second error, and the hand then stays through 
 });
 
 test('the demonstration completes a seven-arrow route after the child interferes', () => {
-  let player = playActions(startPlayer('S......G ________', true), createPlacement('up', 3), RUN);
+  let player = playActions(
+    startProgramPlayer('S......G ________', true),
+    createPlacement('up', 3),
+    RUN,
+  );
   for (let index = 0; index < 100 && player.phase !== 'feedback'; index++) player = endStep(player);
   expect(getRound(player).state.phase).toBe('solved');
 });
@@ -122,7 +126,7 @@ test('getNextAction solves the item from any state that actions can reach', () =
   );
   fc.assert(
     fc.property(notation, fc.array(action, { maxLength: 14 }), (itemNotation, actions) => {
-      const round = getRound(playActions(startPlayer(itemNotation), ...actions));
+      const round = getRound(playActions(startProgramPlayer(itemNotation), ...actions));
       expect(solveRound(programDefinition, round).length).toBeLessThanOrEqual(
         round.item.initialProgram.length + 2,
       );
