@@ -3,7 +3,7 @@ import { openNameScreen } from './support/firstRun';
 import { expect, test } from './support/fixtures';
 import { moveToBackground } from './support/lifecycle';
 import { openParentArea } from './support/parentLock';
-import { startWithProfile, writeStorageEntries, wipeKeyValueStorage } from './support/storage';
+import { clearKeyValueStorage, startWithProfile, writeStorageEntries } from './support/storage';
 
 const PROGRESS_KEY = 'kunang.progress.child1';
 const BACKUP_KEY = 'file:backups/progress.child1.json';
@@ -57,7 +57,7 @@ test('the parent is told when the backup is corrupt too', async ({ page }) => {
 test('after key-value storage is wiped, entering the name brings the stars back', async ({
   page,
 }) => {
-  await wipeKeyValueStorage(page);
+  await clearKeyValueStorage(page);
   await openNameScreen(page);
   await expect(page.getByTestId('name-description')).toContainText('5 bintang');
   await page.getByTestId('name-input').fill('Sari');

@@ -3,7 +3,7 @@ import { openNameScreen } from './support/firstRun';
 import { expect, test } from './support/fixtures';
 import { createProgress, openUnit } from './support/openActivity';
 import { openParentArea } from './support/parentLock';
-import { startWithChildren, startWithProfile, wipeKeyValueStorage } from './support/storage';
+import { clearKeyValueStorage, startWithChildren, startWithProfile } from './support/storage';
 
 const [FIRST_UNIT, , PAID_UNIT] = getUnits('baca');
 /** With 3, 6 and 9 stars. */
@@ -121,7 +121,7 @@ test("after a key-value wipe, each name is entered again and each child's stars 
     for (const name of ['progress.child1', 'progress.child2'])
       localStorage.setItem(`file:backups/${name}.json`, localStorage.getItem(`kunang.${name}`));
   });
-  await wipeKeyValueStorage(page);
+  await clearKeyValueStorage(page);
   await openNameScreen(page);
   for (const [avatarLabel, name] of Object.entries({ kucing: 'Sari', kelinci: 'Budi' })) {
     await expect(page.getByTestId('name-description')).toContainText(avatarLabel);

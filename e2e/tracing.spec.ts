@@ -6,14 +6,14 @@ import { openTulisActivity } from './support/openTulisActivity';
 const [LEFT_LEG, RIGHT_LEG, CROSSBAR] = getStrokePoints('A');
 
 /** Every fifth point, and the last: a quick stroke. */
-function thinPath(points) {
+function downsamplePath(points) {
   return points.filter((_, index) => index % 5 === 0 || index === points.length - 1);
 }
 
 async function openTracing(page, activityId = 'tulis.vowels.glyph-a', profileOptions = {}) {
   await accelerateNarration(page);
   const driver = await openTulisActivity(page, activityId, profileOptions);
-  const getPagePath = (points) => driver.getPagePath(0, { points: thinPath(points) });
+  const getPagePath = (points) => driver.getPagePath(0, { points: downsamplePath(points) });
   const drawStroke = (points) => driver.touchscreen.followPath(getPagePath(points));
   return { ...driver, getPagePath, drawStroke };
 }
@@ -121,7 +121,7 @@ test('the child traces their own name', async ({ page }) => {
   const driver = await openTracing(page, 'tulis.name.whole', { name: "M. Ma'ré-A" });
   await expect(page.getByTestId('trace-board')).toHaveAccessibleName('Tulis M');
   for (const path of driver.getSolutionPaths(0))
-    await driver.touchscreen.followPath(thinPath(path));
+    await driver.touchscreen.followPath(downsamplePath(path));
   await expect(page.getByTestId('result-stars')).toHaveAccessibleName('3 bintang');
 });
 

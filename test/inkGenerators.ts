@@ -86,7 +86,7 @@ export function sampleUnevenly(points, maxGap, random) {
 }
 
 /** Crosses the stroke from side to side, advancing by `pitch` with each crossing. */
-export function createZigzagAlong(points, amplitude, pitch) {
+export function createZigzagInk(points, amplitude, pitch) {
   const samples = resamplePolyline(points, pitch);
   const vertices = samples.slice(1).map((point, index) => {
     const angle = Math.atan2(point[1] - samples[index][1], point[0] - samples[index][0]);
@@ -113,7 +113,7 @@ export function createCoil(points, radius, pitch) {
 }
 
 /** Advances by `forwardCount` samples of 0.02, returns by two thirds of that, and repeats. */
-export function createBackAndForth(points, forwardCount) {
+export function createOscillatingInk(points, forwardCount) {
   const samples = resamplePolyline(points, 0.02);
   const legCount = Math.min(forwardCount, Math.floor(samples.length / 2));
   const stride = Math.ceil(legCount / 3);

@@ -79,7 +79,7 @@ export async function startWithProfile(
 }
 
 /** Removes what AsyncStorage holds and keeps the files, as Android does after a failed open. */
-export async function wipeKeyValueStorage(page: Page) {
+export async function clearKeyValueStorage(page: Page) {
   await page.evaluate(() => {
     for (const key of Object.keys(localStorage))
       if (key.startsWith('kunang.')) localStorage.removeItem(key);

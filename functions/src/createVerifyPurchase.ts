@@ -32,10 +32,10 @@ async function verifyWithinDeadline(
 ): Promise<VerificationResult> {
   const { store, productId } = request;
   const deadline = setTimeout(deadlineMs, `Deadline of ${deadlineMs} ms exceeded`, { ref: false });
-  const toUnavailable = (reason: string) => ({ status: 'unavailable', reason }) as const;
+  const createUnavailableResult = (reason: string) => ({ status: 'unavailable', reason }) as const;
   const result = await Promise.race([
-    verifyReceipt(request).catch((error) => toUnavailable(describeError(error))),
-    deadline.then(toUnavailable),
+    verifyReceipt(request).catch((error) => createUnavailableResult(describeError(error))),
+    deadline.then(createUnavailableResult),
   ]);
 
   // Awaited because an instance gets no CPU after its response. A failure leaves the paid
@@ -67,7 +67,7 @@ async function verifyWithinDeadline(
   return result;
 }
 
-function toHttpResponse(
+function createHttpResponse(
   productId: ProductId,
   result: VerificationResult,
 ): [httpStatus: number, body: VerifyResponse | ErrorResponse] {
@@ -109,7 +109,7 @@ export function createVerifyPurchase({
 
     const { request } = parsed;
     const result = await verifyWithinDeadline(verifiers[request.store], request, deadlineMs);
-    const [httpStatus, body] = toHttpResponse(request.productId, result);
+    const [httpStatus, body] = createHttpResponse(request.productId, result);
     httpResponse.status(httpStatus).json(body);
   });
 }

@@ -10,14 +10,14 @@ export function createMusicChannel() {
   let currentVolume = 0;
   let fadeTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function stepFade(targetVolume: number): void {
+  function advanceFade(targetVolume: number): void {
     currentVolume = Math.min(
       Math.max(targetVolume, currentVolume - FADE_OUT_STEP),
       currentVolume + FADE_IN_STEP,
     );
     channel.getPlayer().volume = currentVolume;
     if (currentVolume === targetVolume) return;
-    fadeTimer = setTimeout(() => stepFade(targetVolume), FADE_INTERVAL_MS);
+    fadeTimer = setTimeout(() => advanceFade(targetVolume), FADE_INTERVAL_MS);
   }
 
   function stop(): void {
@@ -34,7 +34,7 @@ export function createMusicChannel() {
       try {
         const player = channel.getPlayer();
         if (currentVolume === 0) player.loop = true;
-        stepFade(targetVolume);
+        advanceFade(targetVolume);
         player.play();
       } catch {
         // Music is optional, and the next call tries again.

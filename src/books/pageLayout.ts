@@ -56,7 +56,7 @@ function balanceLines(text: string, layout: PageTextLayout): string[][] {
   return lines;
 }
 
-function doLinesFit(lines: string[][], { rect, fontSize, minWordSize }: PageTextLayout): boolean {
+function canFitLines(lines: string[][], { rect, fontSize, minWordSize }: PageTextLayout): boolean {
   const widestWord = Math.max(...lines.flat().map(measureText)) + 2 * WORD_PADDING_EM;
   const minLineHeight = Math.max(minWordSize, fontSize * MIN_LINE_HEIGHT_EM);
   return widestWord * fontSize <= rect.width && lines.length * minLineHeight <= rect.height;
@@ -66,7 +66,7 @@ function doLinesFit(lines: string[][], { rect, fontSize, minWordSize }: PageText
 export function layOutLines(text: string, layout: PageTextLayout) {
   const sentences = text.replace(/([.!?]”?) /g, '$1\n').split('\n');
   const sentenceLines = sentences.flatMap((sentence) => balanceLines(sentence, layout));
-  const lines = doLinesFit(sentenceLines, layout) ? sentenceLines : balanceLines(text, layout);
+  const lines = canFitLines(sentenceLines, layout) ? sentenceLines : balanceLines(text, layout);
   const preferredHeight = Math.max(
     layout.minWordSize > 0 ? PREFERRED_WORD_TARGET_HEIGHT : 0,
     layout.fontSize * PREFERRED_LINE_HEIGHT_EM,
@@ -76,7 +76,7 @@ export function layOutLines(text: string, layout: PageTextLayout) {
 
 /** Reduces `fontSize` until every page fits, so that it stays the same throughout a book. */
 function fitText(pages: readonly BookPage[], layout: PageTextLayout): PageTextLayout {
-  const fits = pages.every(({ text }) => doLinesFit(wrapWords(text.split(' '), layout), layout));
+  const fits = pages.every(({ text }) => canFitLines(wrapWords(text.split(' '), layout), layout));
   return fits || layout.fontSize <= 1
     ? layout
     : fitText(pages, { ...layout, fontSize: layout.fontSize - 1 });

@@ -1,4 +1,4 @@
-import { describeFreeContent, getProductDetails, orderProductIds } from './productDetails';
+import { describeFreeContent, getProductDetails, sortProductIds } from './productDetails';
 
 const UNITS = [
   ['baca', 'free', 6],
@@ -30,5 +30,5 @@ test.each([
   ['kelas1', ['kelas1', 'full', 'worksheets_monthly']],
   ['subscription', ['worksheets_monthly', 'full', 'kelas1']],
 ])('requestedTier %s gives the order %j', (requestedTier, expectedIds) => {
-  expect(orderProductIds(requestedTier)).toEqual(expectedIds);
+  expect(sortProductIds(requestedTier)).toEqual(expectedIds);
 });

@@ -26,7 +26,7 @@ interface ProductDetails {
 }
 
 /** Every product, with the one that unlocks `requestedTier` first. */
-export function orderProductIds(requestedTier?: Tier): ProductId[] {
+export function sortProductIds(requestedTier?: Tier): ProductId[] {
   const requestedIds = PRODUCT_IDS.filter((id) => PRODUCT_TIERS[id] === requestedTier);
   return [...new Set([...requestedIds, ...PRODUCT_IDS])];
 }

@@ -39,7 +39,7 @@ export function applyAttempt(
       colorings: addColoring(progress.colorings, result),
       confusions: updateConfusions(progress.confusions, result, today),
       dailyTotals: addDailyTotals(progress.dailyTotals, today, unit.subjectId, [
-        toNonNegativeInteger(result.activeMs / 1000),
+        clampToNonNegativeInteger(result.activeMs / 1000),
         attempt.stars,
         attempt.completed ? 1 : 0,
       ]),
@@ -49,13 +49,13 @@ export function applyAttempt(
 }
 
 function createAttempt(id: number, result: AttemptResult, now: number): Attempt {
-  const wrong = toNonNegativeInteger(result.wrong);
+  const wrong = clampToNonNegativeInteger(result.wrong);
   return {
     id,
     activityId: result.activityId,
-    startedAt: toNonNegativeInteger(result.startedAt),
+    startedAt: clampToNonNegativeInteger(result.startedAt),
     endedAt: now,
-    correct: toNonNegativeInteger(result.correct),
+    correct: clampToNonNegativeInteger(result.correct),
     wrong,
     stars: result.completed ? calculateStars(wrong) : 0,
     completed: result.completed,
@@ -101,6 +101,6 @@ function addColoring(colorings: Progress['colorings'], { completed, coloring }: 
 }
 
 /** JSON stores NaN and Infinity as null, which would invalidate the document and its backup. */
-function toNonNegativeInteger(value: number): number {
+function clampToNonNegativeInteger(value: number): number {
   return Number.isFinite(value) ? Math.max(0, Math.round(value)) : 0;
 }

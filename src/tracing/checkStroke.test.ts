@@ -8,10 +8,10 @@ import {
   addOffset,
   addOvershoot,
   ALL_STROKES,
-  createBackAndForth,
   createCoil,
   createHatching,
-  createZigzagAlong,
+  createOscillatingInk,
+  createZigzagInk,
   getMaxDrift,
   getStrokePoints,
   LINE_STROKES,
@@ -73,7 +73,7 @@ describe('every stroke of every glyph and pattern', () => {
     Object.entries({
       reversed: (points, random) => addMaxDrift([...points].reverse(), points, random),
       incomplete: (points, random) => addOffset(sliceStroke(points, 0, 0.5), 0.02, random),
-      scribble: (points, random) => createBackAndForth(points, random(6, 30)),
+      scribble: (points, random) => createOscillatingInk(points, random(6, 30)),
     }),
   )('is diagnosed as %s', (expectedReason, generateInk) => {
     expect(runTrials(generateInk, 4).filter(({ reason }) => reason !== expectedReason)).toEqual([]);
@@ -87,9 +87,9 @@ describe('every stroke of every glyph and pattern', () => {
         addMaxDrift(sliceStroke(points, 0.5, 1), points, random),
       'there, back and there again': (points) => [...points, ...[...points].reverse(), ...points],
       'a fast zigzag': (points, random) =>
-        createZigzagAlong(points, pickFloat(0.05, 0.15, random), pickFloat(0.01, 0.04, random)),
+        createZigzagInk(points, pickFloat(0.05, 0.15, random), pickFloat(0.01, 0.04, random)),
       'a slow zigzag': (points, random) =>
-        resamplePolyline(createZigzagAlong(points, pickFloat(0.05, 0.1, random), 0.04), 0.02),
+        resamplePolyline(createZigzagInk(points, pickFloat(0.05, 0.1, random), 0.04), 0.02),
       hatching: (points, random) => createHatching(points, random(10, 24)),
       'a coil': (points, random) =>
         createCoil(points, pickFloat(0.04, 0.1, random), pickFloat(0.04, 0.1, random)),

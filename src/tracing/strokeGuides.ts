@@ -69,8 +69,8 @@ function createShafts(samples: Polyline, isLeftHanded: boolean): Polyline[] {
 function createArrow(shaft: Polyline): Arrow {
   const tip = getEndPoint(shaft);
   const backAngle = getAngle(tip, getElement(shaft, shaft.length - 2));
-  const getBarb = (angle: number) => movePoint(tip, backAngle + angle, HEAD_LENGTH);
-  return { shaft, head: [getBarb(-HEAD_ANGLE), tip, getBarb(HEAD_ANGLE)] };
+  const getArrowheadPoint = (angle: number) => movePoint(tip, backAngle + angle, HEAD_LENGTH);
+  return { shaft, head: [getArrowheadPoint(-HEAD_ANGLE), tip, getArrowheadPoint(HEAD_ANGLE)] };
 }
 
 /**

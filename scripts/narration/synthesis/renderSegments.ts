@@ -20,7 +20,7 @@ interface TimedSegment extends LabeledSegment {
   end: number;
 }
 
-async function timeSegments(segments: LabeledSegment[]): Promise<TimedSegment[]> {
+async function assignSegmentTimes(segments: LabeledSegment[]): Promise<TimedSegment[]> {
   const labels = segments.map(({ label }) => label);
   const { frameCounts } = await runEngine(labels, []);
   let end = 0;
@@ -49,11 +49,11 @@ function replaceSegment(
 }
 
 export async function renderSegments(labeledSegments: LabeledSegment[], engineOptions: string[]) {
-  const segments = await timeSegments(labeledSegments);
-  const toLabelTime = (sampleIndex: number) =>
+  const segments = await assignSegmentTimes(labeledSegments);
+  const convertToLabelTime = (sampleIndex: number) =>
     (sampleIndex / FRAME_SAMPLE_COUNT) * FRAME_TIME_UNITS;
   const labelLines = segments.map(
-    ({ start, end, label }) => `${toLabelTime(start)} ${toLabelTime(end)} ${label}`,
+    ({ start, end, label }) => `${convertToLabelTime(start)} ${convertToLabelTime(end)} ${label}`,
   );
   const voiced = await runEngine(labelLines, ['-vp', ...engineOptions]);
   let { samples } = voiced;

@@ -80,11 +80,11 @@ function drawRobot(): string {
 
 /** Alternating circles and triangles on a string. */
 function drawBeadPattern(): string {
-  const getY = (x: number) => 72 - 30 * Math.cos(x / 62);
-  const stringPoints = createRange(-38, 38).map((index) => `${index * 10} ${getY(index * 10)}`);
+  const getBeadY = (x: number) => 72 - 30 * Math.cos(x / 62);
+  const stringPoints = createRange(-38, 38).map((index) => `${index * 10} ${getBeadY(index * 10)}`);
   const beads = createRange(-8, 8).map((index) =>
     drawGroup(
-      { x: index * 47, y: getY(index * 47) },
+      { x: index * 47, y: getBeadY(index * 47) },
       index % 2 === 0
         ? drawCircle(0, 0, 23, '#FFFFFF') +
             drawCircle(0, 0, 19, '#F0634E') +

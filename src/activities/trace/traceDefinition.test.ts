@@ -4,7 +4,7 @@ import { TRACE_LINES } from '@/data/narration/lines/trace';
 import { getAncestry } from '@/geometry/maze';
 import {
   addOvershoot,
-  createZigzagAlong,
+  createZigzagInk,
   getStrokePoints,
   sliceStroke,
 } from '../../../test/inkGenerators';
@@ -34,7 +34,7 @@ describe('tracing A', () => {
       reversed: LEFT_LEG.toReversed(),
       offPath: RIGHT_LEG,
       overshoot: addOvershoot(LEFT_LEG, 0.3),
-      scribble: createZigzagAlong(LEFT_LEG, 0.08, 0.03),
+      scribble: createZigzagInk(LEFT_LEG, 0.08, 0.03),
       incomplete: sliceStroke(LEFT_LEG, 0, 0.5),
     }),
   )('the child hears the reason %s, and the stroke is not accepted', (reason, points) => {
@@ -71,7 +71,7 @@ describe('tracing A', () => {
 
 test('a child who only scribbles finishes a word, with one error per glyph', () => {
   const strokeCount = [...'bola'].flatMap(getStrokePoints).length;
-  const scribbles = Array(4 * strokeCount).fill(createZigzagAlong(WRONG_START, 0.2, 0.05));
+  const scribbles = Array(4 * strokeCount).fill(createZigzagInk(WRONG_START, 0.2, 0.05));
   expect(applyGestures(startPlayer('tulis.words.toys'), scribbles)).toMatchObject({
     correctCount: 1,
     wrongCount: 4,

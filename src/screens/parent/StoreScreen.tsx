@@ -5,7 +5,7 @@ import { Section } from '@/components/parent/Section';
 import { TextButton } from '@/components/TextButton';
 import { getAllUnits } from '@/curriculum/catalog';
 import { PRODUCT_TIERS } from '@/entitlements/canAccessTier';
-import { describeFreeContent, orderProductIds } from '@/entitlements/productDetails';
+import { describeFreeContent, sortProductIds } from '@/entitlements/productDetails';
 import { OUTCOME_MESSAGES } from '@/entitlements/purchaseMessages';
 import { usePurchases } from '@/hooks/usePurchases';
 import { useTierAccess } from '@/hooks/useTierAccess';
@@ -23,7 +23,7 @@ export function StoreScreen() {
   const isFocused = useIsFocused();
   const canAccessTier = useTierAccess();
   const { products, loadProducts, clearOutcome } = usePurchases();
-  const productIds = orderProductIds(lockedContent?.tier);
+  const productIds = sortProductIds(lockedContent?.tier);
   const requestedId = lockedContent && productIds[0];
   const isOffline = products?.status === 'failed' && products.reason === 'offline';
 

@@ -13,7 +13,7 @@ export interface Observation {
   speech: Utterance;
 }
 
-function getChildren(visual: Visual): Visual[] {
+function getNestedVisuals(visual: Visual): Visual[] {
   if (visual.kind === 'composition') return visual.layers.map((layer) => layer.visual);
   if (visual.kind === 'row') return visual.cells.filter((cell) => cell !== null);
   return visual.kind === 'group' ? [visual.member] : [];
@@ -21,7 +21,7 @@ function getChildren(visual: Visual): Visual[] {
 
 export function getTexts(visual: Visual): string[] {
   if (visual.kind === 'text') return [visual.text];
-  const texts = getChildren(visual).flatMap(getTexts);
+  const texts = getNestedVisuals(visual).flatMap(getTexts);
   const isBlend =
     visual.kind === 'composition' &&
     visual.layers.every(({ transition }) => transition?.from?.offsetX !== undefined);
@@ -29,7 +29,7 @@ export function getTexts(visual: Visual): string[] {
 }
 
 function getPictures(visual: Visual): Word[] {
-  if (visual.kind !== 'picture') return getChildren(visual).flatMap(getPictures);
+  if (visual.kind !== 'picture') return getNestedVisuals(visual).flatMap(getPictures);
   const { pictureKey } = visual;
   const word = findWord(pictureKey.replace('_', ' ')) ?? findWord(pictureKey.replace('_', '-'));
   return word ? [word] : [];

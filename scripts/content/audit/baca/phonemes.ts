@@ -12,7 +12,7 @@ export function formatPhonemes(phonemes: readonly string[]): string {
 
 /** Each grapheme of `spellings` has its own sound, as it does before a vowel. */
 function transcribeSpellings(spellings: readonly string[]): string {
-  if (spellings.length === 0) throw new Error('expected a sound or a syllable');
+  if (spellings.length === 0) throw new Error('spellings is empty: expected a sound or a syllable');
   const graphemes = spellings.flatMap(splitGraphemes);
   return formatPhonemes(
     graphemes.flatMap((grapheme) => transcribeGraphemes([grapheme, 'a']).slice(0, 1)),

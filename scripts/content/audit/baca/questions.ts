@@ -124,6 +124,6 @@ export function getQuestions(item: BacaItem): Question[] {
       ];
     }
     default:
-      throw new Error('unsupported item type');
+      throw new Error(`unsupported item type: ${JSON.stringify(item)}`);
   }
 }

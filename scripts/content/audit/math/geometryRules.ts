@@ -45,7 +45,7 @@ function getRequestedShapes({ stimulus }: Item, text: string): string[] | undefi
 }
 
 /** A square is a rectangle too, so offering both has no single right answer. */
-function checkRectangleRivalry(shapeNames: readonly (string | undefined)[]): string[] {
+function checkRectangleAmbiguity(shapeNames: readonly (string | undefined)[]): string[] {
   return shapeNames.includes('persegi') && shapeNames.includes('persegi panjang')
     ? ['persegi competes with persegi panjang']
     : [];
@@ -58,7 +58,7 @@ function checkShapeCards(cards: readonly Card[]): string[] {
       ? compareValues(`the shape of card "${card.value}"`, readCardShape(card), spokenName)
       : [];
   });
-  return [...nameFaults, ...checkRectangleRivalry(cards.map(readCardShape))];
+  return [...nameFaults, ...checkRectangleAmbiguity(cards.map(readCardShape))];
 }
 
 export const checkShapeChoice: ItemRule<ChoiceItem> = (item, text) => {
@@ -103,7 +103,7 @@ export const checkShapeColouring: ItemRule<ColourItem> = (item, text) => {
       item.goals.map(({ count }) => count),
       indexes.length,
     ),
-    ...checkRectangleRivalry(shapeNames),
+    ...checkRectangleAmbiguity(shapeNames),
   ];
 };
 

@@ -110,11 +110,11 @@ export const checkExtremeChoice: ItemRule<ChoiceItem> = (item, text) => {
     item.stimulus && /banyak|sedikit/.test(adjective)
       ? findObjects(flattenVisual(item.stimulus))
       : [];
-  const countInStimulus = ({ visual }: Card) =>
+  const countStimulusMatches = ({ visual }: Card) =>
     objects.filter((leaf) => visual.kind === 'picture' && getPictureKey(leaf) === visual.pictureKey)
       .length || undefined;
   const values = requireAll(
-    getOptions(item).map((card) => readCardNumber(card) ?? countInStimulus(card)),
+    getOptions(item).map((card) => readCardNumber(card) ?? countStimulusMatches(card)),
   );
   if (!values) return undefined;
   const extreme = /banyak|besar/.test(adjective) ? Math.max(...values) : Math.min(...values);

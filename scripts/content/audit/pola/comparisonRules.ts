@@ -5,9 +5,9 @@ import { getElement } from '@/utils/array';
 import type { AnswerRule } from './answerRule';
 import {
   getAppearance,
-  getChildren,
+  getLayerVisuals,
   getSharedTraits,
-  measureVisual,
+  measureRelativeArea,
   readTraits,
 } from './readVisual';
 
@@ -16,7 +16,7 @@ const MIN_SIZE_RATIO = 1.15;
 const POLYGON_NAMES: Record<number, string> = { 3: 'segitiga', 4: 'persegi' };
 
 export function isAscending(visuals: readonly Visual[]): boolean {
-  const sizes = visuals.map(measureVisual);
+  const sizes = visuals.map(measureRelativeArea);
   return sizes.slice(1).every((size, index) => size >= getElement(sizes, index) * MIN_SIZE_RATIO);
 }
 
@@ -31,7 +31,7 @@ function getNamedTraits(visuals: readonly Visual[], prompt: string): string[] {
 }
 
 function hasListedTraits(visual: Visual, list: Visual | undefined): boolean {
-  return list !== undefined && hasTraits(visual, getChildren(list).flatMap(readTraits));
+  return list !== undefined && hasTraits(visual, getLayerVisuals(list).flatMap(readTraits));
 }
 
 function findSpokenColorId(prompt: string): ColorId | undefined {
@@ -140,10 +140,10 @@ export const COMPARISON_RULES: readonly AnswerRule[] = [
   },
   {
     promptPattern: /sudah urut dari pendek/,
-    isAnswer: (option) => isAscending(getChildren(option)),
+    isAnswer: (option) => isAscending(getLayerVisuals(option)),
   },
   {
     promptPattern: /makin besar|sesuai ukurannya|sama tinggi/,
-    isPair: (first, second) => measureVisual(first) === measureVisual(second),
+    isPair: (first, second) => measureRelativeArea(first) === measureRelativeArea(second),
   },
 ];

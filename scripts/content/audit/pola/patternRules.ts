@@ -1,7 +1,7 @@
 import type { Visual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
 import type { AnswerRule } from './answerRule';
-import { countMembers, getAppearance, getChildren, readCells } from './readVisual';
+import { countMembers, getAppearance, getLayerVisuals, readCells } from './readVisual';
 
 function getAppearances(cells: readonly (Visual | null)[]): (string | null)[] {
   return cells.map((cell) => cell && getAppearance(cell));
@@ -19,7 +19,11 @@ function findPeriod<T>(cells: readonly (T | null)[]): number | undefined {
 
 function completePattern<T>(cells: readonly (T | null)[]): T[] {
   const period = findPeriod(cells);
-  if (!period) throw new Error('the cells show no pattern with two full repeats before a gap');
+  if (!period) {
+    throw new Error(
+      `the cells show no pattern with two full repeats before a gap: ${JSON.stringify(cells)}`,
+    );
+  }
   return cells.map((_, index) => cells[index % period] as T);
 }
 
@@ -31,7 +35,7 @@ function readForm(visual: Visual | undefined): string {
 
 /** The constant difference between the stages of `stimulus`, and the count that follows them. */
 function readGrowth(stimulus: Visual | undefined): { step: number; nextCount: number } {
-  const counts = (stimulus ? getChildren(stimulus) : []).map(countMembers).filter(Boolean);
+  const counts = (stimulus ? getLayerVisuals(stimulus) : []).map(countMembers).filter(Boolean);
   const steps = counts.slice(1).map((count, index) => count - getElement(counts, index));
   if (steps.length < 2 || new Set(steps).size > 1)
     throw new Error(`counts [${counts}] have no constant step`);

@@ -26,14 +26,14 @@ export function getAppearance(visual: Visual): string {
   return JSON.stringify(visual);
 }
 
-export function getChildren(visual: Visual): Visual[] {
+export function getLayerVisuals(visual: Visual): Visual[] {
   return visual.kind === 'composition' ? visual.layers.map((layer) => layer.visual) : [];
 }
 
 /** The cells of the rows in `visual`; `null` is a gap or a cell behind a cloud. */
 export function readCells(visual: Visual | undefined): (Visual | null)[] {
   if (!visual) throw new Error('stimulus is missing');
-  if (visual.kind !== 'row') return getChildren(visual).flatMap(readCells);
+  if (visual.kind !== 'row') return getLayerVisuals(visual).flatMap(readCells);
   return visual.cells.map((cell) =>
     cell?.kind === 'picture' && cell.pictureKey === 'awan' ? null : cell,
   );
@@ -59,16 +59,16 @@ export function readTraits(visual: Visual): string[] {
     case 'picture':
       return [`category:${categoriesByPictureKey.get(visual.pictureKey)}`];
     default:
-      return getSharedTraits(getChildren(visual));
+      return getSharedTraits(getLayerVisuals(visual));
   }
 }
 
 /** The fraction of its box that `visual` covers. */
-export function measureVisual(visual: Visual): number {
+export function measureRelativeArea(visual: Visual): number {
   if (visual.kind === 'picture' || visual.kind === 'shape') return (visual.scale ?? 1) ** 2;
   if (visual.kind !== 'composition') return 1;
   const area = visual.layers.reduce(
-    (sum, layer) => sum + layer.rect.width * layer.rect.height * measureVisual(layer.visual),
+    (sum, layer) => sum + layer.rect.width * layer.rect.height * measureRelativeArea(layer.visual),
     0,
   );
   return area / (visual.width * visual.height);
@@ -76,5 +76,5 @@ export function measureVisual(visual: Visual): number {
 
 export function countMembers(visual: Visual): number {
   if (visual.kind === 'picture' || visual.kind === 'shape') return 1;
-  return getChildren(visual).reduce((sum, child) => sum + countMembers(child), 0);
+  return getLayerVisuals(visual).reduce((sum, child) => sum + countMembers(child), 0);
 }

@@ -84,7 +84,9 @@ function readArrows(visual: Visual | undefined): Arrows {
 
 /** Reads a scene's pictures by position. The robot fills one cell, which gives the scale. */
 function readScene(scene: Visual | undefined) {
-  if (scene?.kind !== 'composition') throw new Error('stimulus is not a composition');
+  if (scene?.kind !== 'composition') {
+    throw new Error(`stimulus is not a composition: kind is ${scene?.kind}`);
+  }
   const pictures = scene.layers.flatMap(({ visual, rect }) =>
     visual.kind === 'picture' ? [{ key: visual.pictureKey, rect }] : [],
   );

@@ -12,7 +12,7 @@ export function canContrastSpellings(first: string, second: string): boolean {
 }
 
 /** Up to `count` of `candidates`, each contrasting with `answers` and with the others picked. */
-export function pickContrasting<T>(
+export function pickContrastingValues<T>(
   candidates: readonly T[],
   answers: readonly T[],
   count: number,

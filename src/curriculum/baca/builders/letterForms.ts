@@ -17,7 +17,7 @@ import {
   type LetterCase,
 } from '../../shared/letterCards';
 import { createComposition, createLayer, createRow, createText } from '../../shared/visuals';
-import { canContrastSpellings, pickContrasting } from './contrast';
+import { canContrastSpellings, pickContrastingValues } from './contrast';
 import { addFixedCaption, createTextStrip } from './printVisuals';
 
 const ALPHABET_SLIDE_ROWS = [
@@ -41,7 +41,7 @@ export function buildLetterCaseChoice(
       stimulus: createText(answerCase === 'upper' ? letter : letter.toUpperCase()),
       solvedStimulus: visual,
       answer: createCaseCard(letter, answerCase),
-      distractors: pickContrasting(letters, [letter], 3, canContrastSpellings, random).map(
+      distractors: pickContrastingValues(letters, [letter], 3, canContrastSpellings, random).map(
         (distractor) => createCaseCard(distractor, answerCase),
       ),
     };
@@ -141,7 +141,13 @@ export function buildAlphabetCompletion(runs: readonly string[], random: Random)
   const items = runs.map(([...letters]) => {
     const answer = getElement(letters, letters.length - 2);
     const smallLetters = letters.map((letter) => letter.toLowerCase());
-    const distractors = pickContrasting(LETTERS, smallLetters, 2, canContrastSpellings, random);
+    const distractors = pickContrastingValues(
+      LETTERS,
+      smallLetters,
+      2,
+      canContrastSpellings,
+      random,
+    );
     return {
       variant: 'row' as const,
       prompt: [createLineClip('Ingat urutan abjad. Huruf apa yang hilang?')],

@@ -27,7 +27,7 @@ export function pickWords(family: SoundFamily, count: number, random: Random): s
   return shuffleElements(family.words, random).slice(0, count);
 }
 
-function pickPartner(family: SoundFamily, word: string, random: Random): string {
+function pickPairedWord(family: SoundFamily, word: string, random: Random): string {
   return getElement(pickDistractors(family.words, word, 1, random), 0);
 }
 
@@ -124,7 +124,7 @@ export function buildSameSoundChoice(
     items: mapFamilyWords(families, (word, family) => ({
       prompt: [createLineClip(`Mana yang ${feature.samePhrase} dengan`), createWordClip(word)],
       ...createPartnerItem(
-        [word, pickPartner(family, word, random)],
+        [word, pickPairedWord(family, word, random)],
         family,
         pickOtherCards(families, family, random),
       ),
@@ -191,7 +191,7 @@ export function buildSoundMatch(
   const families = groupBySound(feature, words);
   const createPair = (word: string, family: SoundFamily) => ({
     left: createPictureCard(word),
-    right: createPictureCard(pickPartner(family, word, random)),
+    right: createPictureCard(pickPairedWord(family, word, random)),
   });
   const items = mapFamilyWords(families, (word, family) => ({
     prompt: [createLineClip(`Dengarkan nama gambarnya. Hubungkan yang ${feature.samePhrase}.`)],
@@ -253,7 +253,7 @@ export function buildSoundCollecting(
     type: 'drag',
     thumbnail: basket.visual,
     items: mapFamilyWords(families, (word, family) => {
-      const expectedValues = [word, pickPartner(family, word, random)];
+      const expectedValues = [word, pickPairedWord(family, word, random)];
       return {
         variant: 'groups' as const,
         prompt: [

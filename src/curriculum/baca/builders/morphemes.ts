@@ -5,7 +5,7 @@ import { getElement } from '@/utils/array';
 import type { Random } from '@/utils/random';
 import { createPrintedWordCard, getWordPicture } from '../../shared/cards';
 import { createRow, createText } from '../../shared/visuals';
-import { mapContrastSets, pickContrasting } from './contrast';
+import { mapContrastSets, pickContrastingValues } from './contrast';
 import { addFixedCaption, createBlend } from './printVisuals';
 import { createPictureFeedback, getPartCards, getPartSpeech } from './wordParts';
 
@@ -56,7 +56,7 @@ export function buildMorphemeBuilding(words: readonly string[], random: Random):
       const tiles = [...parts];
       for (const partIndex of parts.keys()) {
         const candidates = cardPairs.map((cards) => getElement(cards, partIndex));
-        tiles.push(...pickContrasting(candidates, tiles, 1, canContrast, random));
+        tiles.push(...pickContrastingValues(candidates, tiles, 1, canContrast, random));
       }
       return {
         variant: 'row',

@@ -3,7 +3,7 @@ import { getWord, splitGraphemes } from '@/data/words';
 import type { Utterance } from '@/types/narration';
 import type { Word } from '@/types/word';
 import type { Random } from '@/utils/random';
-import { canContrastSpellings, pickContrasting } from './contrast';
+import { canContrastSpellings, pickContrastingValues } from './contrast';
 
 type PhonemeRange = readonly [start: number, end: number];
 
@@ -124,5 +124,5 @@ export function pickOtherFamilies(
   const canContrast = (first: SoundFamily, second: SoundFamily) =>
     first.phonemes.at(-1) !== second.phonemes.at(-1) &&
     (!first.spelling || !second.spelling || canContrastSpellings(first.spelling, second.spelling));
-  return pickContrasting(families, [family], count, canContrast, random);
+  return pickContrastingValues(families, [family], count, canContrast, random);
 }

@@ -7,7 +7,7 @@ import type { Random } from '@/utils/random';
 import { createPictureCard } from '../../shared/cards';
 import { pickDistractors } from '../../shared/sampling';
 import { createPicture, createRow } from '../../shared/visuals';
-import { canContrastSpellings, mapContrastSets, pickContrasting } from './contrast';
+import { canContrastSpellings, mapContrastSets, pickContrastingValues } from './contrast';
 import { createBlend, createCaptionedPicture } from './printVisuals';
 import { createPartCard, getPartCards } from './wordParts';
 
@@ -94,7 +94,7 @@ export function buildSyllableBuilding(
     items: spellings.map((spelling) => {
       const sounds = splitGraphemes(spelling);
       const distractors = [VOWEL_SPELLINGS, ['s', 't', 'l']].flatMap((candidates) =>
-        pickContrasting(candidates, sounds, 1, canContrastSpellings, random),
+        pickContrastingValues(candidates, sounds, 1, canContrastSpellings, random),
       );
       const { visual, speech } = createSyllableSlide(spelling);
       return {

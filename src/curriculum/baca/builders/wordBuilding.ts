@@ -6,7 +6,7 @@ import { getElement } from '@/utils/array';
 import type { Random } from '@/utils/random';
 import { getWordPicture } from '../../shared/cards';
 import { createRow } from '../../shared/visuals';
-import { canContrastSpellings, pickContrasting } from './contrast';
+import { canContrastSpellings, pickContrastingValues } from './contrast';
 import { addFixedCaption, createCaptionedPicture } from './printVisuals';
 import {
   createPartCard,
@@ -56,7 +56,7 @@ export function buildWordBuilding(
   const items = words.map((word) => {
     const parts = getPartCards(word, partKind);
     const spareCount = Math.max(0, PREFERRED_TILE_COUNT - parts.length);
-    const distractors = pickContrasting(allParts, parts, spareCount, canContrast, random);
+    const distractors = pickContrastingValues(allParts, parts, spareCount, canContrast, random);
     return createWordBuildingItem(word, partKind, distractors);
   });
   return createRowActivity(getElement(words, 0), items);

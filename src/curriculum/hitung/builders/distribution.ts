@@ -6,7 +6,7 @@ import { createSortItem } from '../../shared/sorting';
 import { composeSpeech } from '../../shared/speech';
 
 /** Deals tiles of `noun` into boxes labelled with `counts`; `spareCount` tiles are left over. */
-export function createDealItem(
+export function createDistributionItem(
   noun: string,
   counts: readonly number[],
   spareCount: number,

@@ -30,7 +30,7 @@ const VARIANT_PATHS: Record<PlaneShapeId, readonly string[]> = {
 };
 
 /** A square is a rectangle too, so the two never compete in one item. */
-export function getRivalShapeIds(shapeId: PlaneShapeId, random: Random): PlaneShapeId[] {
+export function pickDistractorShapeIds(shapeId: PlaneShapeId, random: Random): PlaneShapeId[] {
   if (shapeId === 'square' || shapeId === 'rectangle') return ['circle', 'triangle'];
   return [
     shapeId === 'circle' ? 'triangle' : 'circle',
@@ -39,7 +39,11 @@ export function getRivalShapeIds(shapeId: PlaneShapeId, random: Random): PlaneSh
 }
 
 /** `variantIndex` 0 is the familiar upright shape. The color is random, so it is never a clue. */
-export function createShapeCard(shapeId: PlaneShapeId, random: Random, variantIndex = 0): Card {
+export function createShapeVariantCard(
+  shapeId: PlaneShapeId,
+  random: Random,
+  variantIndex = 0,
+): Card {
   const { name, path } = SHAPES[shapeId];
   const { fill, edge } = CONTENT_COLORS[pickElement(SHAPE_COLOR_IDS, random)];
   const d = getElement([path, ...VARIANT_PATHS[shapeId]], variantIndex);
@@ -54,9 +58,9 @@ export function createShapeOptions(
 ): Pick<ChoiceItem, 'topic' | 'answer' | 'distractors'> {
   return {
     topic: shapeId,
-    answer: createShapeCard(shapeId, random, variantIndex),
-    distractors: getRivalShapeIds(shapeId, random).map((id) =>
-      createShapeCard(id, random, variantIndex),
+    answer: createShapeVariantCard(shapeId, random, variantIndex),
+    distractors: pickDistractorShapeIds(shapeId, random).map((id) =>
+      createShapeVariantCard(id, random, variantIndex),
     ),
   };
 }

@@ -11,8 +11,8 @@ import {
   createSilentCard,
 } from '../../shared/math/builders/numberCards';
 import {
-  buildHowMany,
   buildPictureChoice,
+  buildQuantityChoice,
   type Representation,
 } from '../../shared/math/builders/numerals';
 import { createDomino, createFlash } from '../../shared/math/dotPatterns';
@@ -59,7 +59,7 @@ export const FIVE_AND_MORE: UnitDefinition = {
       ],
       items: VALUES.map((value) => createFrameFillItem(5, value, 10)),
     }),
-    frames: (random) => buildHowMany(FRAMES, random),
+    frames: (random) => buildQuantityChoice(FRAMES, random),
     fingers: (random) => ({
       type: 'choice',
       thumbnail: createFingers(8),

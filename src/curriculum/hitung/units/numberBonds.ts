@@ -16,7 +16,7 @@ import { createTenFrame } from '../../shared/math/tenFrames';
 import { composeSpeech, createSlide } from '../../shared/speech';
 import { createMoveThumbnail } from '../../shared/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
-import { createDealItem } from '../builders/distribution';
+import { createDistributionItem } from '../builders/distribution';
 
 export const BONDS_TO_FIVE: UnitDefinition = {
   slug: 'bonds-five',
@@ -37,7 +37,7 @@ export const BONDS_TO_FIVE: UnitDefinition = {
         ),
       ),
       items: listParts([2, 3, 4, 5]).map((parts) => ({
-        ...createDealItem('jeruk', parts, 0),
+        ...createDistributionItem('jeruk', parts, 0),
         topic: String(parts[0] + parts[1]),
         explanation: composeSpeech('Jadi,', createBondSpeech(...parts)),
       })),

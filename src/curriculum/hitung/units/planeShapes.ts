@@ -18,10 +18,10 @@ import {
 import type { UnitDefinition } from '../../unitDefinition';
 import { createShapePictures, type PlaneShapeId } from '../builders/shapePictures';
 import {
-  createShapeCard,
   createShapeColourItems,
   createShapeOptions,
-  getRivalShapeIds,
+  createShapeVariantCard,
+  pickDistractorShapeIds,
   PLANE_SHAPE_IDS,
 } from '../builders/shapes';
 
@@ -73,7 +73,7 @@ function buildShapeNaming(
     thumbnail: createShape(getElement(shapeIds, 0), 'blue'),
     introduction: shapeIds.map((shapeId) =>
       createSlide(
-        createShapeCard(shapeId, random).visual,
+        createShapeVariantCard(shapeId, random).visual,
         'Ini',
         SHAPES[shapeId].name,
         SHAPE_FACTS[shapeId].fact,
@@ -128,7 +128,9 @@ export const PLANE_SHAPES: UnitDefinition = {
           composeSpeech('Kumpulkan bentuk yang sama.'),
           shapeIds.map((shapeId) => ({
             label: createNamedCard(SHAPES[shapeId].name, createShape(shapeId, 'gray')),
-            members: [1, 2].map((variantIndex) => createShapeCard(shapeId, random, variantIndex)),
+            members: [1, 2].map((variantIndex) =>
+              createShapeVariantCard(shapeId, random, variantIndex),
+            ),
           })),
         ),
       ),
@@ -138,9 +140,9 @@ export const PLANE_SHAPES: UnitDefinition = {
       thumbnail: getWordPicture('roda'),
       items: [...PLANE_SHAPE_IDS, ...PLANE_SHAPE_IDS].map((firstShapeId) => ({
         prompt: composeSpeech('Tarik garis dari benda ke bentuknya.'),
-        pairs: [firstShapeId, ...getRivalShapeIds(firstShapeId, random)].map((shapeId) => ({
+        pairs: [firstShapeId, ...pickDistractorShapeIds(firstShapeId, random)].map((shapeId) => ({
           left: createObjectCard(pickElement(SHAPE_FACTS[shapeId].nouns, random)),
-          right: createShapeCard(shapeId, random),
+          right: createShapeVariantCard(shapeId, random),
         })),
       })),
     }),

@@ -23,7 +23,7 @@ import {
   createPicture,
 } from '../../shared/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
-import { createDealItem } from '../builders/distribution';
+import { createDistributionItem } from '../builders/distribution';
 
 function createTakeItem(count: number, countable: Countable, stimulus?: Visual): QuantityDragItem {
   const quantity = createQuantitySpeech(countable, count);
@@ -100,7 +100,7 @@ export const SET_PRODUCTION: UnitDefinition = {
         [3, 4],
         [4, 1],
         [2, 1, 3],
-      ].map((counts) => createDealItem('donat', counts, 1)),
+      ].map((counts) => createDistributionItem('donat', counts, 1)),
     }),
     read: () => ({
       type: 'drag',

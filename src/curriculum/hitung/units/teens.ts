@@ -13,8 +13,8 @@ import {
   createSilentCard,
 } from '../../shared/math/builders/numberCards';
 import {
-  buildHowMany,
   buildPictureChoice,
+  buildQuantityChoice,
   buildSpokenNumeralChoice,
   createDigitItem,
 } from '../../shared/math/builders/numerals';
@@ -79,7 +79,7 @@ export const UP_TO_FIFTEEN: UnitDefinition = {
       ),
     }),
     frames: (random) =>
-      buildHowMany(
+      buildQuantityChoice(
         {
           values: LOW_TEENS,
           optionRange: [10, 15],
@@ -124,7 +124,7 @@ export const UP_TO_TWENTY: UnitDefinition = {
       })),
     }),
     sticks: (random) =>
-      buildHowMany(
+      buildQuantityChoice(
         {
           values: HIGH_TEENS,
           optionRange: [15, 20],

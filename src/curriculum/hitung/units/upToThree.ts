@@ -4,7 +4,7 @@ import type { Card } from '@/types/items/item';
 import { createNamedCard, createPictureCard, getWordPicture } from '../../shared/cards';
 import { getCountable, type Countable } from '../../shared/math/builders/countables';
 import {
-  buildGiveOneEach,
+  buildOneToOneDrag,
   createCountItem,
   createTotalQuestion,
 } from '../../shared/math/builders/counting';
@@ -42,7 +42,7 @@ export const UP_TO_THREE: UnitDefinition = {
     chickens: () => buildFirstCount(getCountable('ayam'), 'chick'),
     fish: () => buildFirstCount(getCountable('ikan'), 'tropical_fish'),
     carrots: () =>
-      buildGiveOneEach({
+      buildOneToOneDrag({
         gift: createPictureCard('wortel'),
         receiverSets: RECEIVER_COUNTS.map((count) =>
           Array<Card>(count).fill(createPictureCard('kelinci')),
@@ -51,7 +51,7 @@ export const UP_TO_THREE: UnitDefinition = {
         explanation: 'Satu kelinci, satu wortel.',
       }),
     balloons: () =>
-      buildGiveOneEach({
+      buildOneToOneDrag({
         gift: createPictureCard('balon'),
         receiverSets: RECEIVER_COUNTS.map((count) =>
           CHILD_FACES.slice(0, count).map((key) => createNamedCard('anak', createPicture(key))),

@@ -29,7 +29,7 @@ import {
   createPicture,
 } from '../../shared/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
-import { createDealItem } from '../builders/distribution';
+import { createDistributionItem } from '../builders/distribution';
 
 function createDonutPlate(count: number): Visual {
   return createPlate(getWordPicture('donat'), count, 4);
@@ -150,7 +150,7 @@ export const ZERO: UnitDefinition = {
         [1, 0, 2],
         [0, 2, 1],
         [2, 1, 0],
-      ].map((counts) => createDealItem('stroberi', counts, 1)),
+      ].map((counts) => createDistributionItem('stroberi', counts, 1)),
     }),
   },
 };

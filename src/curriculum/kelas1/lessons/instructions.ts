@@ -32,7 +32,7 @@ import { createSteps } from '../visuals/canvas';
 
 const SHAPE_IDS: readonly ShapeId[] = ['circle', 'triangle', 'square', 'star', 'heart'];
 
-function createShapeCard(shapeId: ShapeId, colorId: ColorId): Card {
+function createColoredShapeCard(shapeId: ShapeId, colorId: ColorId): Card {
   const names = [SHAPES[shapeId].name, CONTENT_COLORS[colorId].name];
   return {
     value: names.join(' '),
@@ -78,7 +78,7 @@ export const INSTRUCTIONS = defineLesson({
       items: createSamples(SHAPE_IDS, 2, random).map((shapeIds) => {
         const colorIds = shuffleElements(CRAYON_COLOR_IDS, random).slice(0, 2);
         const cards = shapeIds.flatMap((shapeId) =>
-          colorIds.map((colorId) => createShapeCard(shapeId, colorId)),
+          colorIds.map((colorId) => createColoredShapeCard(shapeId, colorId)),
         );
         const answer = getElement(cards, 0);
         return {

@@ -26,7 +26,7 @@ function createThumbnail(robotKey: PictureKey, propKey: PictureKey) {
   ]);
 }
 
-function createSlide(settingId: SettingId, notation: string, line: string) {
+function createPuzzleSlide(settingId: SettingId, notation: string, line: string) {
   return createRobotSlide(getElement(createPuzzles(settingId, [notation]), 0), line);
 }
 
@@ -50,7 +50,7 @@ export const ROBOT_ADVENTURE: UnitDefinition = {
           speech: [createLineClip('Ini Robo. Ia berjalan mengikuti panah.')],
         },
         ...['.../.SG/... >', '.../GS./... <', '.G./.S./... ^', '.../.S./.G. v'].map((notation) =>
-          createSlide('garden', notation, 'Robo melangkah ke'),
+          createPuzzleSlide('garden', notation, 'Robo melangkah ke'),
         ),
       ],
       items: createPuzzles('garden', [
@@ -68,12 +68,16 @@ export const ROBOT_ADVENTURE: UnitDefinition = {
           '.S../..../.G.. ____',
         ]),
       ),
-      introduction: [createSlide('garden', '.../S.G/... >>', 'Satu panah untuk satu langkah.')],
+      introduction: [
+        createPuzzleSlide('garden', '.../S.G/... >>', 'Satu panah untuk satu langkah.'),
+      ],
     }),
     trails: () => ({
       type: 'match',
       thumbnail: createThumbnail('robot_idle', 'arrow_right'),
-      introduction: [createSlide('beach', 'S./.G >v', 'Untuk berbelok, pakai panah yang berbeda.')],
+      introduction: [
+        createPuzzleSlide('beach', 'S./.G >v', 'Untuk berbelok, pakai panah yang berbeda.'),
+      ],
       items: createWindows(createPuzzles('beach', ['S./.G >v', 'S./.G v>']), 3).map((puzzles) => ({
         prompt: [createLineClip('Tarik garis dari jalan Robo ke panahnya.')],
         pairs: puzzles.map(({ grid, program }) => {
@@ -122,7 +126,11 @@ export const AVOID_OBSTACLES: UnitDefinition = {
       type: 'choice',
       thumbnail: createPicture('batu'),
       introduction: [
-        createSlide('garden', '.../S#G/... ^>>v', 'Ada rintangan! Robo harus mencari jalan lain.'),
+        createPuzzleSlide(
+          'garden',
+          '.../S#G/... ^>>v',
+          'Ada rintangan! Robo harus mencari jalan lain.',
+        ),
       ],
       items: createPuzzles('garden', [
         'S#G./..../.... _',

@@ -43,9 +43,9 @@ export function createNumberLine(options: NumberLineOptions): CompositionVisual 
   const { start, end, step = 1, unknownValue, highlightedValues, frogValue, jump } = options;
   const values = createRange(0, (end - start) / step).map((index) => start + index * step);
   const width = values.length * TICK_SPACING;
-  const getX = (value: number) => ((value - start) / step + 0.5) * TICK_SPACING;
+  const getTickX = (value: number) => ((value - start) / step + 0.5) * TICK_SPACING;
 
-  const ticks = values.map((value) => `M${getX(value)} ${AXIS_Y - 6}v12`).join('');
+  const ticks = values.map((value) => `M${getTickX(value)} ${AXIS_Y - 6}v12`).join('');
   const paths = [{ d: `M3 ${AXIS_Y}H${width - 3}${ticks}`, stroke: colors.wood, strokeWidth: 4 }];
   const layers: Layer[] = [createLayer(createDrawing(width, HEIGHT, paths), [0, 0, width, HEIGHT])];
   for (const value of values) {
@@ -53,16 +53,18 @@ export function createNumberLine(options: NumberLineOptions): CompositionVisual 
     const label =
       value === unknownValue ? createUnknownBox() : { ...createText(`${value}`), color };
     const size = value === unknownValue || color ? 42 : 34;
-    layers.push(createLayer(label, [getX(value) - size / 2, 107 - size / 2, size, size]));
+    layers.push(createLayer(label, [getTickX(value) - size / 2, 107 - size / 2, size, size]));
     if (color) {
-      layers.push(createLayer(createPicture('math_pin'), [getX(value) - 22, AXIS_Y - 50, 44, 44]));
+      layers.push(
+        createLayer(createPicture('math_pin'), [getTickX(value) - 22, AXIS_Y - 50, 44, 44]),
+      );
     }
   }
   if (jump) {
     const { from, to, delayMs } = jump;
     const isForward = to > from;
     for (const index of createRange(0, Math.abs(to - from) / step - 1)) {
-      const x = getX(from) + (isForward ? index : -index - 1) * TICK_SPACING;
+      const x = getTickX(from) + (isForward ? index : -index - 1) * TICK_SPACING;
       const transition =
         delayMs === undefined
           ? undefined
@@ -73,7 +75,7 @@ export function createNumberLine(options: NumberLineOptions): CompositionVisual 
   }
   if (frogValue !== undefined) {
     const y = jump ? 6 : AXIS_Y - 52;
-    layers.push(createLayer(createPicture('katak'), [getX(frogValue) - 22, y, 44, 44]));
+    layers.push(createLayer(createPicture('katak'), [getTickX(frogValue) - 22, y, 44, 44]));
   }
   return createComposition(width, HEIGHT, layers);
 }

@@ -29,7 +29,7 @@ export function ActivityChart({ days }: { days: readonly DayTotals[] }) {
   const labelledDays = days.filter(
     (_, index) => isWeek || [0, Math.ceil(lastIndex / 2), lastIndex].includes(index),
   );
-  const toPercent = (columnCount: number) => `${(100 * columnCount) / days.length}%`;
+  const convertToPercent = (columnCount: number) => `${(100 * columnCount) / days.length}%`;
 
   return (
     <View
@@ -58,9 +58,9 @@ export function ActivityChart({ days }: { days: readonly DayTotals[] }) {
               <Rect
                 key={day}
                 testID={index === lastIndex ? 'report-bar-today' : 'report-bar'}
-                x={toPercent(index + (1 - BAR_WIDTH_FRACTION) / 2)}
+                x={convertToPercent(index + (1 - BAR_WIDTH_FRACTION) / 2)}
                 y={CHART_HEIGHT - height}
-                width={toPercent(BAR_WIDTH_FRACTION)}
+                width={convertToPercent(BAR_WIDTH_FRACTION)}
                 height={height}
                 rx={isWeek ? 5 : 2}
                 fill={palettes.action.base}

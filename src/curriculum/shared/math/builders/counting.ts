@@ -71,7 +71,7 @@ export function createNumeralSlide(countable: Countable, count: number): Slide {
   return createSlide(visual, 'Ini angka', count, createTotalSpeech(countable, count));
 }
 
-interface OneEachOptions {
+interface OneToOneOptions {
   gift: Card;
   /** The receivers of each item. */
   receiverSets: readonly (readonly Card[])[];
@@ -80,7 +80,7 @@ interface OneEachOptions {
 }
 
 /** One-to-one correspondence: give every receiver exactly one gift. */
-export function buildGiveOneEach(options: OneEachOptions): ActivityContent {
+export function buildOneToOneDrag(options: OneToOneOptions): ActivityContent {
   const { gift, receiverSets, prompt, explanation } = options;
   return {
     type: 'drag',

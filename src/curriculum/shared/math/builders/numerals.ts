@@ -68,7 +68,7 @@ export interface Representation {
 }
 
 /** Picture → numeral. */
-export function buildHowMany(
+export function buildQuantityChoice(
   representation: Representation,
   random: Random,
 ): ActivityContent<'choice'> {
