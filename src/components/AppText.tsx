@@ -1,3 +1,4 @@
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, typography } from '@/theme/tokens';
 
@@ -5,7 +6,15 @@ interface AppTextProps extends TextProps {
   variant: keyof typeof typography;
 }
 
-export function AppText({ variant, style, ...textProps }: AppTextProps) {
+/**
+ * A ligature would show "fi" as one unfamiliar letter. Fabric does not support the `fontVariant`
+ * `no-common-ligatures`, so a zero-width non-joiner separates the letters.
+ */
+function preventLigatures(child: ReactNode): ReactNode {
+  return typeof child === 'string' ? child.replace(/f(?=[fil])/g, 'f\u200C') : child;
+}
+
+export function AppText({ variant, style, children, ...textProps }: AppTextProps) {
   // Child screens never scroll and their text is already large, so only parent text scales.
   const isChildText = 'fontFamily' in typography[variant];
   return (
@@ -13,11 +22,10 @@ export function AppText({ variant, style, ...textProps }: AppTextProps) {
       allowFontScaling={!isChildText}
       style={[styles.text, typography[variant], style]}
       {...textProps}
-    />
+    >
+      {isChildText ? Children.map(children, preventLigatures) : children}
+    </Text>
   );
 }
 
-const styles = StyleSheet.create({
-  // A ligature would show "fi" as one unfamiliar letter.
-  text: { color: colors.text, fontVariant: ['no-common-ligatures'] },
-});
+const styles = StyleSheet.create({ text: { color: colors.text } });
