@@ -67,3 +67,11 @@ test('the iOS app declares no permission, background mode or entitlement', () =>
   ).toEqual([]);
   expect(ios.entitlements).toEqual({});
 });
+
+test('the iOS app allows no cleartext request outside the local network', () => {
+  expect(ios.infoPlist.NSAppTransportSecurity).toEqual({
+    NSAllowsArbitraryLoads: false,
+    // A debug build loads its bundle from Metro.
+    NSAllowsLocalNetworking: true,
+  });
+});
