@@ -42,6 +42,8 @@ export function useDotsGesture(
 
   const resetPointers = () => {
     'worklet';
+    // The player may have ignored a reported dot, which the next touch must report again.
+    reportedCount.set(0);
     drawingPointer.set(null);
     pendingTap.set(null);
   };
