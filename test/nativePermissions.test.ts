@@ -75,3 +75,10 @@ test('the iOS app allows no cleartext request outside the local network', () => 
     NSAllowsLocalNetworking: true,
   });
 });
+
+test('the Android app keeps its light system bars in dark mode', () => {
+  expect(android.strings.resources.string).toContainEqual({
+    $: { name: 'expo_system_ui_user_interface_style', translatable: 'false' },
+    _: 'light',
+  });
+});
