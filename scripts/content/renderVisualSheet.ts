@@ -3,6 +3,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 import type { Size } from '@/types/geometry';
 import type { PictureVisual, Visual } from '@/types/visual';
+import { escapeMarkup } from '@/worksheets/render/svgMarkup';
 import { wrapSvg } from '../pictures/pictureSource';
 
 const PICTURE_DIRECTORY = path.join(__dirname, '../../assets/pictures');
@@ -19,10 +20,6 @@ interface SheetOptions {
   cellWidth?: number;
   /** 3 by default. */
   columnCount?: number;
-}
-
-function escapeXml(text: string): string {
-  return text.replace(/[<>&]/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
 async function renderPicture(visual: PictureVisual, { width, height }: Size): Promise<string> {
@@ -77,7 +74,7 @@ export async function renderVisualSheet(
   const rowStride = size.height + LABEL_HEIGHT + CELL_GAP;
   const cells = await Promise.all(
     entries.map(async ({ label, visual }, index) => {
-      const caption = `<text y="${size.height + 15}" font-family="sans-serif" font-size="13">${escapeXml(label)}</text>`;
+      const caption = `<text y="${size.height + 15}" font-family="sans-serif" font-size="13">${escapeMarkup(label)}</text>`;
       const svg = wrapSvg(
         (await renderVisual(visual, size)) + caption,
         size.width,

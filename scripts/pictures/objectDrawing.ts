@@ -7,6 +7,7 @@ import {
   drawGroup,
   drawPath,
   drawStroke,
+  type Placement,
 } from './svgElements';
 
 /** Parts for objects in the style of Noto Emoji, lit from the top left of their box. */
@@ -74,7 +75,7 @@ export function drawStaggeredPattern(spacingX: number, spacingY: number, element
 }
 
 /** Draws a Noto Emoji icon in the square with top-left corner (`x`, `y`) and side `size`. */
-export function drawNotoIcon(iconName: string, x: number, y: number, size: number): string {
+export function drawIconAtCorner(iconName: string, x: number, y: number, size: number): string {
   return drawGroup({ x, y, scale: size / BOX_SIZE }, getNotoBody(iconName));
 }
 
@@ -89,4 +90,18 @@ export function createDrawnSources(drawings: Record<string, string[]>): PictureS
     key,
     svg: wrapSvg(elements.join('')),
   }));
+}
+
+/** A Noto Emoji icon of width `size`, centered on `x`, `y`. */
+export function drawIcon(
+  iconName: string,
+  x: number,
+  y: number,
+  size: number,
+  placement?: Placement,
+): string {
+  return drawGroup(
+    { x, y, scale: size / BOX_SIZE, ...placement },
+    drawGroup({ x: -BOX_SIZE / 2, y: -BOX_SIZE / 2 }, getNotoBody(iconName)),
+  );
 }

@@ -19,3 +19,8 @@ export function shuffleElements<T>(elements: readonly T[], random: Random): T[] 
   for (const element of elements) shuffled.splice(random(0, shuffled.length), 0, element);
   return shuffled;
 }
+
+/** Up to `count` of `elements`, without replacement. */
+export function pickElements<T>(elements: readonly T[], count: number, random: Random): T[] {
+  return shuffleElements(elements, random).slice(0, count);
+}

@@ -1,5 +1,6 @@
 import type { SubjectId } from '@/types/catalog';
 import { createRange, getElement } from '@/utils/array';
+import { drawIcon } from '../objectDrawing';
 import {
   drawHut,
   drawLighthouse,
@@ -32,15 +33,7 @@ import {
   drawStall,
   drawTent,
 } from '../scenery/props';
-import {
-  drawFigure,
-  drawIcon,
-  drawPlot,
-  drawPond,
-  drawRock,
-  drawSun,
-  drawVolcano,
-} from '../scenery/terrain';
+import { drawFigure, drawPlot, drawPond, drawRock, drawSun, drawVolcano } from '../scenery/terrain';
 import {
   drawCircle,
   drawEllipse,

@@ -1,9 +1,10 @@
 import { mapGeometry } from '@/theme/scenery';
 import { createRange } from '@/utils/array';
+import { drawIcon } from '../objectDrawing';
 import { wrapSvg } from '../pictureSource';
 import { drawBush, drawFlower } from '../scenery/plants';
 import { drawBoat, drawGate } from '../scenery/props';
-import { drawCloud, drawFigure, drawIcon, drawRock } from '../scenery/terrain';
+import { drawCloud, drawFigure, drawRock } from '../scenery/terrain';
 import {
   defineVerticalGradient,
   drawClippedGroup,

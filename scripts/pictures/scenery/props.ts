@@ -1,4 +1,5 @@
 import { createRange, getCyclicElement } from '@/utils/array';
+import { drawIcon } from '../objectDrawing';
 import {
   drawCircle,
   drawGroup,
@@ -8,7 +9,7 @@ import {
   drawStroke,
 } from '../svgElements';
 import { drawBlossom } from './plants';
-import { drawIcon, drawShadow } from './terrain';
+import { drawShadow } from './terrain';
 
 const FESTIVE_COLORS = ['#F0634E', '#FFB92E', '#22B3A4', '#8B6CE6', '#3D8FE8'];
 const WOOD = '#A06E41';

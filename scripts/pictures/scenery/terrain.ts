@@ -1,5 +1,5 @@
 import { createRange } from '@/utils/array';
-import { getNotoBody } from '../pictureSource';
+import { drawIcon } from '../objectDrawing';
 import {
   drawCircle,
   drawEllipse,
@@ -8,26 +8,11 @@ import {
   drawRect,
   drawRoundedPath,
   drawStroke,
-  type Placement,
 } from '../svgElements';
 
 /** The contact shadow of an object that stands at the origin. */
 export function drawShadow(radius: number): string {
   return drawEllipse(0, 0, radius, Math.min(radius / 4, 8), '#1B4A3A24');
-}
-
-/** A Noto Emoji icon of width `size`, centered on `x`, `y`. */
-export function drawIcon(
-  iconName: string,
-  x: number,
-  y: number,
-  size: number,
-  placement?: Placement,
-): string {
-  return drawGroup(
-    { x, y, scale: size / 128, ...placement },
-    drawGroup({ x: -64, y: -64 }, getNotoBody(iconName)),
-  );
 }
 
 /** A Noto Emoji icon of width `size`, standing on the ground at `x`, `y`. */

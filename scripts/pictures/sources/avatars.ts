@@ -1,6 +1,6 @@
 import { AVATAR_IDS, type AvatarId } from '@/data/avatars';
+import { drawIcon } from '../objectDrawing';
 import { wrapSvg, type PictureSource } from '../pictureSource';
-import { drawIcon } from '../scenery/terrain';
 import { drawCircle } from '../svgElements';
 
 const AVATAR_ART: Record<AvatarId, [iconName: string, backgroundColor: string]> = {

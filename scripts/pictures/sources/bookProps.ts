@@ -2,7 +2,7 @@ import { formatRelativeEllipse } from '@/geometry/shapePaths';
 import {
   createDrawnSources,
   drawHighlight,
-  drawNotoIcon,
+  drawIconAtCorner,
   drawRadialPattern,
   drawSequence,
   drawShadedPath,
@@ -230,14 +230,14 @@ export default [
     ],
     book_full_pedicab: [
       getWordDrawing('becak'),
-      drawNotoIcon('rooster', 14, 22, 46),
-      drawNotoIcon('ear-of-corn', 42, 50, 26),
-      drawNotoIcon('banana', 20, 56, 26),
-      drawNotoIcon('watermelon', 2, 72, 28),
+      drawIconAtCorner('rooster', 14, 22, 46),
+      drawIconAtCorner('ear-of-corn', 42, 50, 26),
+      drawIconAtCorner('banana', 20, 56, 26),
+      drawIconAtCorner('watermelon', 2, 72, 28),
     ],
     book_loose_kite: [drawGroup({ x: 70, y: 48, rotation: 25 }, KITE)],
     book_sheltered_bird: [
-      drawNotoIcon('bird', 30, 56, 56),
+      drawIconAtCorner('bird', 30, 56, 56),
       drawShadedPath(
         'M22 98Q58 108 94 98Q90 124 58 124Q26 124 22 98Z',
         '#B9834A',

@@ -1,10 +1,11 @@
 import type { GameId } from '@/data/games';
 import { mapColors, sceneColors } from '@/theme/scenery';
 import { drawLetter, type Letter } from '../lettering';
+import { drawIcon } from '../objectDrawing';
 import { wrapSvg, type PictureSource } from '../pictureSource';
 import { drawBush, drawPalm, drawTree, FOLIAGE } from '../scenery/plants';
 import { drawBunting, drawFerrisWheel, drawTent } from '../scenery/props';
-import { drawCloud, drawFigure, drawIcon } from '../scenery/terrain';
+import { drawCloud, drawFigure } from '../scenery/terrain';
 import { createTileSource, drawBackdrop, drawFace, INK } from '../scenery/tile';
 import { CHARACTERS } from '../story/characters';
 import { drawHead } from '../story/drawHead';

@@ -1,10 +1,11 @@
 import { sceneColors } from '@/theme/scenery';
 import { createRange } from '@/utils/array';
 import { drawWordmark } from '../lettering';
+import { drawIcon } from '../objectDrawing';
 import { wrapSvg, type PictureSource } from '../pictureSource';
 import { drawKampung } from '../scenery/kampung';
 import { drawBush, drawFern, drawFlower, drawGrass, FOLIAGE } from '../scenery/plants';
-import { drawBirds, drawCloud, drawIcon, drawSun } from '../scenery/terrain';
+import { drawBirds, drawCloud, drawSun } from '../scenery/terrain';
 import { defineVerticalGradient, drawGroup, drawPath, drawRect } from '../svgElements';
 
 const HOME_HEIGHT = 400;

@@ -1,6 +1,6 @@
 import {
   createDrawnSources,
-  drawNotoIcon,
+  drawIconAtCorner,
   drawRadialPattern,
   drawSequence,
   drawShadedPath,
@@ -151,7 +151,7 @@ export default [
     school_clothesline: [
       drawStroke('M6 122V34M122 122V34', '#96603A', 4),
       drawStroke('M6 38Q64 46 122 38', '#52606D', 1.2),
-      drawNotoIcon('t-shirt', 72, 37, 42),
+      drawIconAtCorner('t-shirt', 72, 37, 42),
     ],
     school_first_aid: [
       drawStroke('M46 34V20H82V34', '#6E7780', 7),
@@ -159,15 +159,15 @@ export default [
       drawPath('M54 48H74V63H89V83H74V98H54V83H39V63H54Z', '#2C9B4B'),
     ],
     school_hand_washing: [
-      drawNotoIcon('palms-up-together-medium-skin-tone', 24, 48, 80),
+      drawIconAtCorner('palms-up-together-medium-skin-tone', 24, 48, 80),
       drawStroke('M14 14H52q12 0 12 12', '#8FA6BC', 13),
       drawStroke('M57 38v10M64 38v24M71 38v14', '#42A5F5', 4),
-      drawNotoIcon('bubbles', 88, 44, 38),
+      drawIconAtCorner('bubbles', 88, 44, 38),
     ],
     school_no_running: [
       drawCircle(64, 64, 62, '#E0352B'),
       drawCircle(64, 64, 51, '#FFF'),
-      drawNotoIcon('person-running', 22, 22, 84),
+      drawIconAtCorner('person-running', 22, 22, 84),
       drawStroke('M26 26L102 102', '#E0352B', 8),
     ],
     school_balloon_burst: [
@@ -198,7 +198,7 @@ export default [
       drawCircle(64, 38, 30, '#12847A'),
       drawGroup({ x: 40, y: 14, scale: 0.375 }, tooth),
     ],
-    school_ice_melting: [drawWaterPuddle(46), drawNotoIcon('ice', 32, 46, 62)],
+    school_ice_melting: [drawWaterPuddle(46), drawIconAtCorner('ice', 32, 46, 62)],
     school_ice_melted: [drawWaterPuddle(60)],
     school_candle_tall: drawCandle(78),
     school_candle_medium: drawCandle(44),
@@ -232,18 +232,18 @@ export default [
       ['#9FD8FA', '#FFF3C4'],
       '#9BD66F',
       drawSun(24, 78, '#FFD23F'),
-      drawNotoIcon('rooster', 84, 78, 44),
+      drawIconAtCorner('rooster', 84, 78, 44),
     ),
     school_noon: drawDayPart(['#3FA9F5', '#BDE6FD'], '#7FCB52', drawSun(64, 28, '#FFE14D')),
     school_afternoon: drawDayPart(
       ['#F08A5D', '#FFC46B'],
       '#8A9F47',
-      drawCircle(106, 80, 17, '#E8492B') + drawNotoIcon('kite', 10, 12, 40),
+      drawCircle(106, 80, 17, '#E8492B') + drawIconAtCorner('kite', 10, 12, 40),
     ),
     school_night: drawDayPart(
       ['#1B2160', '#454A9E'],
       '#24555A',
-      drawNotoIcon('crescent-moon', 78, 10, 38) +
+      drawIconAtCorner('crescent-moon', 78, 10, 38) +
         drawSparkle(22, 24, 7, '#FFF3B0') +
         drawSparkle(52, 38, 5, '#FFF3B0') +
         drawSparkle(18, 60, 5, '#FFF3B0'),

@@ -1,9 +1,10 @@
 import { sceneColors } from '@/theme/scenery';
 import { createRange } from '@/utils/array';
+import { drawIcon } from '../objectDrawing';
 import { wrapSvg, type PictureSource } from '../pictureSource';
 import { drawKampung } from '../scenery/kampung';
 import { drawFern, drawGrass } from '../scenery/plants';
-import { drawCloud, drawIcon } from '../scenery/terrain';
+import { drawCloud } from '../scenery/terrain';
 import {
   defineRadialGradient,
   defineVerticalGradient,

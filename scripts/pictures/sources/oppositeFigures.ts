@@ -2,7 +2,12 @@ import type { ChildExpression, ChildId } from '@/data/scenes/cast';
 import { CHILD_POSES } from '@/data/scenes/childPoses';
 import { getFaceCenter, type Pose } from '@/data/scenes/rig';
 import { formatRelativeEllipse } from '@/geometry/shapePaths';
-import { createDrawnSources, drawNotoIcon, drawSequence, drawShadedPath } from '../objectDrawing';
+import {
+  createDrawnSources,
+  drawIconAtCorner,
+  drawSequence,
+  drawShadedPath,
+} from '../objectDrawing';
 import { drawArrow, drawBackdrop, drawDrop, drawHouse, GROUND } from '../oppositeParts';
 import { CHARACTERS } from '../story/characters';
 import { drawBody } from '../story/drawBody';
@@ -200,7 +205,7 @@ export default createDrawnSources({
   opposite_lambat: [
     GROUND,
     drawChild('budi', CHILD_POSES.walk, 'calm', { x: 34, y: 120, scale: 0.48 }),
-    drawGroup({ x: 124, isMirrored: true }, drawNotoIcon('snail', 0, 70, 52)),
+    drawGroup({ x: 124, isMirrored: true }, drawIconAtCorner('snail', 0, 70, 52)),
   ],
   opposite_naik: [
     drawChild('sari', CLIMBING, 'calm', { x: 42, y: 99, scale: 0.39 }),

@@ -1,10 +1,11 @@
 import type { SubjectId } from '@/types/catalog';
 import { createRange } from '@/utils/array';
 import { drawLetter, type Letter } from '../lettering';
+import { drawIcon } from '../objectDrawing';
 import { drawSchool } from '../scenery/buildings';
 import { drawBush, drawFern, drawFlower, drawPalm, drawTree, FOLIAGE } from '../scenery/plants';
 import { drawBunting, drawFerrisWheel, drawFlag, drawTent } from '../scenery/props';
-import { drawFigure, drawIcon, drawShadow } from '../scenery/terrain';
+import { drawFigure, drawShadow } from '../scenery/terrain';
 import { createTileSource, drawBackdrop, drawFace, INK } from '../scenery/tile';
 import {
   drawCircle,

@@ -2,7 +2,7 @@ import { formatRelativeEllipse } from '@/geometry/shapePaths';
 import {
   createDrawnSources,
   drawHighlight,
-  drawNotoIcon,
+  drawIconAtCorner,
   drawPlate,
   drawRadialPattern,
   drawSequence,
@@ -283,7 +283,7 @@ export default createDrawnSources({
       drawPath('M0 102Q20 92 42 102T84 100V124H0Z', '#42A5F5'),
     ),
     drawCircle(42, 69, 28, '#90CAF9'),
-    drawNotoIcon('cow-face', 18, 45, 48),
+    drawIconAtCorner('cow-face', 18, 45, 48),
     drawRoundedPath('M76 60H122L116 122H82Z', '#A9D5EA', 2.5),
     drawRoundedPath('M80 70H118L113 117H85Z', '#FFF', 1.5),
     drawEllipse(99, 70, 19.5, 4, '#F1F4F2'),

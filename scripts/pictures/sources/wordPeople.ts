@@ -2,7 +2,7 @@ import { formatRelativeEllipse } from '@/geometry/shapePaths';
 import {
   createDrawnSources,
   drawEye,
-  drawNotoIcon,
+  drawIconAtCorner,
   drawRadialPattern,
   drawShadedPath,
   replaceColors,
@@ -28,7 +28,7 @@ function drawShoulders(color: string): string {
 }
 
 function drawHijabHead(baseColor: string, shadeColor: string, lightColor: string): string {
-  const icon = replaceColors(drawNotoIcon('woman-with-headscarf-medium-skin-tone', 5, 0, 118), {
+  const icon = replaceColors(drawIconAtCorner('woman-with-headscarf-medium-skin-tone', 5, 0, 118), {
     '#792d96': baseColor,
     '#842aa6': baseColor,
     '#8a29b0': baseColor,
@@ -45,7 +45,7 @@ function drawHijabHead(baseColor: string, shadeColor: string, lightColor: string
 }
 
 function drawHead(iconName: string): string {
-  return drawNotoIcon(`${iconName}-medium-skin-tone`, 15, 0, 98);
+  return drawIconAtCorner(`${iconName}-medium-skin-tone`, 15, 0, 98);
 }
 
 function cropPortrait(...elements: string[]): string[] {
@@ -63,7 +63,7 @@ function drawParentWithChild(
     drawStroke('M24 104Q30 122 62 117', '#00000022', 17),
     drawStroke('M24 102Q30 120 62 115', shirtColor, 15),
     drawStroke('M69 114L80 113M71 112L75 108', '#BA8D68', 10),
-    drawNotoIcon('red-heart', 91, 16, 30),
+    drawIconAtCorner('red-heart', 91, 16, 30),
   );
 }
 
@@ -120,7 +120,7 @@ export default createDrawnSources({
       '#D6A44E',
       drawStroke('M58 3L24 50M58 3L47 52M58 3L69 52M58 3L92 50M30 25Q58 33 86 25', '#C8933F', 1.5),
     ),
-    drawNotoIcon('sheaf-of-rice', 70, 66, 58),
+    drawIconAtCorner('sheaf-of-rice', 70, 66, 58),
   ),
   nyanyi: cropPortrait(
     drawGroup(
@@ -137,7 +137,7 @@ export default createDrawnSources({
       drawShadedPath(formatRelativeEllipse(9, 13, 13), '#CFD8DC', '#90A4AE'),
       drawCircle(28, 41, 10, '#BA8D68'),
     ),
-    drawNotoIcon('musical-notes', 89, 8, 38),
+    drawIconAtCorner('musical-notes', 89, 8, 38),
   ),
   foto: [
     drawGroup(

@@ -1,6 +1,6 @@
 import { PATTERN_GLYPHS, type PatternId } from '@/data/glyphs/patterns';
 import { WHITE } from '../colors';
-import { drawIcon } from '../scenery/terrain';
+import { drawIcon } from '../objectDrawing';
 import {
   drawCircle,
   drawEllipse,

@@ -1,4 +1,4 @@
-import { shuffleElements, type Random } from '@/utils/random';
+import { pickElements, type Random } from '@/utils/random';
 
 /** Up to `count` of `candidates`, none of them `answer`. */
 export function pickDistractors<T>(
@@ -8,7 +8,7 @@ export function pickDistractors<T>(
   random: Random,
 ): T[] {
   const others = candidates.filter((candidate) => candidate !== answer);
-  return shuffleElements(others, random).slice(0, count);
+  return pickElements(others, count, random);
 }
 
 /** One window of `size` per element, wrapping around, so that all elements occur equally often. */

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { FallbackCaption } from './activity/FallbackCaption';
+import { FallbackCaption } from './FallbackCaption';
 
 /** A `FallbackCaption` on the focused screen only. It takes room in the layout, so it covers nothing. */
 export function ScreenCaption({ style }: { style?: StyleProp<ViewStyle> }) {

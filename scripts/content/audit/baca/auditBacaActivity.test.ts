@@ -8,6 +8,7 @@ import {
   createSyllableClip,
   createWordClip,
 } from '@/data/narration/clips';
+import { modifyFirstItem } from '../../../../test/activityFixtures';
 import { auditBacaActivity } from './auditBacaActivity';
 
 const activities = getUnits('baca').flatMap((unit) => unit.activityIds.map(getActivity));
@@ -23,11 +24,7 @@ function createPictureOptions(answer, ...distractors) {
 /** Audits the first item of the activity, with the fields that `modifyItem` returns. */
 function auditWithFault(activityId, modifyItem) {
   const activity = getActivity(activityId);
-  const [item] = activity.contentJson.items;
-  return auditBacaActivity({
-    ...activity,
-    contentJson: { items: [{ ...item, ...modifyItem(item) }] },
-  });
+  return auditBacaActivity(modifyFirstItem(activity, modifyItem));
 }
 
 /** Makes the key accept a wrong response, whatever the type of `item`. */

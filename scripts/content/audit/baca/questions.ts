@@ -7,6 +7,8 @@ import type { OrderingItem } from '@/types/items/sequence';
 import type { Utterance } from '@/types/narration';
 import type { Visual } from '@/types/visual';
 import { getElement } from '@/utils/array';
+import { getChoiceOptions } from '../choiceOptions';
+import { listPermutations } from '../listPermutations';
 import { observeVisual, type Observation } from './observation';
 
 export type BacaItem = ChoiceItem | MatchItem | SlotDragItem | CountItem | OrderingItem;
@@ -29,7 +31,7 @@ export interface Question {
 
 /** The cards that are offered side by side. */
 export function getOptionSets(item: BacaItem): (readonly Card[])[] {
-  if ('answer' in item) return [[item.answer, ...item.distractors]];
+  if ('answer' in item) return [getChoiceOptions(item)];
   if ('pairs' in item)
     return [item.pairs.map(({ left }) => left), item.pairs.map(({ right }) => right)];
   if ('cards' in item) return [item.cards];
@@ -43,20 +45,13 @@ function createCandidate({ value, visual, speech }: Card, isAccepted: boolean): 
   return { ...observeVisual(visual, speech), label: value, isAccepted };
 }
 
-function getArrangements(tiles: readonly Card[], length: number): Card[][] {
-  if (length === 0) return [[]];
-  return tiles.flatMap((tile, index) =>
-    getArrangements(tiles.toSpliced(index, 1), length - 1).map((rest) => [tile, ...rest]),
-  );
-}
-
 /** Every way to fill the gaps of `cells`. */
 function createRowCandidates(
   tiles: readonly Card[],
   cells: readonly (Visual | null)[],
   solutions: readonly (readonly string[])[],
 ): Candidate[] {
-  return getArrangements(tiles, cells.filter((cell) => !cell).length).map((arrangement) => {
+  return listPermutations(tiles, cells.filter((cell) => !cell).length).map((arrangement) => {
     let gapIndex = 0;
     const filledCells = cells.map((cell) => cell ?? getElement(arrangement, gapIndex++).visual);
     const value = arrangement.map((tile) => tile.value).join(' ');
@@ -76,7 +71,7 @@ export function getQuestions(item: BacaItem): Question[] {
   });
 
   if ('answer' in item) {
-    const options = [item.answer, ...item.distractors];
+    const options = getChoiceOptions(item);
     return [
       createQuestion(
         item.stimulus,

@@ -3,6 +3,7 @@ import { getActivity, getUnits } from '@/curriculum/catalog';
 import { STORIES } from '@/data/kelas1/stories';
 import { TRIAL_ACTIVITY_IDS } from '@/data/kelas1/trial';
 import { createRandom } from '@/utils/random';
+import { createSingleItemActivity } from '../../../../test/activityFixtures';
 import { corruptKey } from '../../../../test/corruptKey';
 import { auditKelas1, RULES_BY_UNIT_ID } from './auditKelas1';
 
@@ -10,7 +11,7 @@ const units = getUnits('kelas1');
 const activities = units.flatMap(({ activityIds }) => activityIds.map(getActivity));
 
 function auditItem(activity, item) {
-  return auditKelas1({ ...activity, contentJson: { items: [item] } });
+  return auditKelas1(createSingleItemActivity(activity, item));
 }
 
 describe('Kelas 1 structure', () => {

@@ -3,9 +3,10 @@ import type { RowDragItem } from '@/types/items/drag';
 import type { Card } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
 import { getElement } from '@/utils/array';
+import { getChoiceOptions } from '../choiceOptions';
 import type { AnyItem } from '../math/auditMath';
 import { flattenVisual, getLeafText, getPictureKey, type Leaf } from '../math/flattenVisual';
-import { checkOptions, getOptions, type ItemRule } from '../math/itemRule';
+import { checkOptions, type ItemRule } from '../math/itemRule';
 import { findObjects } from '../math/readNumbers';
 
 export type LessonRule = ItemRule<AnyItem>;
@@ -26,7 +27,7 @@ export function readNoun({ visual }: Card): string {
 /** `isCorrect` must hold for the answer and for no distractor. */
 export function checkChoice(item: ChoiceItem, isCorrect: (card: Card) => boolean): string[] {
   return checkOptions(
-    getOptions(item).map((card) => (isCorrect(card) ? 'correct' : 'incorrect')),
+    getChoiceOptions(item).map((card) => (isCorrect(card) ? 'correct' : 'incorrect')),
     'correct',
   );
 }

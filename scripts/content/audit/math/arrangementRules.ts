@@ -2,6 +2,7 @@ import type { DotsItem } from '@/types/items/dots';
 import type { GroupsDragItem, RowDragItem } from '@/types/items/drag';
 import type { OrderingItem } from '@/types/items/sequence';
 import { getElement, sumValues } from '@/utils/array';
+import { listPermutations } from '../listPermutations';
 import { flattenVisual, getLeafText } from './flattenVisual';
 import { checkSorting, compareValues, requireAll, type ItemRule } from './itemRule';
 import { readCardNumber, solveTask } from './numberRules';
@@ -11,16 +12,6 @@ import { findNumbers, readSpokenTask, transcribeSpeech } from './readSpeech';
 /** Rules for items in which the child arranges or sorts numbers. */
 
 type FillingCheck = (gapValues: readonly number[], cellTexts: readonly string[]) => boolean;
-
-function listPermutations<T>(elements: readonly T[], length: number): T[][] {
-  if (length === 0) return [[]];
-  return elements.flatMap((element, index) =>
-    listPermutations(
-      elements.filter((_, otherIndex) => otherIndex !== index),
-      length - 1,
-    ).map((rest) => [element, ...rest]),
-  );
-}
 
 function getSteps(values: readonly number[]): number[] {
   return values.slice(1).map((value, index) => value - getElement(values, index));

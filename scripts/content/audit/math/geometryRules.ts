@@ -3,12 +3,12 @@ import type { ColourItem } from '@/types/items/colour';
 import type { GroupsDragItem } from '@/types/items/drag';
 import type { Card, Item } from '@/types/items/item';
 import type { MatchItem } from '@/types/items/match';
+import { getChoiceOptions } from '../choiceOptions';
 import {
   checkOptions,
   checkPairs,
   checkSorting,
   compareValues,
-  getOptions,
   requireAll,
   type ItemRule,
 } from './itemRule';
@@ -63,11 +63,11 @@ function checkShapeCards(cards: readonly Card[]): string[] {
 
 export const checkShapeChoice: ItemRule<ChoiceItem> = (item, text) => {
   const requestedShapes = getRequestedShapes(item, text);
-  const shapeNames = requestedShapes && requireAll(getOptions(item).map(readCardShape));
+  const shapeNames = requestedShapes && requireAll(getChoiceOptions(item).map(readCardShape));
   if (!shapeNames) return undefined;
   const expected = requestedShapes.join(' or ');
   const optionValues = shapeNames.map((name) => (requestedShapes.includes(name) ? expected : name));
-  return [...checkOptions(optionValues, expected), ...checkShapeCards(getOptions(item))];
+  return [...checkOptions(optionValues, expected), ...checkShapeCards(getChoiceOptions(item))];
 };
 
 export const checkShapeMatch: ItemRule<MatchItem> = (item, text) => {
@@ -118,7 +118,7 @@ export const checkSizeChoice: ItemRule<ChoiceItem> = (item, text) => {
     text,
   )?.[1];
   const sizes =
-    adjective && requireAll(getOptions(item).map(({ visual }) => measureVisual(visual)));
+    adjective && requireAll(getChoiceOptions(item).map(({ visual }) => measureVisual(visual)));
   if (!sizes) return undefined;
   const widths = sizes.map(({ width }) => Math.round(width));
   const isHeight =

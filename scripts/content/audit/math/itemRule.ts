@@ -1,4 +1,3 @@
-import type { ChoiceItem } from '@/types/items/choice';
 import type { GroupsDragItem } from '@/types/items/drag';
 import type { Card } from '@/types/items/item';
 import type { MatchItem } from '@/types/items/match';
@@ -19,11 +18,7 @@ export function requireAll<T>(values: readonly (T | undefined)[]): readonly T[] 
   return values.every((value) => value !== undefined) ? values : undefined;
 }
 
-export function getOptions({ answer, distractors }: ChoiceItem): Card[] {
-  return [answer, ...distractors];
-}
-
-/** `optionValues` are in the order of `getOptions`; only the first may equal `expected`. */
+/** `optionValues` are in the order of `getChoiceOptions`; only the first may equal `expected`. */
 export function checkOptions<T>([answer, ...distractors]: readonly T[], expected: T): string[] {
   const faults = compareValues('the answer', answer, expected);
   return faults.length === 0 && distractors.includes(expected)

@@ -7,15 +7,9 @@ import type { Card, Item } from '@/types/items/item';
 import type { MatchItem } from '@/types/items/match';
 import type { Visual } from '@/types/visual';
 import { sumValues } from '@/utils/array';
+import { getChoiceOptions } from '../choiceOptions';
 import { flattenVisual, getLeafText, getPictureKey } from './flattenVisual';
-import {
-  checkOptions,
-  checkPairs,
-  compareValues,
-  getOptions,
-  requireAll,
-  type ItemRule,
-} from './itemRule';
+import { checkOptions, checkPairs, compareValues, requireAll, type ItemRule } from './itemRule';
 import { findObjects, readEquation, readNumbers, type Reading } from './readNumbers';
 import { findNumbers, readSpokenTask, transcribeSpeech, type SpokenTask } from './readSpeech';
 
@@ -92,13 +86,13 @@ function checkMemberSizes(cards: readonly Card[]): string[] {
 }
 
 export const checkNumberChoice: ItemRule<ChoiceItem> = (item, text) => {
-  const values = requireAll(getOptions(item).map(readCardNumber));
+  const values = requireAll(getChoiceOptions(item).map(readCardNumber));
   const task = values && solveTask(item, text);
   return (
     task && [
       ...task.faults,
       ...checkOptions(values, task.value),
-      ...checkMemberSizes(getOptions(item)),
+      ...checkMemberSizes(getChoiceOptions(item)),
     ]
   );
 };
@@ -114,7 +108,7 @@ export const checkExtremeChoice: ItemRule<ChoiceItem> = (item, text) => {
     objects.filter((leaf) => visual.kind === 'picture' && getPictureKey(leaf) === visual.pictureKey)
       .length || undefined;
   const values = requireAll(
-    getOptions(item).map((card) => readCardNumber(card) ?? countStimulusMatches(card)),
+    getChoiceOptions(item).map((card) => readCardNumber(card) ?? countStimulusMatches(card)),
   );
   if (!values) return undefined;
   const extreme = /banyak|besar/.test(adjective) ? Math.max(...values) : Math.min(...values);
@@ -122,7 +116,7 @@ export const checkExtremeChoice: ItemRule<ChoiceItem> = (item, text) => {
   return [
     ...checkOptions(values, extreme),
     ...checkFeedback(item, extreme),
-    ...checkMemberSizes(getOptions(item)),
+    ...checkMemberSizes(getChoiceOptions(item)),
     ...unmatchedNumbers.map((value) => `no option shows the spoken number ${value}`),
   ];
 };
@@ -136,7 +130,7 @@ export const checkCount: ItemRule<CountItem> = (item, text) => {
   if (item.tapClips) return undefined;
   const questionText = transcribeSpeech(question?.prompt ?? []);
   const task = readSpokenTask(`${text}. ${questionText}`);
-  const values = requireAll((question ? getOptions(question) : []).map(readCardNumber));
+  const values = requireAll((question ? getChoiceOptions(question) : []).map(readCardNumber));
   if (!values || (question && !task && !DISPLAY_QUESTION_PATTERN.test(questionText)))
     return undefined;
 

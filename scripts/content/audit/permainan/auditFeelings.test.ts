@@ -1,3 +1,4 @@
+import { getChoiceOptions } from '../choiceOptions';
 import { getLevelActivities, readContents } from './gameContent';
 
 const FEELING_BY_EXPRESSION = {
@@ -86,7 +87,7 @@ test('the answer is the face in the last picture, and no distractor is plausible
   for (const item of [...namingItems, ...inferenceItems]) {
     const feeling = readStoryFeeling(item);
     expect(readFeeling(item.answer)).toBe(feeling);
-    for (const card of [item.answer, ...item.distractors]) {
+    for (const card of getChoiceOptions(item)) {
       expect(readSpeech(card.speech)).toBe(readFeeling(card));
       expect(PLAUSIBLE_ALTERNATIVES[feeling]).not.toContain(readFeeling(card));
     }
@@ -108,7 +109,7 @@ test('the cause is the second sentence, and the face does not identify it', () =
   for (const item of causeItems) {
     expect(readSpeech(item.answer.speech)).toBe(`karena ${readSpeech(item.slides[1].speech)}`);
     expect(item.prompt.at(-1).text).toBe(readStoryFeeling(item));
-    for (const card of [item.answer, ...item.distractors]) {
+    for (const card of getChoiceOptions(item)) {
       expect(readFeeling(card, readChildId(item.prompt))).toBe(readStoryFeeling(item));
     }
   }

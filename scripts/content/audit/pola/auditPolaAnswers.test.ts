@@ -1,16 +1,13 @@
 import { getActivity, getUnits } from '@/curriculum/catalog';
 import { createLineClip } from '@/data/narration/clips';
+import { modifyFirstItem } from '../../../../test/activityFixtures';
 import { auditPolaAnswers } from './auditPolaAnswers';
 
 const units = getUnits('pola');
 const activities = units.flatMap((unit) => unit.activityIds).map(getActivity);
 
 function auditWithFault(activity, modifyItem) {
-  const [item] = activity.contentJson.items;
-  return auditPolaAnswers({
-    ...activity,
-    contentJson: { items: [{ ...item, ...modifyItem(item) }] },
-  });
+  return auditPolaAnswers(modifyFirstItem(activity, modifyItem));
 }
 
 const rotateElements = ([first, ...others]) => [...others, first];

@@ -6,6 +6,7 @@ import type { DragItem } from '@/types/items/drag';
 import type { Card, Item } from '@/types/items/item';
 import type { MatchItem } from '@/types/items/match';
 import type { SequenceItem } from '@/types/items/sequence';
+import { getChoiceOptions } from '../choiceOptions';
 import type { AnswerRule } from './answerRule';
 import { COMPARISON_RULES, isAscending } from './comparisonRules';
 import { PATTERN_RULES } from './patternRules';
@@ -39,7 +40,7 @@ function selectValues(
 }
 
 function auditChoice(item: ChoiceItem): string[] {
-  const options = [item.answer, ...item.distractors];
+  const options = getChoiceOptions(item);
   const context = { stimulus: item.stimulus, prompt: getCaption(item.prompt) };
   const expectedValues = selectValues(options, ({ visual }, index) => {
     const otherOptions = options

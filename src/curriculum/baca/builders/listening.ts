@@ -5,7 +5,7 @@ import type { Card, Slide } from '@/types/items/item';
 import type { Utterance } from '@/types/narration';
 import type { Visual } from '@/types/visual';
 import { getElement } from '@/utils/array';
-import { pickElement, shuffleElements, type Random } from '@/utils/random';
+import { pickElement, pickElements, type Random } from '@/utils/random';
 import { createPictureCard, getWordPicture } from '../../shared/cards';
 import { pickDistractors } from '../../shared/sampling';
 import { createComposition, createLayer, createPicture, createRow } from '../../shared/visuals';
@@ -24,7 +24,7 @@ import { LISTENING_PICTURE } from './syllables';
 const SPOKEN_EXAMPLE_MS = 1000;
 
 export function pickWords(family: SoundFamily, count: number, random: Random): string[] {
-  return shuffleElements(family.words, random).slice(0, count);
+  return pickElements(family.words, count, random);
 }
 
 function pickPairedWord(family: SoundFamily, word: string, random: Random): string {

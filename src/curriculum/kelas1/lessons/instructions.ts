@@ -4,7 +4,7 @@ import { SHAPES, type ShapeId } from '@/data/shapes';
 import type { Card } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
 import { getElement } from '@/utils/array';
-import { shuffleElements } from '@/utils/random';
+import { pickElements } from '@/utils/random';
 import { createPictureCard } from '../../shared/cards';
 import { composeSpeech, createSlide } from '../../shared/speech';
 import {
@@ -76,7 +76,7 @@ export const INSTRUCTIONS = defineLesson({
         ),
       ],
       items: createSamples(SHAPE_IDS, 2, random).map((shapeIds) => {
-        const colorIds = shuffleElements(CRAYON_COLOR_IDS, random).slice(0, 2);
+        const colorIds = pickElements(CRAYON_COLOR_IDS, 2, random);
         const cards = shapeIds.flatMap((shapeId) =>
           colorIds.map((colorId) => createColoredShapeCard(shapeId, colorId)),
         );

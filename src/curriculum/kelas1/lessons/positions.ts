@@ -6,7 +6,7 @@ import type { RowDragItem } from '@/types/items/drag';
 import type { Card, Slide } from '@/types/items/item';
 import type { CompositionVisual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
-import { pickElement, shuffleElements, type Random } from '@/utils/random';
+import { pickElement, pickElements, shuffleElements, type Random } from '@/utils/random';
 import { createPictureCard, getWordPicture, markCardSilent } from '../../shared/cards';
 import { composeSpeech, createSlide } from '../../shared/speech';
 import {
@@ -305,7 +305,7 @@ export const SPATIAL_LANGUAGE = defineLesson({
       items: createSamples(NOUNS, 3, random).map((nouns) =>
         createPlacementItem(
           nouns,
-          shuffleElements(SIDES, random).slice(0, 3),
+          pickElements(SIDES, 3, random),
           'meja',
           createPositionScene('meja', []),
           (side) => POSITIONS[side].box,

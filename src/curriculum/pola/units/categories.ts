@@ -1,7 +1,7 @@
 import { createLineClip, createWordClip } from '@/data/narration/clips';
 import type { Card, Slide } from '@/types/items/item';
 import { getElement } from '@/utils/array';
-import { shuffleElements, type Random } from '@/utils/random';
+import { pickElements, type Random } from '@/utils/random';
 import { createNamedCard, createPictureCard, getWordPicture } from '../../shared/cards';
 import { createWindows, pickDistractors } from '../../shared/sampling';
 import { createPicture } from '../../shared/visuals';
@@ -51,7 +51,7 @@ function createCategorySlide(category: Category): Slide {
 }
 
 function pickMembers({ words }: Category, count: number, random: Random): Card[] {
-  return shuffleElements(words, random).slice(0, count).map(createPictureCard);
+  return pickElements(words, count, random).map(createPictureCard);
 }
 
 /** One member each of `count` other categories. */

@@ -1,7 +1,7 @@
 import { createLineClip } from '@/data/narration/clips';
 import type { Card, Slide } from '@/types/items/item';
 import { createRange } from '@/utils/array';
-import { shuffleElements } from '@/utils/random';
+import { pickElements } from '@/utils/random';
 import { createPicture, createShape } from '../../shared/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import {
@@ -124,8 +124,7 @@ export const TWO_ATTRIBUTES: UnitDefinition = {
       type: 'drag',
       thumbnail: createTable(1, 3, []).solvedVisual,
       items: VALUE_INDEXES.map(
-        (index) =>
-          createTable(index, 3, shuffleElements(createRange(0, 8), random).slice(0, 4)).item,
+        (index) => createTable(index, 3, pickElements(createRange(0, 8), 4, random)).item,
       ),
     }),
   },

@@ -10,8 +10,8 @@ import type { Attempt } from '@/progress/progressDocument';
 import { getActivityStars } from '@/progress/stars';
 import { subjectPalettes } from '@/theme/tokens';
 import type { AttemptTime } from '@/types/attempt';
+import { FallbackCaption } from '../FallbackCaption';
 import { ActivityBackground } from './ActivityBackground';
-import { FallbackCaption } from './FallbackCaption';
 
 /** A child who has earned this many stars in an activity no longer needs its demonstration. */
 const STARS_TO_SKIP_DEMONSTRATION = 2;

@@ -13,8 +13,8 @@ import { createAwardUtterance } from '@/progress/rewardSpeech';
 import { getAwardedStickerIds } from '@/progress/stickers';
 import { palettes, spacing, subjectPalettes } from '@/theme/tokens';
 import { getElement } from '@/utils/array';
+import { FallbackCaption } from '../FallbackCaption';
 import { ActivityBackground } from './ActivityBackground';
-import { FallbackCaption } from './FallbackCaption';
 import { ResultStars } from './ResultStars';
 import { StickerCelebration } from './StickerCelebration';
 

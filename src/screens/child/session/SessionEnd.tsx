@@ -15,7 +15,7 @@ import type { Attempt } from '@/progress/progressDocument';
 import { getTextSize } from '@/theme/textSize';
 import { palettes, spacing } from '@/theme/tokens';
 import { ActivityBackground } from '../activity/ActivityBackground';
-import { FallbackCaption } from '../activity/FallbackCaption';
+import { FallbackCaption } from '../FallbackCaption';
 import { SessionSteps } from './SessionSteps';
 
 interface SessionEndProps {

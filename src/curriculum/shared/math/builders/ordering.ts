@@ -2,7 +2,7 @@ import type { ActivityContent } from '@/types/activity';
 import type { CellDiagram, RowDragItem } from '@/types/items/drag';
 import type { OrderingItem } from '@/types/items/sequence';
 import { createRange, getElement } from '@/utils/array';
-import { shuffleElements, type Random } from '@/utils/random';
+import { pickElements, type Random } from '@/utils/random';
 import { createNumberOptions, createNumeralCard, type NumberRange } from './numberCards';
 import { createEquation } from '../equations';
 import { createNumberLine } from '../numberLines';
@@ -56,7 +56,7 @@ export function createNumberGapItem(
   random: Random,
 ): RowDragItem {
   const values = diagram.cellRects.map((_, index) => start + index);
-  const hiddenValues = shuffleElements(values.slice(1), random).slice(0, 2);
+  const hiddenValues = pickElements(values.slice(1), 2, random);
   const missingValues = values.filter((value) => hiddenValues.includes(value));
   const spareValue = start > 1 ? start - 1 : start + values.length;
   return {
