@@ -1,13 +1,9 @@
 import { CONTENT_COLORS } from '@/data/colors';
 import { formatRect } from '@/geometry/shapePaths';
 import { colors } from '@/theme/tokens';
-import type { ActivityContent } from '@/types/activity';
-import type { RowDragItem } from '@/types/items/drag';
-import type { Card, Slide } from '@/types/items/item';
-import type { CompositionVisual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
-import { pickElement, pickElements, shuffleElements, type Random } from '@/utils/random';
-import { createPictureCard, getWordPicture, markCardSilent } from '../../shared/cards';
+import { pickElement, pickElements, shuffleElements } from '@/utils/random';
+import { createPictureCard, markCardSilent } from '../../shared/cards';
 import { composeSpeech, createSlide } from '../../shared/speech';
 import {
   createComposition,
@@ -18,17 +14,23 @@ import {
 import { CRAYON_COLOR_IDS } from '../builders/instructions';
 import { defineLesson } from '../builders/lesson';
 import { createOptions, createSamples } from '../builders/options';
-import { createBoxPolygon, createBoxRect, type Box } from '../visuals/canvas';
+import {
+  buildOpposites,
+  createLineup,
+  createPlacementItem,
+  createPositionCard,
+  createPositionSlide,
+  NOUNS,
+} from '../builders/positions';
+import { createBoxPolygon } from '../visuals/canvas';
 import {
   createPositionScene,
   createShelf,
   getShelfBox,
   POSITIONS,
   type Placement,
-  type Position,
 } from '../visuals/positions';
 
-const NOUNS = ['kucing', 'bola', 'ayam', 'boneka', 'kelinci', 'tas'];
 const SHELF_NOUNS = ['buku', 'bola', 'topi', 'boneka', 'tas', 'jam', 'sepatu', 'robot', 'botol'];
 const SIDES = ['di atas', 'di bawah', 'di sebelah kiri', 'di sebelah kanan'] as const;
 const SHELF_CENTER_INDEX = 4;
@@ -39,70 +41,6 @@ const SHELF_OFFSETS = {
   'di sebelah kanan': 1,
 };
 const WINDOW_PANES = ['kiri atas', 'kanan atas', 'kiri bawah', 'kanan bawah'];
-
-function createPositionCard(noun: string, position: Position): Card {
-  const { anchor } = POSITIONS[position];
-  return {
-    value: position,
-    visual: createPositionScene(anchor, [[noun, position]]),
-    speech: composeSpeech(noun, position, anchor),
-  };
-}
-
-function createPositionSlide(position: Position): Slide {
-  const { visual, speech } = createPositionCard('kucing', position);
-  return createSlide(visual, 'Lihat, ada', speech);
-}
-
-/** Introduces two opposite positions, then asks for the picture of one. */
-function buildOpposites(positions: readonly [Position, Position], random: Random): ActivityContent {
-  return {
-    type: 'choice',
-    thumbnail: createPositionCard('kucing', positions[0]).visual,
-    introduction: positions.map(createPositionSlide),
-    items: NOUNS.slice(1, 5).flatMap((noun) =>
-      positions.map((position) => {
-        const options = createOptions(
-          position,
-          positions,
-          (option) => createPositionCard(noun, option),
-          random,
-        );
-        return { ...options, prompt: composeSpeech('Sentuh gambar', options.answer.speech) };
-      }),
-    ),
-  };
-}
-
-/** One gap per element of `sides`, filled by the leading `nouns`. */
-function createPlacementItem<Side extends Position>(
-  nouns: readonly string[],
-  sides: readonly Side[],
-  anchor: string,
-  backdrop: CompositionVisual,
-  getBox: (side: Side) => Box,
-): RowDragItem {
-  return {
-    variant: 'row',
-    prompt: sides.flatMap((side, index) =>
-      composeSpeech(index === 0 ? 'Letakkan' : 'lalu', getElement(nouns, index), side, anchor),
-    ),
-    tiles: nouns.map(createPictureCard),
-    cells: sides.map(() => null),
-    diagram: { backdrop, cellRects: sides.map(getBox).map(createBoxRect) },
-    solutions: [nouns.slice(0, sides.length)],
-  };
-}
-
-function createLineup(nouns: readonly string[]): CompositionVisual {
-  const size = 304 / nouns.length;
-  return createComposition(320, 180, [
-    createLayer(createPicture('math_ground_meadow'), [0, 0, 320, 180]),
-    ...nouns.map((noun, index) =>
-      createLayer(getWordPicture(noun), [10 + index * size, 100 - size / 2, size - 4, size - 4]),
-    ),
-  ]);
-}
 
 export const SPATIAL_LANGUAGE = defineLesson({
   slug: 'positions',
