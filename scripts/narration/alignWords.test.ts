@@ -21,9 +21,9 @@ test('a comma without a pause leaves the pause to the sentence end', () => {
 });
 
 test('a pause without punctuation delays only the words after it', () => {
-  const fluentTimes = alignWords('Edo bawa kamera baru', createSignal(0, 1800));
-  const hesitantTimes = alignWords('Edo bawa kamera baru', createSignal(0, 700, 500, 1100));
-  expect(hesitantTimes.map((time, index) => Math.round(time - fluentTimes[index]))).toEqual([
+  const unpausedTimes = alignWords('Edo bawa kamera baru', createSignal(0, 1800));
+  const pausedTimes = alignWords('Edo bawa kamera baru', createSignal(0, 700, 500, 1100));
+  expect(pausedTimes.map((time, index) => Math.round(time - unpausedTimes[index]))).toEqual([
     0, 0, 500, 500,
   ]);
 });

@@ -10,9 +10,9 @@ beforeEach(() => {
 
 /** Returns whether the unlock survives `durationMs` in the background. */
 function simulateBackground(durationMs) {
-  const survivesExit = exemption.recordTransition(false);
+  const isExemptAfterExit = exemption.recordTransition(false);
   jest.setSystemTime(Date.now() + durationMs);
-  return exemption.recordTransition(true) && survivesExit;
+  return exemption.recordTransition(true) && isExemptAfterExit;
 }
 
 test.each([

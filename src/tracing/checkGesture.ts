@@ -28,8 +28,8 @@ function listInkCandidates(stroke: Polyline, partialInk: Polyline, gesture: Poly
   const start = gesture[0];
   if (!start || partialInk.length === 0) return [gesture];
   if (!isNearVertex(getStartPoints(stroke, partialInk), start, CORRIDOR_RADIUS)) return [gesture];
-  const keptInk = partialInk.slice(0, findNearestIndex(partialInk, start) + 1);
-  return [[...keptInk, ...gesture], [...partialInk, ...gesture], gesture];
+  const retainedInk = partialInk.slice(0, findNearestIndex(partialInk, start) + 1);
+  return [[...retainedInk, ...gesture], [...partialInk, ...gesture], gesture];
 }
 
 /** The first stroke, then each longer run that can be drawn without lifting or leaving the glyph. */

@@ -62,8 +62,8 @@ function splitBoard(boardRect: Rect, supplyCount: number, scale: number) {
 export function layOutQuantityStage(item: QuantityDragItem, stageSize: Size): QuantityLayout {
   const scale = getStageScale(stageSize);
   const supplyCount = item.supplies.length;
-  const isCrowded = supplyCount > 1 || getElement(item.supplies, 0).tileCount > 2 * ROW_LENGTH;
-  const { stimulusRect, boardRect } = splitStage(item, stageSize, isCrowded ? 0.2 : 0.33);
+  const hasLargeSupply = supplyCount > 1 || getElement(item.supplies, 0).tileCount > 2 * ROW_LENGTH;
+  const { stimulusRect, boardRect } = splitStage(item, stageSize, hasLargeSupply ? 0.2 : 0.33);
   const { containerRect, trayRect, buttonRects } = splitBoard(boardRect, supplyCount, scale);
   const submitRect = getElement(buttonRects, supplyCount);
 

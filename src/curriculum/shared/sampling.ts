@@ -7,8 +7,8 @@ export function pickDistractors<T>(
   count: number,
   random: Random,
 ): T[] {
-  const others = candidates.filter((candidate) => candidate !== answer);
-  return pickElements(others, count, random);
+  const otherCandidates = candidates.filter((candidate) => candidate !== answer);
+  return pickElements(otherCandidates, count, random);
 }
 
 /** One window of `size` per element, wrapping around, so that all elements occur equally often. */

@@ -3,7 +3,7 @@ import { getClipTexts, observeVisual } from './observation';
 import { getOptionSets, type BacaItem } from './questions';
 
 const SIMILAR_LETTERS_UNIT_ORDER = 20;
-const LOOK_ALIKE_PATTERNS = [/[bdpq]/g, /[mn]/g, /[nu]/g];
+const CONFUSABLE_LETTER_PATTERNS = [/[bdpq]/g, /[mn]/g, /[nu]/g];
 const SOUND_ALIKE_PATTERNS = [/[fv]/g, /[kq]/g, /[sx]/g];
 /** Letters and syllables are told apart by their first letter. */
 const MAX_FRAGMENT_LENGTH = 3;
@@ -67,12 +67,13 @@ function auditCardSpeech({ value, visual, speech, isSilent }: Card): string[] {
 
 /** Each card says what it shows, and no two cards are too alike for `unitOrder`. */
 export function auditCards(item: BacaItem, unitOrder: number): string[] {
-  const lookAlikePatterns = unitOrder < SIMILAR_LETTERS_UNIT_ORDER ? LOOK_ALIKE_PATTERNS : [];
+  const confusablePatterns =
+    unitOrder < SIMILAR_LETTERS_UNIT_ORDER ? CONFUSABLE_LETTER_PATTERNS : [];
   return getOptionSets(item).flatMap((cards) => [
     ...cards.flatMap(auditCardSpeech),
     ...auditContrasts(
       cards,
-      lookAlikePatterns,
+      confusablePatterns,
       `look alike before unit ${SIMILAR_LETTERS_UNIT_ORDER}`,
     ),
     ...auditContrasts(cards, SOUND_ALIKE_PATTERNS, 'sound alike'),

@@ -20,8 +20,8 @@ export function pickContrastingValues<T>(
   random: Random,
 ): T[] {
   const picked: T[] = [];
-  const others = candidates.filter((candidate) => !answers.includes(candidate));
-  for (const candidate of shuffleElements(others, random)) {
+  const otherCandidates = candidates.filter((candidate) => !answers.includes(candidate));
+  for (const candidate of shuffleElements(otherCandidates, random)) {
     if (picked.length === count) break;
     if ([...answers, ...picked].every((other) => canContrast(candidate, other))) {
       picked.push(candidate);

@@ -37,9 +37,9 @@ function pickOtherCards(
   family: SoundFamily,
   random: Random,
 ): Card[] {
-  const others = pickOtherFamilies(families, family, 2, random);
-  return others
-    .flatMap((other) => pickWords(other, 2 / others.length, random))
+  const otherFamilies = pickOtherFamilies(families, family, 2, random);
+  return otherFamilies
+    .flatMap((other) => pickWords(other, 2 / otherFamilies.length, random))
     .map(createPictureCard);
 }
 
@@ -96,7 +96,7 @@ export function buildSoundSearch(
   };
 }
 
-function createPartnerItem(
+function createWordPairItem(
   [word, partner]: readonly [string, string],
   family: SoundFamily,
   distractors: readonly Card[],
@@ -123,7 +123,7 @@ export function buildSameSoundChoice(
     thumbnail: createRow(getWordPicture(getElement(words, 0)), null),
     items: mapFamilyWords(families, (word, family) => ({
       prompt: [createLineClip(`Mana yang ${feature.samePhrase} dengan`), createWordClip(word)],
-      ...createPartnerItem(
+      ...createWordPairItem(
         [word, pickPairedWord(family, word, random)],
         family,
         pickOtherCards(families, family, random),
@@ -148,7 +148,7 @@ export function buildVerseCompletion(
     );
     const verse = [createLineClip('Ada'), createWordClip(word), createLineClip(phrase)];
     return {
-      ...createPartnerItem([word, partner], family, pickOtherCards(families, family, random)),
+      ...createWordPairItem([word, partner], family, pickOtherCards(families, family, random)),
       prompt: [
         createLineClip('Lanjutkan dengan kata yang berima.'),
         ...verse,

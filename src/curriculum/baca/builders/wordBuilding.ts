@@ -55,8 +55,14 @@ export function buildWordBuilding(
     canContrastSpellings(first.value, second.value);
   const items = words.map((word) => {
     const parts = getPartCards(word, partKind);
-    const spareCount = Math.max(0, PREFERRED_TILE_COUNT - parts.length);
-    const distractors = pickContrastingValues(allParts, parts, spareCount, canContrast, random);
+    const distractorCount = Math.max(0, PREFERRED_TILE_COUNT - parts.length);
+    const distractors = pickContrastingValues(
+      allParts,
+      parts,
+      distractorCount,
+      canContrast,
+      random,
+    );
     return createWordBuildingItem(word, partKind, distractors);
   });
   return createRowActivity(getElement(words, 0), items);

@@ -5,11 +5,11 @@ import { createNumeralCard } from '../../shared/math/builders/numberCards';
 import { createSortItem } from '../../shared/sorting';
 import { composeSpeech } from '../../shared/speech';
 
-/** Deals tiles of `noun` into boxes labelled with `counts`; `spareCount` tiles are left over. */
+/** Tiles of `noun` fill boxes labelled with `counts`; `surplusCount` tiles are left over. */
 export function createDistributionItem(
   noun: string,
   counts: readonly number[],
-  spareCount: number,
+  surplusCount: number,
 ): GroupsDragItem {
   const tile = createPictureCard(noun);
   const item = createSortItem(
@@ -19,5 +19,5 @@ export function createDistributionItem(
       members: Array<Card>(count).fill(tile),
     })),
   );
-  return { ...item, tiles: [...item.tiles, ...Array<Card>(spareCount).fill(tile)] };
+  return { ...item, tiles: [...item.tiles, ...Array<Card>(surplusCount).fill(tile)] };
 }

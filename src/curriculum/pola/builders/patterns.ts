@@ -122,7 +122,7 @@ export function createFillItem(
 ): RowDragItem {
   const cards = repeatMotif(motif, cellCount);
   const missingCards = gapIndexes.map((index) => getElement(cards, index));
-  const spareCards = [...new Set([...motif, distractor])].filter(
+  const distractorCards = [...new Set([...motif, distractor])].filter(
     (card) => !missingCards.includes(card),
   );
   const line = gapIndexes.includes(cellCount - 1)
@@ -131,7 +131,7 @@ export function createFillItem(
   return {
     variant: 'row',
     prompt: [...getSpeech(cards.slice(0, gapIndexes[0])), createLineClip(line)],
-    tiles: [...missingCards, ...spareCards],
+    tiles: [...missingCards, ...distractorCards],
     cells: cards.map((card, index) => (gapIndexes.includes(index) ? null : card.visual)),
     solutions: [missingCards.map((card) => card.value)],
     diagram: isTrack(carrier) ? createTrack(cellCount, carrier) : undefined,

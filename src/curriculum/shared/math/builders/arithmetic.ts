@@ -68,14 +68,14 @@ export function createChangePicture(
 /** Animals arrive or leave while the narrator tells it. */
 export function createChangeSlide(operation: Operation, animal: Countable): Slide {
   const [left, operator, right] = operation;
-  const movers = createQuantitySpeech(animal, right);
+  const changeSpeech = createQuantitySpeech(animal, right);
   return createSlide(
     createChangePicture(operation, { ...animal, delayMs: SENTENCE_DELAY_MS }),
     'Ada',
     createQuantitySpeech(animal, left),
     operator === '+'
-      ? composeSpeech('Datang lagi', movers)
-      : composeSpeech('Lalu', movers, 'pergi'),
+      ? composeSpeech('Datang lagi', changeSpeech)
+      : composeSpeech('Lalu', changeSpeech, 'pergi'),
   );
 }
 

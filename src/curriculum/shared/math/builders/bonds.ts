@@ -133,14 +133,14 @@ export function buildPartnerMatch(whole: 5 | 10, random: Random): ActivityConten
 /** Two of three tiles complete a bond. The spare tile pairs with neither part. */
 export function createBondDragItem([left, right]: Parts, random: Random): RowDragItem {
   const whole = left + right;
-  const spareValues = createRange(1, 9).filter((value) => value !== left && value !== right);
+  const distractorValues = createRange(1, 9).filter((value) => value !== left && value !== right);
   const emptyRing = createCounterCluster(0, 0);
   return {
     variant: 'row',
     topic: String(whole),
     prompt: composeSpeech('Pilih dua bilangan yang jumlahnya', whole),
     explanation: composeSpeech('Jadi,', createBondSpeech(left, right)),
-    tiles: [left, right, pickElement(spareValues, random)].map(createNumeralCard),
+    tiles: [left, right, pickElement(distractorValues, random)].map(createNumeralCard),
     cells: [null, null],
     diagram: {
       backdrop: createNumberBond(whole, emptyRing, emptyRing),

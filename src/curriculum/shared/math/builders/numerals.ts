@@ -104,15 +104,19 @@ export function buildPictureChoice(
   };
 }
 
-/** Writes a two-digit number with digit tiles, among which `spareDigit` is not needed. */
-export function createDigitItem(value: number, stimulus: Visual, spareDigit: number): RowDragItem {
+/** Writes a two-digit number with digit tiles, among which `distractorDigit` is not needed. */
+export function createDigitItem(
+  value: number,
+  stimulus: Visual,
+  distractorDigit: number,
+): RowDragItem {
   const digits = [Math.floor(value / 10), value % 10];
   return {
     variant: 'row',
     prompt: composeSpeech('Susun angkanya menjadi', value),
     explanation: composeSpeech('Ada', value),
     stimulus,
-    tiles: [...digits, spareDigit].map(createNumeralCard),
+    tiles: [...digits, distractorDigit].map(createNumeralCard),
     cells: [null, null],
     solutions: [digits.map(String)],
   };

@@ -58,12 +58,12 @@ export function createNumberGapItem(
   const values = diagram.cellRects.map((_, index) => start + index);
   const hiddenValues = pickElements(values.slice(1), 2, random);
   const missingValues = values.filter((value) => hiddenValues.includes(value));
-  const spareValue = start > 1 ? start - 1 : start + values.length;
+  const distractorValue = start > 1 ? start - 1 : start + values.length;
   return {
     variant: 'row',
     prompt: composeSpeech('Lengkapi urutan bilangannya.'),
     explanation: composeSpeech('Urutannya:', ...values),
-    tiles: [...missingValues, spareValue].map(createNumeralCard),
+    tiles: [...missingValues, distractorValue].map(createNumeralCard),
     cells: values.map((value) => (missingValues.includes(value) ? null : createNumeral(value))),
     diagram,
     solutions: [missingValues.map(String)],
