@@ -19,11 +19,7 @@ function findPeriod<T>(cells: readonly (T | null)[]): number | undefined {
 
 function completePattern<T>(cells: readonly (T | null)[]): T[] {
   const period = findPeriod(cells);
-  if (!period) {
-    throw new Error(
-      `the cells show no pattern with two full repeats before a gap: ${JSON.stringify(cells)}`,
-    );
-  }
+  if (!period) throw new Error('the cells show no pattern with two full repeats before a gap');
   return cells.map((_, index) => cells[index % period] as T);
 }
 
