@@ -21,6 +21,7 @@ export function createDocumentStorage(services: StorageServices): DocumentStorag
   const status = createStore(() => ({ hasFailingWrite: false }));
   const writeQueues: WriteQueue[] = [];
   const failingNames = new Set<string>();
+  let isClosed = false;
 
   return {
     status,
@@ -31,6 +32,8 @@ export function createDocumentStorage(services: StorageServices): DocumentStorag
         status.setState({ hasFailingWrite: failingNames.size > 0 });
       });
       writeQueues.push(writeQueue);
+      // A launch that has failed on one document may still be opening the others.
+      if (isClosed) writeQueue.closeQueue();
       return loadPersistedDocument(definition, services, writeQueue);
     },
     async flushWrites() {
@@ -38,6 +41,7 @@ export function createDocumentStorage(services: StorageServices): DocumentStorag
       return results.every(Boolean);
     },
     closeDocuments() {
+      isClosed = true;
       for (const queue of writeQueues) queue.closeQueue();
     },
   };

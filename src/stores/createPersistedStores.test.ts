@@ -91,3 +91,25 @@ test('a write left over from a failed launch cannot overwrite a later save', asy
   await jest.runAllTimersAsync();
   expect(getProfile(await createPersistedStores(device.services)).name).toBe('Sari');
 });
+
+test('a document that opens after its launch has failed cannot overwrite a later save', async () => {
+  device.entries.delete('kunang.progress.child1');
+  device.failingOperations.add('setItem');
+  const { keyValueStorage } = device.services;
+  async function getItem(key) {
+    if (key === 'kunang.entitlements') throw new Error('EIO');
+    await new Promise((resolve) => setTimeout(resolve, 10));
+    return keyValueStorage.getItem(key);
+  }
+  await expect(
+    createPersistedStores({ ...device.services, keyValueStorage: { ...keyValueStorage, getItem } }),
+  ).rejects.toThrow('EIO');
+  await jest.advanceTimersByTimeAsync(100);
+
+  device.failingOperations.clear();
+  const { progress } = await createPersistedStores(device.services);
+  progress.getState().recordAttempt(createAttemptResult(), SAMPLE_UNIT);
+  await jest.runAllTimersAsync();
+  const restartedStores = await createPersistedStores(device.services);
+  expect(restartedStores.progress.getState().progress.starCount).toBe(5);
+});
