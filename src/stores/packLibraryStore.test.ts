@@ -178,6 +178,25 @@ test.each([
   },
 );
 
+test.each([
+  ['newerSchema', () => '{"schemaVersion":1000}'],
+  ['read', () => Promise.reject(new Error('EIO'))],
+])(
+  'a %s failure of the document is reported, and keeps the pack file',
+  async (expectedFailure, readDocument) => {
+    const testServices = createTestServices();
+    testServices.files.set(STORED_PATH, 'unknown format');
+    testServices.services.keyValueStorage.getItem = async (key) =>
+      key === 'kunang.packs' ? readDocument() : null;
+    const app = await launchApp(createHostedFiles(), { testServices });
+    for (const runOperation of [app.downloadPack, app.openPack]) {
+      await runOperation(MONTH_ID);
+      expect(app.files.get(STORED_PATH)).toBe('unknown format');
+      expect(app.library.getState().operations[MONTH_ID]).toEqual({ failure: expectedFailure });
+    }
+  },
+);
+
 test('a calendar pack appears at local midnight of its release date, without a request', async () => {
   const { getPacks, readFile } = await launchApp({});
   expect(getPacks(new Date(2027, 0, 31, 23, 59).getTime()).map(({ id }) => id)).toEqual([

@@ -4,13 +4,14 @@ import { CorruptPackError } from '@/monthlyPacks/manifest';
 import { getPackFilePath, PACK_DOCUMENT, type PackRecords } from '@/monthlyPacks/packDocument';
 import { getPack, getUndiscoveredIds, listPacks } from '@/monthlyPacks/packList';
 import { parsePack, parseStoredPack } from '@/monthlyPacks/parsePack';
+import { NewerSchemaError } from '@/storage/documentFormat';
 import type { PersistedDocument } from '@/storage/persistedDocument';
 import type { MonthlyPack } from '@/types/monthlyPacks';
 import type { Services } from '@/types/services';
 import type { Worksheet } from '@/types/worksheets';
 import type { PersistedStores } from './createPersistedStores';
 
-export type PackFailure = 'network' | 'corrupt' | 'storage' | 'read';
+export type PackFailure = 'network' | 'corrupt' | 'storage' | 'read' | 'newerSchema';
 
 interface PackOperation {
   /** From 0 to 1 while a download runs. */
@@ -47,31 +48,41 @@ export function openPackLibrary(
   return library;
 }
 
+function classifyFailure(error: unknown, defaultFailure: PackFailure): PackFailure {
+  if (error instanceof NewerSchemaError) return 'newerSchema';
+  return error instanceof CorruptPackError ? 'corrupt' : defaultFailure;
+}
+
 function createPackLibrary(
   { storage, entitlements }: PersistedStores,
   { packStore, fileStorage, clock }: Services,
 ) {
   return createStore<PackLibraryState>((set, get) => {
-    let documentPromise: Promise<PersistedDocument<PackRecords> | undefined> | undefined;
+    let documentPromise: Promise<PersistedDocument<PackRecords>> | undefined;
 
-    /** Resolves to `undefined` after a failed read, which the next call retries. */
+    /** Rejects after a failed read or for a newer `schemaVersion`. The next call retries. */
     function loadDocument() {
       return (documentPromise ??= storage.openDocument(PACK_DOCUMENT).then(
         (packDocument) => {
           set({ records: packDocument.getValue() });
           return packDocument;
         },
-        () => (documentPromise = undefined),
+        (error: unknown) => {
+          documentPromise = undefined;
+          throw error;
+        },
       ));
     }
-    void loadDocument();
+
+    /** `downloadPack` and `openPack` retry a failure and report it. */
+    const preloadDocument = () => loadDocument().catch(() => undefined);
+    void preloadDocument();
 
     async function saveRecord(
       { id, theme, releaseDate }: Pick<MonthlyPack, 'id' | 'theme' | 'releaseDate'>,
       downloaded?: boolean,
     ) {
       const packDocument = await loadDocument();
-      if (!packDocument) throw new Error(`Document "${PACK_DOCUMENT.name}" cannot be read`);
       const { records } = get();
       const record = {
         theme,
@@ -94,7 +105,7 @@ function createPackLibrary(
       worksheets: {},
 
       async refreshPacks() {
-        await loadDocument();
+        await preloadDocument();
         const now = clock.getTime();
         const monthIds = new Set(getUndiscoveredIds(get().records, now));
         const newestPack = listPacks(get().records, [], now).find((pack) => !pack.downloaded);
@@ -121,8 +132,11 @@ function createPackLibrary(
         );
         if (!isSubscribed || get().operations[monthId]?.progress !== undefined) return;
         setOperation(monthId, { progress: 0 });
-        let stageFailure: PackFailure = 'network';
+        let stageFailure: PackFailure = 'read';
         try {
+          // Without the document, the download could replace a file of a newer release.
+          await loadDocument();
+          stageFailure = 'network';
           const download = await packStore.download(monthId, (progress) =>
             setOperation(monthId, { progress }),
           );
@@ -133,15 +147,14 @@ function createPackLibrary(
           set({ isOffline: false, worksheets: { ...get().worksheets, [monthId]: worksheets } });
           setOperation(monthId, {});
         } catch (error) {
-          setOperation(monthId, {
-            failure: error instanceof CorruptPackError ? 'corrupt' : stageFailure,
-          });
+          setOperation(monthId, { failure: classifyFailure(error, stageFailure) });
         }
       },
 
       async openPack(monthId) {
         if (get().worksheets[monthId]) return true;
         try {
+          await loadDocument();
           const text = await fileStorage.readText(getPackFilePath(monthId));
           set({
             worksheets: { ...get().worksheets, [monthId]: parseStoredPack(monthId, text ?? '') },
@@ -149,9 +162,9 @@ function createPackLibrary(
           return true;
         } catch (error) {
           // A missing or corrupt file needs a new download. A failed read may succeed next time.
-          const isCorrupt = error instanceof CorruptPackError;
-          if (isCorrupt) await saveRecord(getPack(get().records, monthId), false);
-          setOperation(monthId, { failure: isCorrupt ? 'corrupt' : 'read' });
+          const failure = classifyFailure(error, 'read');
+          if (failure === 'corrupt') await saveRecord(getPack(get().records, monthId), false);
+          setOperation(monthId, { failure });
           return false;
         }
       },

@@ -19,6 +19,7 @@ const FAILURE_MESSAGES: Record<PackFailure, string> = {
   corrupt: `${OFFLINE_MESSAGE}\nBerkas paket rusak. Coba unduh lagi.`,
   storage: `${OFFLINE_MESSAGE}\nPenyimpanan penuh. Kosongkan sebagian, lalu coba lagi.`,
   read: 'Paket belum bisa dibuka. Coba lagi.',
+  newerSchema: 'Paket disimpan oleh versi yang lebih baru. Perbarui Kunang untuk membukanya.',
 };
 
 export function PackCard({ pack, isSubscribed }: { pack: MonthlyPack; isSubscribed: boolean }) {
