@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { getRootDirectory, nativeFileStorage } from './nativeFileStorage';
 
 const PATH = 'backups/progress.json';
@@ -35,6 +35,10 @@ test('replaces and deletes a file, and treats a missing one as absent', async ()
   await deleteFile(PATH);
   await deleteFile(PATH);
   expect(await readText(PATH)).toBeNull();
+});
+
+test('files are in the directory that released versions use', async () => {
+  expect(await new File(Paths.document, 'kunang/backups/progress.json').text()).toBe('first');
 });
 
 test('a partial write leaves the previous text', async () => {
