@@ -1,6 +1,7 @@
 import { useEffect, useReducer, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/DoubleTapGuard';
 import { Mascot } from '@/components/Mascot';
 import { getRectStyle } from '@/components/rectStyle';
 import { RoundButton } from '@/components/RoundButton';
@@ -31,8 +32,6 @@ import { useStepPlayback } from './useStepPlayback';
 import { VisualPanel } from './VisualPanel';
 
 const MAX_SLIDE_ASPECT_RATIO = 1.3;
-/** The second half of a double tap that opened the player must not answer the first item. */
-const OPENING_DELAY_MS = 300;
 
 interface ActivityPlayerProps extends AttemptReportOptions {
   activity: Activity;
@@ -82,9 +81,10 @@ export function ActivityPlayer(props: ActivityPlayerProps) {
     if (state.phase === 'finished') onFinish();
   }, [state.phase, onFinish]);
 
+  // The second half of a double tap that opened the player must not answer the first item.
   const [isOpened, setIsOpened] = useState(false);
   useEffect(() => {
-    const timeoutId = setTimeout(() => setIsOpened(true), OPENING_DELAY_MS);
+    const timeoutId = setTimeout(() => setIsOpened(true), DOUBLE_TAP_TIMEOUT_MS);
     return () => clearTimeout(timeoutId);
   }, []);
 

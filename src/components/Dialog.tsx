@@ -4,6 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, spacing } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 interface DialogProps {
   title: string;
@@ -17,16 +18,18 @@ interface DialogProps {
 export function Dialog({ title, onClose, testID, children }: DialogProps) {
   return (
     <Modal transparent statusBarTranslucent animationType="fade" onRequestClose={onClose}>
-      <SafeAreaView style={styles.scrim}>
-        <ScrollView contentContainerStyle={styles.scrollContent}>
-          <Card style={styles.card} testID={testID}>
-            <AppText variant="section" accessibilityRole="header">
-              {title}
-            </AppText>
-            {children}
-          </Card>
-        </ScrollView>
-      </SafeAreaView>
+      <DoubleTapGuard>
+        <SafeAreaView style={styles.scrim}>
+          <ScrollView contentContainerStyle={styles.scrollContent}>
+            <Card style={styles.card} testID={testID}>
+              <AppText variant="section" accessibilityRole="header">
+                {title}
+              </AppText>
+              {children}
+            </Card>
+          </ScrollView>
+        </SafeAreaView>
+      </DoubleTapGuard>
     </Modal>
   );
 }

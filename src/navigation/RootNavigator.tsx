@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
 import type { ProfileList } from '@/profiles/profileDocument';
@@ -94,6 +95,9 @@ export function RootNavigator() {
       onReady={() => setTimeout(finishStartup, PRELOAD_DELAY_MS)}
     >
       <Stack.Navigator
+        layout={({ state, children }) => (
+          <DoubleTapGuard screenKey={state.routes[state.index]?.key}>{children}</DoubleTapGuard>
+        )}
         screenOptions={{
           headerShown: false,
           // On iOS, a drag or a stroke near the edge would otherwise close the screen.

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useDoubleTapGuard } from '@/components/DoubleTapGuard';
 import { useIsTimeLimitReached } from '@/hooks/useIsTimeLimitReached';
 import type { Attempt } from '@/progress/progressDocument';
 import type { ScreenProps } from '@/types/navigation';
@@ -10,6 +11,7 @@ export function ActivityScreen({ route }: ScreenProps<'Activity'>) {
   const navigation = useNavigation();
   const isTimeLimitReached = useIsTimeLimitReached();
   const [finishedAttempt, setFinishedAttempt] = useState<Attempt | null>(null);
+  useDoubleTapGuard(finishedAttempt);
 
   return finishedAttempt ? (
     <ActivityResult

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { getBookActivityId } from '@/books/bookUnits';
 import type { ReadingMode } from '@/books/readerReducer';
+import { useDoubleTapGuard } from '@/components/DoubleTapGuard';
 import { getBook } from '@/data/books';
 import { useIsTimeLimitReached } from '@/hooks/useIsTimeLimitReached';
 import type { Attempt } from '@/progress/progressDocument';
@@ -23,6 +24,7 @@ export function BookScreen({ route }: ScreenProps<'Book'>) {
   const isTimeLimitReached = useIsTimeLimitReached();
   const [step, setStep] = useState<BookStep>({ name: 'title' });
   const book = getBook(route.params.slug);
+  useDoubleTapGuard(step.name);
 
   switch (step.name) {
     case 'title':

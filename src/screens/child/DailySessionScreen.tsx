@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useDoubleTapGuard } from '@/components/DoubleTapGuard';
 import { getAllUnits } from '@/curriculum/catalog';
 import { selectSessionActivity, SESSION_LENGTH } from '@/dailySession/selectSessionActivity';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
@@ -34,6 +35,7 @@ export function DailySessionScreen() {
   const [isEnded, setIsEnded] = useState(false);
   const openActivityId = activityIds[attempts.length];
   const lastAttempt = attempts.at(-1);
+  useDoubleTapGuard(openActivityId ?? isEnded);
 
   function continueSession() {
     if (attempts.length === SESSION_LENGTH) setIsEnded(true);

@@ -1,6 +1,7 @@
 import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { RaisedButton } from '@/components/RaisedButton';
 import { RoundButton } from '@/components/RoundButton';
 import { StarRow } from '@/components/StarRow';
@@ -39,59 +40,64 @@ export function ActivityGrid({ unit, onSelect, onClose }: ActivityGridProps) {
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <View
-        style={[styles.scrim, { paddingTop: insets.top + GAP, paddingBottom: insets.bottom + GAP }]}
-      >
+      <DoubleTapGuard>
         <View
-          style={[styles.panel, { width: panelWidth, backgroundColor: palette.tint }]}
-          testID="activity-grid"
+          style={[
+            styles.scrim,
+            { paddingTop: insets.top + GAP, paddingBottom: insets.bottom + GAP },
+          ]}
         >
-          <View style={styles.header}>
-            <AppText
-              variant="childTitle"
-              role="heading"
-              style={[styles.title, getTextSize(10 + panelWidth / 34), { color: palette.edge }]}
-            >
-              {unit.titleId}
-            </AppText>
-            <RoundButton
-              icon="close"
-              accessibilityLabel="Tutup"
-              onPress={onClose}
-              testID="activity-grid-close"
-            />
+          <View
+            style={[styles.panel, { width: panelWidth, backgroundColor: palette.tint }]}
+            testID="activity-grid"
+          >
+            <View style={styles.header}>
+              <AppText
+                variant="childTitle"
+                role="heading"
+                style={[styles.title, getTextSize(10 + panelWidth / 34), { color: palette.edge }]}
+              >
+                {unit.titleId}
+              </AppText>
+              <RoundButton
+                icon="close"
+                accessibilityLabel="Tutup"
+                onPress={onClose}
+                testID="activity-grid-close"
+              />
+            </View>
+            <ScreenCaption style={styles.caption} />
+            <ScrollView contentContainerStyle={styles.cells}>
+              {unit.activityIds.map((activityId, index) => {
+                const starCount = getActivityStars(progress, activityId);
+                const isNext = activityId === nextActivityId;
+                return (
+                  <RaisedButton
+                    key={activityId}
+                    accessibilityLabel={`Kegiatan ${index + 1}, ${starCount} bintang`}
+                    onPress={() => onSelect(activityId)}
+                    palette={isNext ? NEXT_PALETTE : palettes.neutral}
+                    radius={radii.answer}
+                    depth={4}
+                    contentStyle={[
+                      { width: cellWidth, height: cellWidth * 1.08, gap: cellWidth * 0.04 },
+                      isNext && styles.nextCell,
+                    ]}
+                    testID={`activity-grid-item-${index}`}
+                  >
+                    <VisualView
+                      visual={getActivity(activityId, childName).thumbnail}
+                      width={cellWidth * 0.8}
+                      height={cellWidth * 0.62}
+                    />
+                    <StarRow starCount={starCount} size={cellWidth * 0.23} />
+                  </RaisedButton>
+                );
+              })}
+            </ScrollView>
           </View>
-          <ScreenCaption style={styles.caption} />
-          <ScrollView contentContainerStyle={styles.cells}>
-            {unit.activityIds.map((activityId, index) => {
-              const starCount = getActivityStars(progress, activityId);
-              const isNext = activityId === nextActivityId;
-              return (
-                <RaisedButton
-                  key={activityId}
-                  accessibilityLabel={`Kegiatan ${index + 1}, ${starCount} bintang`}
-                  onPress={() => onSelect(activityId)}
-                  palette={isNext ? NEXT_PALETTE : palettes.neutral}
-                  radius={radii.answer}
-                  depth={4}
-                  contentStyle={[
-                    { width: cellWidth, height: cellWidth * 1.08, gap: cellWidth * 0.04 },
-                    isNext && styles.nextCell,
-                  ]}
-                  testID={`activity-grid-item-${index}`}
-                >
-                  <VisualView
-                    visual={getActivity(activityId, childName).thumbnail}
-                    width={cellWidth * 0.8}
-                    height={cellWidth * 0.62}
-                  />
-                  <StarRow starCount={starCount} size={cellWidth * 0.23} />
-                </RaisedButton>
-              );
-            })}
-          </ScrollView>
         </View>
-      </View>
+      </DoubleTapGuard>
     </Modal>
   );
 }
