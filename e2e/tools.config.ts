@@ -18,6 +18,7 @@ export default defineConfig({
       testMatch: 'activities/*.play.ts',
       use: { viewport: { width: 360, height: 640 }, contextOptions: { reducedMotion: 'reduce' } },
     },
+    { name: 'fuzz', testMatch: 'fuzz/*.fuzz.ts', timeout: 300_000 },
     { name: 'benchmark', testMatch: 'benchmark/*.benchmark.ts', timeout: 600_000 },
     ...SCREEN_SIZES.map((viewport) => ({
       name: `screenshots-${viewport.width}x${viewport.height}`,

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 // Independent of the app's number words, so that a misspelled prompt fails the tests.
-const FACTORS = { tiga: 3, empat: 4, lima: 5, enam: 6, tujuh: 7, delapan: 8, sembilan: 9 };
+export const FACTORS = { tiga: 3, empat: 4, lima: 5, enam: 6, tujuh: 7, delapan: 8, sembilan: 9 };
 const FACTOR_PATTERN = `(${Object.keys(FACTORS).join('|')})`;
 
 export async function readLockAnswer(page: Page): Promise<number> {
