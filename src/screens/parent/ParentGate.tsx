@@ -1,6 +1,7 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useDoubleTapGuard } from '@/components/DoubleTapGuard';
 import { useIsParentUnlocked } from '@/hooks/useIsParentUnlocked';
 import { StorageWarning } from '@/screens/system/StorageWarning';
 import { ParentLockForm } from './ParentLockForm';
@@ -13,6 +14,7 @@ export function ParentGate({ children }: { children: ReactNode }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isUnlocked = useIsParentUnlocked();
+  useDoubleTapGuard(isUnlocked);
 
   useEffect(() => {
     if (!isUnlocked) Keyboard.dismiss();
