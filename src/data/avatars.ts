@@ -5,20 +5,21 @@ export const AVATAR_IDS = [
   'frog',
   'panda',
   'tiger',
-  'monkey',
+  'lion',
   'fox',
   'koala',
 ] as const;
 
 export type AvatarId = (typeof AVATAR_IDS)[number];
 
+/** An avatar appears beside the child's name, so none is an animal whose name is an insult. */
 export const AVATAR_LABELS: Record<AvatarId, string> = {
   cat: 'Kucing',
   rabbit: 'Kelinci',
   frog: 'Katak',
   panda: 'Panda',
   tiger: 'Harimau',
-  monkey: 'Monyet',
+  lion: 'Singa',
   fox: 'Rubah',
   koala: 'Koala',
 };

@@ -9,7 +9,7 @@ const AVATAR_ART: Record<AvatarId, [iconName: string, backgroundColor: string]> 
   frog: ['frog', '#A58BF0'],
   panda: ['panda', '#7FD17B'],
   tiger: ['tiger-face', '#3FB8AB'],
-  monkey: ['monkey-face', '#FFB066'],
+  lion: ['lion', '#FFE3A8'],
   fox: ['fox', '#5B7FE0'],
   koala: ['koala', '#F0705C'],
 };
