@@ -47,5 +47,12 @@ export function ParentTabNavigator() {
 
 const styles = StyleSheet.create({
   tabBar: { paddingTop: spacing.tiny, borderColor: colors.border, backgroundColor: colors.card },
-  label: { fontSize: 11, lineHeight: 15, fontWeight: '700' },
+  // "Lembar Kerja" must fit a quarter of 320 px.
+  label: {
+    fontFamily: 'System',
+    fontSize: 11,
+    lineHeight: 15,
+    fontWeight: '700',
+    letterSpacing: -0.25,
+  },
 });

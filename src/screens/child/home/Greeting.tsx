@@ -4,8 +4,8 @@ import { getTextSize } from '@/theme/textSize';
 import { colors, radii, shadows, spacing } from '@/theme/tokens';
 
 /** A generous mean advance of a Lexend Bold letter, in em. A still wider word wraps. */
-const LETTER_WIDTH = 0.68;
-const MIN_FONT_SIZE = 13;
+const LETTER_WIDTH = 0.74;
+const MIN_FONT_SIZE = 11;
 const TAIL_SIZE = 14;
 
 interface GreetingProps {
