@@ -1,5 +1,7 @@
+import { accelerateNarration } from './support/accelerateNarration';
 import { openDevControls } from './support/devControls';
 import { expect, test } from './support/fixtures';
+import { openActivity } from './support/openActivity';
 import { openParentArea } from './support/parentLock';
 import { expectFilledA4, sharePdf } from './support/pdf';
 import { openWorksheets, printPreview } from './support/worksheets';
@@ -7,13 +9,24 @@ import { openWorksheets, printPreview } from './support/worksheets';
 const SUBSCRIBER = { productIds: ['worksheets_monthly'] };
 const OFFLINE_MESSAGE = 'Butuh internet untuk mengunduh';
 
-test('acceptance 9: in airplane mode an undownloaded pack shows the offline message', async ({
+test('acceptance 9: in airplane mode an activity plays and a pack shows the offline message', async ({
   page,
   context,
+  baseURL,
 }) => {
-  await openWorksheets(page, SUBSCRIBER);
   // setOffline would also block the bundled pictures, which a phone reads from its own storage.
-  await page.evaluate(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await context.route(
+    (url) => url.origin !== baseURL,
+    (route) => route.abort(),
+  );
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await accelerateNarration(page);
+  await (
+    await openActivity(page, 'baca.claps.two', { productIds: ['full', 'worksheets_monthly'] })
+  ).finishActivity();
+
+  await page.reload();
+  await openParentArea(page, 'worksheets');
   const { origins } = await context.storageState();
   await page.getByTestId('monthly-packs-link').tap();
   const card = page.getByTestId('pack-card-2026-11');
