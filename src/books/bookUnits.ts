@@ -1,5 +1,5 @@
-import { createNamedCard, createPictureCard } from '@/curriculum/shared/cards';
-import { createPicture } from '@/curriculum/shared/visuals';
+import { createNamedCard, createPictureCard } from '@/curriculum/common/cards';
+import { createPicture } from '@/curriculum/common/visuals';
 import type { UnitDefinition } from '@/curriculum/unitDefinition';
 import { BOOK_LEVELS } from '@/data/books';
 import type { BookDefinition, QuestionOption } from '@/data/books/types';

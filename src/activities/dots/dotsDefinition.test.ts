@@ -1,4 +1,4 @@
-import { createDotsItem } from '@/curriculum/shared/dots';
+import { createDotsItem } from '@/curriculum/common/dots';
 import { DOT_PICTURES } from '@/data/dotPictures';
 import { getCaption } from '@/data/narration/caption';
 import { createNumberClip } from '@/data/narration/clips';

@@ -1,5 +1,5 @@
-import { createNamedCard } from '@/curriculum/shared/cards';
-import { createText } from '@/curriculum/shared/visuals';
+import { createNamedCard } from '@/curriculum/common/cards';
+import { createText } from '@/curriculum/common/visuals';
 import { createRandom } from '@/utils/random';
 import { dragDefinition } from './dragDefinition';
 import { isTilePlaced } from './dragState';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { createPictureCard } from '@/curriculum/shared/cards';
-import { RED_COUNTER } from '@/curriculum/shared/math/parts';
-import { createStickSupplies } from '@/curriculum/shared/math/sticks';
+import { createPictureCard } from '@/curriculum/common/cards';
+import { RED_COUNTER } from '@/curriculum/common/math/parts';
+import { createStickSupplies } from '@/curriculum/common/math/sticks';
 import { getCaption } from '@/data/narration/caption';
 import { solveRound } from '../../../scripts/content/solveRound';
 import { dragDefinition } from './dragDefinition';

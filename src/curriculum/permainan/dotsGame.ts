@@ -3,7 +3,7 @@ import { drawFinishedPicture } from '@/data/dotPictures/dotGeometry';
 import type { ActivityContent } from '@/types/activity';
 import type { DotPicture } from '@/types/items/dots';
 import { createRange, getElement } from '@/utils/array';
-import { createDotsItem } from '../shared/dots';
+import { createDotsItem } from '../common/dots';
 import type { GameDefinition, LevelDefinition } from './gameDefinition';
 
 function buildActivity(picture: DotPicture, dotCount: number): ActivityContent {

@@ -14,8 +14,8 @@ import type { ChoiceItem } from '@/types/items/choice';
 import type { Card, Slide } from '@/types/items/item';
 import type { Utterance } from '@/types/narration';
 import { getElement } from '@/utils/array';
-import { createNamedCard } from '../shared/cards';
-import { composeSpeech, createSlide } from '../shared/speech';
+import { createNamedCard } from '../common/cards';
+import { composeSpeech, createSlide } from '../common/speech';
 
 export function createFaceCard(childId: ChildId, feeling: Feeling): Card {
   return createNamedCard(feeling, composeFeelingFace(childId, feeling));

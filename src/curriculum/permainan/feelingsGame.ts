@@ -11,10 +11,10 @@ import type { ActivityContent } from '@/types/activity';
 import type { ChoiceItem } from '@/types/items/choice';
 import { getCyclicElement, getElement } from '@/utils/array';
 import type { Random } from '@/utils/random';
-import { createNamedCard } from '../shared/cards';
-import { buildMatch } from '../shared/matching';
-import { pickDistractors } from '../shared/sampling';
-import { composeSpeech, createSlide } from '../shared/speech';
+import { createNamedCard } from '../common/cards';
+import { buildMatch } from '../common/matching';
+import { pickDistractors } from '../common/sampling';
+import { composeSpeech, createSlide } from '../common/speech';
 import type { ActivityBuilder } from '../unitDefinition';
 import {
   createCauseItem,

@@ -8,16 +8,16 @@ import {
   createPictureCard,
   createPrintedWordCard,
   getWordPicture,
-} from '../shared/cards';
-import { buildLetterCaseMatch, createCaseSlide } from '../shared/letterCards';
-import { buildMatch, MATCH_PROMPTS } from '../shared/matching';
+} from '../common/cards';
+import { buildLetterCaseMatch, createCaseSlide } from '../common/letterCards';
+import { buildMatch, MATCH_PROMPTS } from '../common/matching';
 import {
   createFingers,
   createFrameNumber,
   createSilentCard,
-} from '../shared/math/builders/numberCards';
-import { createTenFrame } from '../shared/math/tenFrames';
-import { createComposition, createLayer, createPicture } from '../shared/visuals';
+} from '../common/math/builders/numberCards';
+import { createTenFrame } from '../common/math/tenFrames';
+import { createComposition, createLayer, createPicture } from '../common/visuals';
 import type { GameDefinition, LevelDefinition } from './gameDefinition';
 
 /** Levels with more pairs leave the reading to the child. */

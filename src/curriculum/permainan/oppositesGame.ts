@@ -6,18 +6,18 @@ import type { Utterance } from '@/types/narration';
 import type { Visual } from '@/types/visual';
 import { getElement } from '@/utils/array';
 import { pickElement, type Random } from '@/utils/random';
-import { createNamedCard } from '../shared/cards';
-import { buildMatch } from '../shared/matching';
-import { addCaption } from '../shared/math/parts';
-import { pickDistractors } from '../shared/sampling';
-import { composeSpeech } from '../shared/speech';
+import { createNamedCard } from '../common/cards';
+import { buildMatch } from '../common/matching';
+import { addCaption } from '../common/math/parts';
+import { pickDistractors } from '../common/sampling';
+import { composeSpeech } from '../common/speech';
 import {
   createComposition,
   createLayer,
   createPicture,
   createRow,
   createText,
-} from '../shared/visuals';
+} from '../common/visuals';
 import type { GameDefinition, LevelDefinition } from './gameDefinition';
 
 /** About when the narrator reaches the second word. */

@@ -1,7 +1,7 @@
 import { getActivity, getUnits } from '@/curriculum/catalog';
-import { createPictureCard, createPrintedWordCard } from '@/curriculum/shared/cards';
-import { createLetterCard } from '@/curriculum/shared/letterCards';
-import { createText } from '@/curriculum/shared/visuals';
+import { createPictureCard, createPrintedWordCard } from '@/curriculum/common/cards';
+import { createLetterCard } from '@/curriculum/common/letterCards';
+import { createText } from '@/curriculum/common/visuals';
 import {
   createLetterSoundClip,
   createLineClip,

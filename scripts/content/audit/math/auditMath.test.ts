@@ -1,9 +1,9 @@
 import { getActivity, getAllActivities } from '@/curriculum/catalog';
-import { createNamedCard, createNumberCard } from '@/curriculum/shared/cards';
-import { createEquation } from '@/curriculum/shared/math/equations';
-import { createNumberBond } from '@/curriculum/shared/math/numberBonds';
-import { createNumberLine } from '@/curriculum/shared/math/numberLines';
-import { createPicture, createShape } from '@/curriculum/shared/visuals';
+import { createNamedCard, createNumberCard } from '@/curriculum/common/cards';
+import { createEquation } from '@/curriculum/common/math/equations';
+import { createNumberBond } from '@/curriculum/common/math/numberBonds';
+import { createNumberLine } from '@/curriculum/common/math/numberLines';
+import { createPicture, createShape } from '@/curriculum/common/visuals';
 import { createLineClip, createNumberClip } from '@/data/narration/clips';
 import { createRange } from '@/utils/array';
 import { corruptKey } from '../../../../test/corruptKey';

@@ -1,5 +1,5 @@
-import { createNamedCard } from '@/curriculum/shared/cards';
-import { createComposition, createText } from '@/curriculum/shared/visuals';
+import { createNamedCard } from '@/curriculum/common/cards';
+import { createComposition, createText } from '@/curriculum/common/visuals';
 import { createRange } from '@/utils/array';
 import { createRandom } from '@/utils/random';
 import { auditLayout } from '../../../../scripts/content/audit/auditLayout';

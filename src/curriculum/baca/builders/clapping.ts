@@ -5,8 +5,8 @@ import type { ActivityContent } from '@/types/activity';
 import type { Card } from '@/types/items/item';
 import type { Clip } from '@/types/narration';
 import { getElement } from '@/utils/array';
-import { createPictureCard, getWordPicture } from '../../shared/cards';
-import { createPicture } from '../../shared/visuals';
+import { createPictureCard, getWordPicture } from '../../common/cards';
+import { createPicture } from '../../common/visuals';
 
 const CLAP = createPicture('clapping_hands');
 const MAX_CLAP_COUNT = 4;

@@ -7,7 +7,7 @@ import type { ActivityContent } from '@/types/activity';
 import type { Slide } from '@/types/items/item';
 import { getElement } from '@/utils/array';
 import type { Random } from '@/utils/random';
-import { markCardSilent } from '../../shared/cards';
+import { markCardSilent } from '../../common/cards';
 import {
   CASE_NAMES,
   createCaseCard,
@@ -15,8 +15,8 @@ import {
   createLetterCard,
   getLetterCase,
   type LetterCase,
-} from '../../shared/letterCards';
-import { createComposition, createLayer, createRow, createText } from '../../shared/visuals';
+} from '../../common/letterCards';
+import { createComposition, createLayer, createRow, createText } from '../../common/visuals';
 import { canContrastSpellings, pickContrastingValues } from './contrast';
 import { addFixedCaption, createTextStrip } from './printVisuals';
 

@@ -6,9 +6,9 @@ import type { Utterance } from '@/types/narration';
 import type { Visual } from '@/types/visual';
 import { getElement } from '@/utils/array';
 import { pickElement, pickElements, type Random } from '@/utils/random';
-import { createPictureCard, getWordPicture } from '../../shared/cards';
-import { pickDistractors } from '../../shared/sampling';
-import { createComposition, createLayer, createPicture, createRow } from '../../shared/visuals';
+import { createPictureCard, getWordPicture } from '../../common/cards';
+import { pickDistractors } from '../../common/sampling';
+import { createComposition, createLayer, createPicture, createRow } from '../../common/visuals';
 import { addFixedCaption } from './printVisuals';
 import {
   groupBySound,

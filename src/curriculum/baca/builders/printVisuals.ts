@@ -1,8 +1,8 @@
 import { LINE_HEIGHT_EM, measureText } from '@/geometry/textLayout';
 import { colors } from '@/theme/tokens';
 import type { TextVisual, Visual } from '@/types/visual';
-import { getWordPicture } from '../../shared/cards';
-import { createComposition, createLayer, createText } from '../../shared/visuals';
+import { getWordPicture } from '../../common/cards';
+import { createComposition, createLayer, createText } from '../../common/visuals';
 
 /** Distance between the parts before they slide together, in em. */
 const BLEND_GAP = 0.6;

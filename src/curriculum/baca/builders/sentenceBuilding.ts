@@ -2,8 +2,8 @@ import { createLineClip, createNumberClip, createWordClip } from '@/data/narrati
 import type { ActivityContent } from '@/types/activity';
 import type { Card } from '@/types/items/item';
 import { getElement } from '@/utils/array';
-import { createNumberCard, createPrintedWordCard } from '../../shared/cards';
-import { createRow, createText } from '../../shared/visuals';
+import { createNumberCard, createPrintedWordCard } from '../../common/cards';
+import { createRow, createText } from '../../common/visuals';
 import { SENTENCE_SCENES, type Sentence } from '../texts/sentences';
 import { mapContrastSets } from './contrast';
 import { addFixedCaption } from './printVisuals';

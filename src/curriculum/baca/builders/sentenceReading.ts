@@ -3,14 +3,14 @@ import type { ActivityContent } from '@/types/activity';
 import type { Card, Slide } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
 import { getElement } from '@/utils/array';
-import { createNamedCard, createPictureCard } from '../../shared/cards';
+import { createNamedCard, createPictureCard } from '../../common/cards';
 import {
   createComposition,
   createLayer,
   createPicture,
   createRow,
   createText,
-} from '../../shared/visuals';
+} from '../../common/visuals';
 import { SENTENCE_SCENES, type Sentence } from '../texts/sentences';
 import { mapContrastSets } from './contrast';
 import { addFixedCaption, createTextStrip } from './printVisuals';

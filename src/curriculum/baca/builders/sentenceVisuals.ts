@@ -1,7 +1,7 @@
 import { composeScene } from '@/data/scenes/composeScene';
 import type { SceneDefinition } from '@/data/scenes/types';
 import type { Visual } from '@/types/visual';
-import { createComposition, createLayer, createText } from '../../shared/visuals';
+import { createComposition, createLayer, createText } from '../../common/visuals';
 
 /** The central square of a scene, from x 13 to 87, so that its figures stay large on a card. */
 export function createSquareScene(definition: SceneDefinition): Visual {

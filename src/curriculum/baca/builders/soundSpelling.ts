@@ -9,9 +9,9 @@ import type { ActivityContent } from '@/types/activity';
 import type { Card, Slide } from '@/types/items/item';
 import { getElement } from '@/utils/array';
 import type { Random } from '@/utils/random';
-import { createPictureCard, getWordPicture } from '../../shared/cards';
-import { pickDistractors } from '../../shared/sampling';
-import { createRow, createText } from '../../shared/visuals';
+import { createPictureCard, getWordPicture } from '../../common/cards';
+import { pickDistractors } from '../../common/sampling';
+import { createRow, createText } from '../../common/visuals';
 import { pickWords } from './listening';
 import { addFixedCaption, createBlend, createCaptionedPicture } from './printVisuals';
 import {

@@ -4,8 +4,8 @@ import type { RowDragItem } from '@/types/items/drag';
 import type { Card } from '@/types/items/item';
 import { getElement } from '@/utils/array';
 import type { Random } from '@/utils/random';
-import { getWordPicture } from '../../shared/cards';
-import { createRow } from '../../shared/visuals';
+import { getWordPicture } from '../../common/cards';
+import { createRow } from '../../common/visuals';
 import { canContrastSpellings, pickContrastingValues } from './contrast';
 import { addFixedCaption, createCaptionedPicture } from './printVisuals';
 import {

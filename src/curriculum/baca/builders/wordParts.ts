@@ -2,8 +2,8 @@ import { createLetterSoundClip, createSyllableClip, createWordClip } from '@/dat
 import { getWord } from '@/data/words';
 import type { Card, Item, Slide } from '@/types/items/item';
 import type { Utterance } from '@/types/narration';
-import { getWordPicture } from '../../shared/cards';
-import { createText } from '../../shared/visuals';
+import { getWordPicture } from '../../common/cards';
+import { createText } from '../../common/visuals';
 import { addFixedCaption, createBlend } from './printVisuals';
 
 /** How a word is cut into tiles. A digraph or a diphthong is one sound. */

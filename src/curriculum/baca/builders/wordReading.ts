@@ -11,9 +11,9 @@ import {
   createQuantityCard,
   getWordPicture,
   markCardSilent,
-} from '../../shared/cards';
-import { createWindows } from '../../shared/sampling';
-import { createRow, createText } from '../../shared/visuals';
+} from '../../common/cards';
+import { createWindows } from '../../common/sampling';
+import { createRow, createText } from '../../common/visuals';
 import { mapContrastSets } from './contrast';
 import { addFixedCaption, createCaptionedPicture, createTextStrip } from './printVisuals';
 import { LISTENING_PICTURE } from './syllables';

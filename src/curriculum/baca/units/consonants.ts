@@ -1,8 +1,8 @@
 import type { Letter } from '@/data/alphabet';
 import type { ActivityContent } from '@/types/activity';
-import { buildLetterCaseMatch } from '../../shared/letterCards';
-import { createWindows } from '../../shared/sampling';
-import { createText } from '../../shared/visuals';
+import { buildLetterCaseMatch } from '../../common/letterCards';
+import { createWindows } from '../../common/sampling';
+import { createText } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import { buildLetterSorting } from '../builders/letterForms';
 import {

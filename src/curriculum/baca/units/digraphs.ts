@@ -1,6 +1,6 @@
 import type { Slide } from '@/types/items/item';
-import { createWindows } from '../../shared/sampling';
-import { createPicture } from '../../shared/visuals';
+import { createWindows } from '../../common/sampling';
+import { createPicture } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import { buildSoundSearch } from '../builders/listening';
 import { NASAL_DIGRAPH } from '../builders/soundFeatures';

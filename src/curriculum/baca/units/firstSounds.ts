@@ -1,8 +1,8 @@
 import type { Letter } from '@/data/alphabet';
 import type { ActivityContent } from '@/types/activity';
 import type { Random } from '@/utils/random';
-import { buildLetterCaseMatch } from '../../shared/letterCards';
-import { createPicture, createText } from '../../shared/visuals';
+import { buildLetterCaseMatch } from '../../common/letterCards';
+import { createPicture, createText } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import {
   buildClapCountChoice,

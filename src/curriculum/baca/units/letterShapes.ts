@@ -1,5 +1,5 @@
-import { buildLetterCaseMatch, createCaseSlide } from '../../shared/letterCards';
-import { createText } from '../../shared/visuals';
+import { buildLetterCaseMatch, createCaseSlide } from '../../common/letterCards';
+import { createText } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import {
   buildAlphabetCompletion,

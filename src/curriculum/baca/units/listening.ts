@@ -1,4 +1,4 @@
-import { createPicture } from '../../shared/visuals';
+import { createPicture } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import {
   buildOddSoundChoice,

@@ -1,5 +1,5 @@
-import { createWindows } from '../../shared/sampling';
-import { createPicture } from '../../shared/visuals';
+import { createWindows } from '../../common/sampling';
+import { createPicture } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import { buildMorphemeBuilding, buildRootChoice, createMorphemeSlide } from '../builders/morphemes';
 import {

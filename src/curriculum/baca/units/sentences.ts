@@ -1,5 +1,5 @@
 import { composeFace } from '@/data/scenes/composeScene';
-import { createPicture } from '../../shared/visuals';
+import { createPicture } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import {
   buildPunctuationChoice,

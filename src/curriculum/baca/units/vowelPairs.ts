@@ -1,6 +1,6 @@
 import { createLineClip } from '@/data/narration/clips';
-import { createWindows } from '../../shared/sampling';
-import { createPicture, createText } from '../../shared/visuals';
+import { createWindows } from '../../common/sampling';
+import { createPicture, createText } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import { buildClapCountChoice, buildSyllableClapping } from '../builders/clapping';
 import { createCaptionedPicture } from '../builders/printVisuals';

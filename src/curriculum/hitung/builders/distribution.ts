@@ -1,9 +1,9 @@
 import type { GroupsDragItem } from '@/types/items/drag';
 import type { Card } from '@/types/items/item';
-import { createPictureCard } from '../../shared/cards';
-import { createNumeralCard } from '../../shared/math/builders/numberCards';
-import { createSortItem } from '../../shared/sorting';
-import { composeSpeech } from '../../shared/speech';
+import { createPictureCard } from '../../common/cards';
+import { createNumeralCard } from '../../common/math/builders/numberCards';
+import { createSortItem } from '../../common/sorting';
+import { composeSpeech } from '../../common/speech';
 
 /** Tiles of `noun` fill boxes labelled with `counts`; `surplusCount` tiles are left over. */
 export function createDistributionItem(

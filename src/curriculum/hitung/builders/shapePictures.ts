@@ -3,8 +3,8 @@ import { createCirclePolygon } from '@/geometry/polygon';
 import { colors } from '@/theme/tokens';
 import type { Point } from '@/types/geometry';
 import type { DrawingPath, DrawingVisual } from '@/types/visual';
-import { createRoundedBox } from '../../shared/math/parts';
-import { createDrawing } from '../../shared/visuals';
+import { createRoundedBox } from '../../common/math/parts';
+import { createDrawing } from '../../common/visuals';
 
 export type PlaneShapeId = Extract<ShapeId, 'circle' | 'triangle' | 'square' | 'rectangle'>;
 

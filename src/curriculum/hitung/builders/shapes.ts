@@ -5,9 +5,9 @@ import type { ColourItem } from '@/types/items/colour';
 import type { Card } from '@/types/items/item';
 import { getElement } from '@/utils/array';
 import { pickElement, type Random } from '@/utils/random';
-import { createNamedCard } from '../../shared/cards';
-import { composeSpeech } from '../../shared/speech';
-import { createDrawing } from '../../shared/visuals';
+import { createNamedCard } from '../../common/cards';
+import { composeSpeech } from '../../common/speech';
+import { createDrawing } from '../../common/visuals';
 import type { PlaneShapeId, ShapePicture } from './shapePictures';
 
 export const PLANE_SHAPE_IDS: readonly PlaneShapeId[] = [

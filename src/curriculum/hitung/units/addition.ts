@@ -4,7 +4,7 @@ import type { Utterance } from '@/types/narration';
 import type { Visual } from '@/types/visual';
 import { createRange } from '@/utils/array';
 import type { Random } from '@/utils/random';
-import { getWordPicture } from '../../shared/cards';
+import { getWordPicture } from '../../common/cards';
 import {
   buildFrogJumps,
   buildResultMatch,
@@ -17,16 +17,16 @@ import {
   createResultFields,
   createSolvedEquation,
   listOperations,
-} from '../../shared/math/builders/arithmetic';
-import { createFrameFillItem } from '../../shared/math/builders/containers';
-import { getCountable, mapWithCountables } from '../../shared/math/builders/countables';
+} from '../../common/math/builders/arithmetic';
+import { createFrameFillItem } from '../../common/math/builders/containers';
+import { getCountable, mapWithCountables } from '../../common/math/builders/countables';
 import {
   createHandPair,
   createNumberOptions,
   createSilentCard,
-} from '../../shared/math/builders/numberCards';
-import { createJoiningGroups } from '../../shared/math/changingGroups';
-import { createDomino } from '../../shared/math/dotPatterns';
+} from '../../common/math/builders/numberCards';
+import { createJoiningGroups } from '../../common/math/changingGroups';
+import { createDomino } from '../../common/math/dotPatterns';
 import {
   calculateResult,
   createEquationQuestion,
@@ -34,16 +34,16 @@ import {
   createOperationSpeech,
   createSign,
   type Operation,
-} from '../../shared/math/equations';
-import { addCaption, BLUE_COUNTER, createNumeral } from '../../shared/math/parts';
-import { createTenFrame } from '../../shared/math/tenFrames';
-import { composeSpeech, createSlide } from '../../shared/speech';
+} from '../../common/math/equations';
+import { addCaption, BLUE_COUNTER, createNumeral } from '../../common/math/parts';
+import { createTenFrame } from '../../common/math/tenFrames';
+import { composeSpeech, createSlide } from '../../common/speech';
 import {
   createComposition,
   createLayer,
   createMoveThumbnail,
   createPicture,
-} from '../../shared/visuals';
+} from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 
 const listSmallSums = () => listOperations('+', [2, 3, 4, 5]);

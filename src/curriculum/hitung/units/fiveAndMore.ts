@@ -1,26 +1,26 @@
 import { createLineClip } from '@/data/narration/clips';
 import type { Utterance } from '@/types/narration';
-import { buildMatch, MATCH_PROMPTS } from '../../shared/matching';
-import { createMissingPartItem } from '../../shared/math/builders/bonds';
-import { createFrameFillItem } from '../../shared/math/builders/containers';
+import { buildMatch, MATCH_PROMPTS } from '../../common/matching';
+import { createMissingPartItem } from '../../common/math/builders/bonds';
+import { createFrameFillItem } from '../../common/math/builders/containers';
 import {
   createFingers,
   createFrameNumber,
   createNumberOptions,
   createNumeralCard,
   createSilentCard,
-} from '../../shared/math/builders/numberCards';
+} from '../../common/math/builders/numberCards';
 import {
   buildPictureChoice,
   buildQuantityChoice,
   type Representation,
-} from '../../shared/math/builders/numerals';
-import { createDomino, createFlash } from '../../shared/math/dotPatterns';
-import { createBondSpeech } from '../../shared/math/numberBonds';
-import { addCaption, BLUE_COUNTER, createNumeral } from '../../shared/math/parts';
-import { createTenFrame } from '../../shared/math/tenFrames';
-import { createSlide } from '../../shared/speech';
-import { createMoveThumbnail, createPicture } from '../../shared/visuals';
+} from '../../common/math/builders/numerals';
+import { createDomino, createFlash } from '../../common/math/dotPatterns';
+import { createBondSpeech } from '../../common/math/numberBonds';
+import { addCaption, BLUE_COUNTER, createNumeral } from '../../common/math/parts';
+import { createTenFrame } from '../../common/math/tenFrames';
+import { createSlide } from '../../common/speech';
+import { createMoveThumbnail, createPicture } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 
 const VALUES = [6, 7, 8, 9, 10];

@@ -1,5 +1,5 @@
 import { createRange } from '@/utils/array';
-import { getWordPicture } from '../../shared/cards';
+import { getWordPicture } from '../../common/cards';
 import {
   buildBalloonColouring,
   buildPartnerMatch,
@@ -8,13 +8,13 @@ import {
   createCounterBond,
   createMissingPartItem,
   listParts,
-} from '../../shared/math/builders/bonds';
-import { createHandPair, createNumberOptions } from '../../shared/math/builders/numberCards';
-import { createBondSpeech, createNumberBond } from '../../shared/math/numberBonds';
-import { addCaption, BLUE_COUNTER } from '../../shared/math/parts';
-import { createTenFrame } from '../../shared/math/tenFrames';
-import { composeSpeech, createSlide } from '../../shared/speech';
-import { createMoveThumbnail } from '../../shared/visuals';
+} from '../../common/math/builders/bonds';
+import { createHandPair, createNumberOptions } from '../../common/math/builders/numberCards';
+import { createBondSpeech, createNumberBond } from '../../common/math/numberBonds';
+import { addCaption, BLUE_COUNTER } from '../../common/math/parts';
+import { createTenFrame } from '../../common/math/tenFrames';
+import { composeSpeech, createSlide } from '../../common/speech';
+import { createMoveThumbnail } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import { createDistributionItem } from '../builders/distribution';
 

@@ -2,9 +2,9 @@ import { DOT_PICTURES } from '@/data/dotPictures';
 import { drawFinishedPicture } from '@/data/dotPictures/dotGeometry';
 import type { ActivityContent } from '@/types/activity';
 import { createRange, getElement } from '@/utils/array';
-import { createNumberCard, getWordPicture } from '../../shared/cards';
-import { createDotsItem } from '../../shared/dots';
-import { createBlockTower } from '../../shared/math/builders/comparisons';
+import { createNumberCard, getWordPicture } from '../../common/cards';
+import { createDotsItem } from '../../common/dots';
+import { createBlockTower } from '../../common/math/builders/comparisons';
 import {
   buildHiddenNumber,
   buildNeighborChoice,
@@ -12,17 +12,17 @@ import {
   createOrderingItem,
   createStreetDiagram,
   createTrainDiagram,
-} from '../../shared/math/builders/ordering';
-import { createEquation } from '../../shared/math/equations';
-import { addCaption, createNumeral } from '../../shared/math/parts';
-import { createSlide } from '../../shared/speech';
+} from '../../common/math/builders/ordering';
+import { createEquation } from '../../common/math/equations';
+import { addCaption, createNumeral } from '../../common/math/parts';
+import { createSlide } from '../../common/speech';
 import {
   createComposition,
   createLayer,
   createMoveThumbnail,
   createPicture,
   createRow,
-} from '../../shared/visuals';
+} from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 
 function buildCountdown(firstValues: readonly number[]): ActivityContent<'sequence'> {

@@ -2,29 +2,29 @@ import type { GroupsDragItem } from '@/types/items/drag';
 import type { Visual } from '@/types/visual';
 import { createRange } from '@/utils/array';
 import { shuffleElements, type Random } from '@/utils/random';
-import { createNumberCard, getWordPicture } from '../../shared/cards';
-import type { Parts } from '../../shared/math/builders/bonds';
+import { createNumberCard, getWordPicture } from '../../common/cards';
+import type { Parts } from '../../common/math/builders/bonds';
 import {
   createBlockBar,
   createComparisonSpeech,
   createExtremeOptions,
   createPairItem,
   createSideLabel,
-} from '../../shared/math/builders/comparisons';
-import { createBasket } from '../../shared/math/builders/containers';
-import { mapWithCountables } from '../../shared/math/builders/countables';
+} from '../../common/math/builders/comparisons';
+import { createBasket } from '../../common/math/builders/containers';
+import { mapWithCountables } from '../../common/math/builders/countables';
 import {
   addNumeral,
   createFrameNumber,
   createNumeralCard,
-} from '../../shared/math/builders/numberCards';
-import { createDotPattern } from '../../shared/math/dotPatterns';
-import { createEquation } from '../../shared/math/equations';
-import { createNumberLine } from '../../shared/math/numberLines';
-import { addCaption } from '../../shared/math/parts';
-import { createSortItem } from '../../shared/sorting';
-import { composeSpeech, createSlide } from '../../shared/speech';
-import { createMoveThumbnail, createPicture } from '../../shared/visuals';
+} from '../../common/math/builders/numberCards';
+import { createDotPattern } from '../../common/math/dotPatterns';
+import { createEquation } from '../../common/math/equations';
+import { createNumberLine } from '../../common/math/numberLines';
+import { addCaption } from '../../common/math/parts';
+import { createSortItem } from '../../common/sorting';
+import { composeSpeech, createSlide } from '../../common/speech';
+import { createMoveThumbnail, createPicture } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 
 const VALUE_PAIRS: readonly Parts[] = [

@@ -4,17 +4,17 @@ import type { ActivityContent } from '@/types/activity';
 import type { Card } from '@/types/items/item';
 import { getElement } from '@/utils/array';
 import { pickElement, type Random } from '@/utils/random';
-import { createNamedCard, createPictureCard, getWordPicture } from '../../shared/cards';
-import { createUnknownBox } from '../../shared/math/parts';
-import { createSortItem } from '../../shared/sorting';
-import { composeSpeech, createSlide } from '../../shared/speech';
+import { createNamedCard, createPictureCard, getWordPicture } from '../../common/cards';
+import { createUnknownBox } from '../../common/math/parts';
+import { createSortItem } from '../../common/sorting';
+import { composeSpeech, createSlide } from '../../common/speech';
 import {
   createComposition,
   createLayer,
   createMoveThumbnail,
   createPicture,
   createShape,
-} from '../../shared/visuals';
+} from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import { createShapePictures, type PlaneShapeId } from '../builders/shapePictures';
 import {

@@ -1,25 +1,25 @@
 import type { ChoiceItem } from '@/types/items/choice';
 import type { Visual } from '@/types/visual';
 import { getElement } from '@/utils/array';
-import { createPictureCard, createQuantityCard, getWordPicture } from '../../shared/cards';
-import { buildMatch, MATCH_PROMPTS } from '../../shared/matching';
-import type { Parts } from '../../shared/math/builders/bonds';
+import { createPictureCard, createQuantityCard, getWordPicture } from '../../common/cards';
+import { buildMatch, MATCH_PROMPTS } from '../../common/matching';
+import type { Parts } from '../../common/math/builders/bonds';
 import {
   createComparisonSpeech,
   createExtremeOptions,
   createPairedRows,
-} from '../../shared/math/builders/comparisons';
-import { createBasket } from '../../shared/math/builders/containers';
+} from '../../common/math/builders/comparisons';
+import { createBasket } from '../../common/math/builders/containers';
 import {
   createPlate,
   getCountable,
   mapWithCountables,
-} from '../../shared/math/builders/countables';
-import { createSilentCard } from '../../shared/math/builders/numberCards';
-import { createStillGroup } from '../../shared/math/changingGroups';
-import { createDotPattern } from '../../shared/math/dotPatterns';
-import { composeSpeech, createSlide } from '../../shared/speech';
-import { createMoveThumbnail, createPicture } from '../../shared/visuals';
+} from '../../common/math/builders/countables';
+import { createSilentCard } from '../../common/math/builders/numberCards';
+import { createStillGroup } from '../../common/math/changingGroups';
+import { createDotPattern } from '../../common/math/dotPatterns';
+import { composeSpeech, createSlide } from '../../common/speech';
+import { createMoveThumbnail, createPicture } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 
 const COUNTS = [1, 2, 3, 4, 5];

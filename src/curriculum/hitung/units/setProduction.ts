@@ -2,26 +2,26 @@ import { composeFace } from '@/data/scenes/composeScene';
 import type { QuantityDragItem } from '@/types/items/drag';
 import type { Visual } from '@/types/visual';
 import { createRange } from '@/utils/array';
-import { getWordPicture } from '../../shared/cards';
-import type { Parts } from '../../shared/math/builders/bonds';
-import { createBasket } from '../../shared/math/builders/containers';
+import { getWordPicture } from '../../common/cards';
+import type { Parts } from '../../common/math/builders/bonds';
+import { createBasket } from '../../common/math/builders/containers';
 import {
   createQuantitySpeech,
   getCountable,
   mapWithCountables,
   type Countable,
-} from '../../shared/math/builders/countables';
-import { addNumeral, createFingers } from '../../shared/math/builders/numberCards';
-import { createStillGroup } from '../../shared/math/changingGroups';
-import { createDotPattern } from '../../shared/math/dotPatterns';
-import { createNumeral } from '../../shared/math/parts';
-import { composeSpeech, createSlide } from '../../shared/speech';
+} from '../../common/math/builders/countables';
+import { addNumeral, createFingers } from '../../common/math/builders/numberCards';
+import { createStillGroup } from '../../common/math/changingGroups';
+import { createDotPattern } from '../../common/math/dotPatterns';
+import { createNumeral } from '../../common/math/parts';
+import { composeSpeech, createSlide } from '../../common/speech';
 import {
   createComposition,
   createLayer,
   createMoveThumbnail,
   createPicture,
-} from '../../shared/visuals';
+} from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import { createDistributionItem } from '../builders/distribution';
 

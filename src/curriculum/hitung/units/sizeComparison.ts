@@ -1,7 +1,7 @@
 import type { ActivityContent } from '@/types/activity';
 import type { Card } from '@/types/items/item';
 import { getElement } from '@/utils/array';
-import { createNamedCard, getWordPicture } from '../../shared/cards';
+import { createNamedCard, getWordPicture } from '../../common/cards';
 import {
   createBuilding,
   createCandle,
@@ -14,15 +14,15 @@ import {
   createWorm,
   type Dimension,
   type SizedVisualFactory,
-} from '../../shared/math/builders/sizes';
-import { createSortItem } from '../../shared/sorting';
-import { composeSpeech } from '../../shared/speech';
+} from '../../common/math/builders/sizes';
+import { createSortItem } from '../../common/sorting';
+import { composeSpeech } from '../../common/speech';
 import {
   createComposition,
   createLayer,
   createMoveThumbnail,
   createPicture,
-} from '../../shared/visuals';
+} from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 
 const SIZE: Dimension = ['kecil', 'besar'];

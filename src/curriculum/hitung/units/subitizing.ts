@@ -1,17 +1,17 @@
 import { createLineClip } from '@/data/narration/clips';
-import { getWordPicture } from '../../shared/cards';
-import { buildMatch, MATCH_PROMPTS } from '../../shared/matching';
-import { createBasket } from '../../shared/math/builders/containers';
-import { mapWithCountables } from '../../shared/math/builders/countables';
+import { getWordPicture } from '../../common/cards';
+import { buildMatch, MATCH_PROMPTS } from '../../common/matching';
+import { createBasket } from '../../common/math/builders/containers';
+import { mapWithCountables } from '../../common/math/builders/countables';
 import {
   createDotCard,
   createFingerCard,
   createNumberOptions,
-} from '../../shared/math/builders/numberCards';
-import { buildPictureChoice } from '../../shared/math/builders/numerals';
-import { createDotPattern, createFlash } from '../../shared/math/dotPatterns';
-import { composeSpeech, createSlide } from '../../shared/speech';
-import { createMoveThumbnail, createPicture } from '../../shared/visuals';
+} from '../../common/math/builders/numberCards';
+import { buildPictureChoice } from '../../common/math/builders/numerals';
+import { createDotPattern, createFlash } from '../../common/math/dotPatterns';
+import { composeSpeech, createSlide } from '../../common/speech';
+import { createMoveThumbnail, createPicture } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 
 const COUNTS = [1, 2, 3, 4, 5];

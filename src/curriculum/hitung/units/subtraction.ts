@@ -2,7 +2,7 @@ import type { ChoiceItem } from '@/types/items/choice';
 import type { CompositionVisual, Visual } from '@/types/visual';
 import { createRange } from '@/utils/array';
 import type { Random } from '@/utils/random';
-import { getWordPicture } from '../../shared/cards';
+import { getWordPicture } from '../../common/cards';
 import {
   buildFrogJumps,
   buildResultMatch,
@@ -16,18 +16,18 @@ import {
   createResultFields,
   createSolvedEquation,
   listOperations,
-} from '../../shared/math/builders/arithmetic';
+} from '../../common/math/builders/arithmetic';
 import {
   getCountable,
   mapWithCountables,
   type Countable,
-} from '../../shared/math/builders/countables';
-import { createFingers } from '../../shared/math/builders/numberCards';
+} from '../../common/math/builders/countables';
+import { createFingers } from '../../common/math/builders/numberCards';
 import {
   createCrossedOutGroup,
   createLeavingGroup,
   cropToMembers,
-} from '../../shared/math/changingGroups';
+} from '../../common/math/changingGroups';
 import {
   calculateResult,
   createEquation,
@@ -36,11 +36,11 @@ import {
   createOperationSpeech,
   createSign,
   type Operation,
-} from '../../shared/math/equations';
-import { addCaption } from '../../shared/math/parts';
-import { pickDistractors } from '../../shared/sampling';
-import { composeSpeech, createSlide } from '../../shared/speech';
-import { createMoveThumbnail, createPicture } from '../../shared/visuals';
+} from '../../common/math/equations';
+import { addCaption } from '../../common/math/parts';
+import { pickDistractors } from '../../common/sampling';
+import { composeSpeech, createSlide } from '../../common/speech';
+import { createMoveThumbnail, createPicture } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 
 const listSmallDifferences = () => listOperations('−', [2, 3, 4, 5]);

@@ -1,39 +1,39 @@
 import { colors } from '@/theme/tokens';
 import type { Visual } from '@/types/visual';
-import { getWordPicture } from '../../shared/cards';
-import { buildMatch, MATCH_PROMPTS } from '../../shared/matching';
-import { buildResultMatch } from '../../shared/math/builders/arithmetic';
-import { createMissingPartItem } from '../../shared/math/builders/bonds';
-import { createFrameFillItem } from '../../shared/math/builders/containers';
-import { mapWithCountables } from '../../shared/math/builders/countables';
-import { createCountItem, createTotalQuestion } from '../../shared/math/builders/counting';
+import { getWordPicture } from '../../common/cards';
+import { buildMatch, MATCH_PROMPTS } from '../../common/matching';
+import { buildResultMatch } from '../../common/math/builders/arithmetic';
+import { createMissingPartItem } from '../../common/math/builders/bonds';
+import { createFrameFillItem } from '../../common/math/builders/containers';
+import { mapWithCountables } from '../../common/math/builders/countables';
+import { createCountItem, createTotalQuestion } from '../../common/math/builders/counting';
 import {
   createFrameNumber,
   createNumeralCard,
   createSilentCard,
-} from '../../shared/math/builders/numberCards';
+} from '../../common/math/builders/numberCards';
 import {
   buildPictureChoice,
   buildQuantityChoice,
   buildSpokenNumeralChoice,
   createDigitItem,
-} from '../../shared/math/builders/numerals';
+} from '../../common/math/builders/numerals';
 import {
   createBundlingSlide,
   createStickBuildItem,
   createStickCountItem,
   createTeenSlide,
   createTeenSpeech,
-} from '../../shared/math/builders/placeValue';
-import { createNumberBond } from '../../shared/math/numberBonds';
-import { BLUE_COUNTER, createNumeral, RED_COUNTER } from '../../shared/math/parts';
-import { BUNDLE, createSticks } from '../../shared/math/sticks';
+} from '../../common/math/builders/placeValue';
+import { createNumberBond } from '../../common/math/numberBonds';
+import { BLUE_COUNTER, createNumeral, RED_COUNTER } from '../../common/math/parts';
+import { BUNDLE, createSticks } from '../../common/math/sticks';
 import {
   createComposition,
   createLayer,
   createMoveThumbnail,
   createText,
-} from '../../shared/visuals';
+} from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 
 const LOW_TEENS = [11, 12, 13, 14, 15];

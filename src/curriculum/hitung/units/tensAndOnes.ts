@@ -1,19 +1,19 @@
 import type { ChoiceItem } from '@/types/items/choice';
 import type { Slide } from '@/types/items/item';
 import { createRange, getElement } from '@/utils/array';
-import { createTotalQuestion } from '../../shared/math/builders/counting';
-import { addNumeral, createNumeralCard } from '../../shared/math/builders/numberCards';
-import { createDigitItem } from '../../shared/math/builders/numerals';
+import { createTotalQuestion } from '../../common/math/builders/counting';
+import { addNumeral, createNumeralCard } from '../../common/math/builders/numberCards';
+import { createDigitItem } from '../../common/math/builders/numerals';
 import {
   createBundlingSlide,
   createPlaceValueSpeech,
   createStickBuildItem,
   createStickCountItem,
-} from '../../shared/math/builders/placeValue';
-import { addCaption, createNumeral } from '../../shared/math/parts';
-import { BUNDLE, createSticks, STICK } from '../../shared/math/sticks';
-import { composeSpeech, createSlide } from '../../shared/speech';
-import { createComposition, createLayer, createMoveThumbnail } from '../../shared/visuals';
+} from '../../common/math/builders/placeValue';
+import { addCaption, createNumeral } from '../../common/math/parts';
+import { BUNDLE, createSticks, STICK } from '../../common/math/sticks';
+import { composeSpeech, createSlide } from '../../common/speech';
+import { createComposition, createLayer, createMoveThumbnail } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 
 const MIXED_VALUES = [14, 21, 23, 32, 34, 41, 43];

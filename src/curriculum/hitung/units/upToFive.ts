@@ -1,18 +1,18 @@
 import type { ActivityContent } from '@/types/activity';
 import { createRange, getCyclicElement } from '@/utils/array';
 import type { Random } from '@/utils/random';
-import { createQuantityCard, getWordPicture } from '../../shared/cards';
-import { buildMatch, MATCH_PROMPTS } from '../../shared/matching';
-import { getCountable } from '../../shared/math/builders/countables';
+import { createQuantityCard, getWordPicture } from '../../common/cards';
+import { buildMatch, MATCH_PROMPTS } from '../../common/matching';
+import { getCountable } from '../../common/math/builders/countables';
 import {
   createCountItem,
   createNumeralSlide,
   createTotalClip,
   createTotalQuestion,
-} from '../../shared/math/builders/counting';
-import { createNumeralCard } from '../../shared/math/builders/numberCards';
-import { buildFingerChoice, buildSpokenNumeralChoice } from '../../shared/math/builders/numerals';
-import { createPicture } from '../../shared/visuals';
+} from '../../common/math/builders/counting';
+import { createNumeralCard } from '../../common/math/builders/numberCards';
+import { buildFingerChoice, buildSpokenNumeralChoice } from '../../common/math/builders/numerals';
+import { createPicture } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 
 const COUNTS = [1, 2, 3, 4, 5];

@@ -3,21 +3,21 @@ import type { CountItem } from '@/types/items/count';
 import type { Slide } from '@/types/items/item';
 import { getElement } from '@/utils/array';
 import type { Random } from '@/utils/random';
-import { getWordPicture } from '../../shared/cards';
-import { buildMatch } from '../../shared/matching';
-import { getCountable } from '../../shared/math/builders/countables';
+import { getWordPicture } from '../../common/cards';
+import { buildMatch } from '../../common/matching';
+import { getCountable } from '../../common/math/builders/countables';
 import {
   createCountItem,
   createNumeralSlide,
   createTotalQuestion,
-} from '../../shared/math/builders/counting';
+} from '../../common/math/builders/counting';
 import {
   createFingers,
   createNumeralCard,
   createSilentCard,
-} from '../../shared/math/builders/numberCards';
-import { buildPictureChoice, buildSpokenNumeralChoice } from '../../shared/math/builders/numerals';
-import { createStillGroup } from '../../shared/math/changingGroups';
+} from '../../common/math/builders/numberCards';
+import { buildPictureChoice, buildSpokenNumeralChoice } from '../../common/math/builders/numerals';
+import { createStillGroup } from '../../common/math/changingGroups';
 import type { UnitDefinition } from '../../unitDefinition';
 
 const COUNTS = [6, 7, 8, 9, 10];

@@ -1,15 +1,15 @@
 import type { PictureKey } from '@/data/pictureKeys.generated';
 import type { ActivityContent } from '@/types/activity';
 import type { Card } from '@/types/items/item';
-import { createNamedCard, createPictureCard, getWordPicture } from '../../shared/cards';
-import { getCountable, type Countable } from '../../shared/math/builders/countables';
+import { createNamedCard, createPictureCard, getWordPicture } from '../../common/cards';
+import { getCountable, type Countable } from '../../common/math/builders/countables';
 import {
   buildOneToOneDrag,
   createCountItem,
   createTotalQuestion,
-} from '../../shared/math/builders/counting';
-import { createFingerCard } from '../../shared/math/builders/numberCards';
-import { createPicture } from '../../shared/visuals';
+} from '../../common/math/builders/counting';
+import { createFingerCard } from '../../common/math/builders/numberCards';
+import { createPicture } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 
 const COUNTS = [1, 2, 3];

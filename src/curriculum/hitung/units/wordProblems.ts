@@ -1,12 +1,12 @@
 import { composeFace, composeFigure } from '@/data/scenes/composeScene';
-import { getWordPicture } from '../../shared/cards';
+import { getWordPicture } from '../../common/cards';
 import {
   createBasketOperationItem,
   createResultFields,
-} from '../../shared/math/builders/arithmetic';
-import type { Parts } from '../../shared/math/builders/bonds';
-import { getCountable } from '../../shared/math/builders/countables';
-import { createCountPrompt } from '../../shared/math/builders/counting';
+} from '../../common/math/builders/arithmetic';
+import type { Parts } from '../../common/math/builders/bonds';
+import { getCountable } from '../../common/math/builders/countables';
+import { createCountPrompt } from '../../common/math/builders/counting';
 import {
   createOwnerComparisonItem,
   createStoryItem,
@@ -15,15 +15,15 @@ import {
   createStorySlides,
   type Story,
   type StoryCast,
-} from '../../shared/math/builders/stories';
+} from '../../common/math/builders/stories';
 import {
   createEquation,
   createOperationCard,
   type Operation,
   type Operator,
-} from '../../shared/math/equations';
-import { composeSpeech, createSlide } from '../../shared/speech';
-import { createMoveThumbnail, createPicture } from '../../shared/visuals';
+} from '../../common/math/equations';
+import { composeSpeech, createSlide } from '../../common/speech';
+import { createMoveThumbnail, createPicture } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 
 const APPLE_STORY: Story = {

@@ -3,31 +3,31 @@ import type { QuantityDragItem } from '@/types/items/drag';
 import type { Slide } from '@/types/items/item';
 import type { Utterance } from '@/types/narration';
 import type { Visual } from '@/types/visual';
-import { getWordPicture } from '../../shared/cards';
-import { MATCH_PROMPTS } from '../../shared/matching';
-import { createChangeItem } from '../../shared/math/builders/arithmetic';
-import type { Parts } from '../../shared/math/builders/bonds';
-import { createBasket } from '../../shared/math/builders/containers';
+import { getWordPicture } from '../../common/cards';
+import { MATCH_PROMPTS } from '../../common/matching';
+import { createChangeItem } from '../../common/math/builders/arithmetic';
+import type { Parts } from '../../common/math/builders/bonds';
+import { createBasket } from '../../common/math/builders/containers';
 import {
   createPlate,
   createQuantitySpeech,
   getCountable,
   mapWithCountables,
-} from '../../shared/math/builders/countables';
+} from '../../common/math/builders/countables';
 import {
   createNumberOptions,
   createNumeralCard,
   createSilentCard,
-} from '../../shared/math/builders/numberCards';
-import { createSpokenNumeralItem } from '../../shared/math/builders/numerals';
-import { addCaption, createNumeral } from '../../shared/math/parts';
-import { composeSpeech, createSlide } from '../../shared/speech';
+} from '../../common/math/builders/numberCards';
+import { createSpokenNumeralItem } from '../../common/math/builders/numerals';
+import { addCaption, createNumeral } from '../../common/math/parts';
+import { composeSpeech, createSlide } from '../../common/speech';
 import {
   createComposition,
   createLayer,
   createMoveThumbnail,
   createPicture,
-} from '../../shared/visuals';
+} from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import { createDistributionItem } from '../builders/distribution';
 

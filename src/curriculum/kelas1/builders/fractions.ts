@@ -2,10 +2,10 @@ import type { ActivityContent } from '@/types/activity';
 import type { ColourItem } from '@/types/items/colour';
 import type { Card, Slide } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
-import { createNamedCard, markCardSilent } from '../../shared/cards';
-import { addCaption } from '../../shared/math/parts';
-import { composeSpeech, createSlide } from '../../shared/speech';
-import { createDrawing } from '../../shared/visuals';
+import { createNamedCard, markCardSilent } from '../../common/cards';
+import { addCaption } from '../../common/math/parts';
+import { composeSpeech, createSlide } from '../../common/speech';
+import { createDrawing } from '../../common/visuals';
 import {
   createCutFood,
   createFractionSymbol,

@@ -10,9 +10,9 @@ import type { Utterance } from '@/types/narration';
 import type { DrawingVisual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
 import { pickElement, shuffleElements, type Random } from '@/utils/random';
-import { createNamedCard, createPictureCard, getWordPicture } from '../../shared/cards';
-import { composeSpeech } from '../../shared/speech';
-import { createComposition, createLayer } from '../../shared/visuals';
+import { createNamedCard, createPictureCard, getWordPicture } from '../../common/cards';
+import { composeSpeech } from '../../common/speech';
+import { createComposition, createLayer } from '../../common/visuals';
 import { createBoxPolygon } from '../visuals/canvas';
 import { createSamples } from './options';
 

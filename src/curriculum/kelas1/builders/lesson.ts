@@ -2,7 +2,7 @@ import type { ActivityContent, ActivityType, ItemByType } from '@/types/activity
 
 import { getElement } from '@/utils/array';
 import { shuffleElements, type Random } from '@/utils/random';
-import { createComposition, createLayer, createPicture } from '../../shared/visuals';
+import { createComposition, createLayer, createPicture } from '../../common/visuals';
 import type { ActivityBuilder, UnitDefinition } from '../../unitDefinition';
 
 const MIN_ITEM_COUNT = 3;

@@ -3,9 +3,9 @@ import type { ChoiceItem } from '@/types/items/choice';
 import type { Card } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
 import { shuffleElements, type Random } from '@/utils/random';
-import { createNamedCard } from '../../shared/cards';
-import { createWindows, pickDistractors } from '../../shared/sampling';
-import { composeSpeech } from '../../shared/speech';
+import { createNamedCard } from '../../common/cards';
+import { createWindows, pickDistractors } from '../../common/sampling';
+import { composeSpeech } from '../../common/speech';
 
 const CHARACTERS_BY_NAME = {
   Sari: 'sari',

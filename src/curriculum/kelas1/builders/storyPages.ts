@@ -2,7 +2,7 @@ import type { StoryPage } from '@/data/kelas1/stories';
 import { composeScene } from '@/data/scenes/composeScene';
 import type { Card, Slide } from '@/types/items/item';
 import type { OrderingItem } from '@/types/items/sequence';
-import { composeSpeech, createSlide } from '../../shared/speech';
+import { composeSpeech, createSlide } from '../../common/speech';
 import { createSpokenCard } from './options';
 
 export function createPageSlide(page: StoryPage): Slide {

@@ -1,24 +1,24 @@
 import type { ChoiceItem } from '@/types/items/choice';
 import type { Visual } from '@/types/visual';
 import { createRange } from '@/utils/array';
-import { createNumberCard } from '../../shared/cards';
+import { createNumberCard } from '../../common/cards';
 import {
   createComparisonSpeech,
   createExtremeOptions,
   createPairItem,
   createSideLabel,
-} from '../../shared/math/builders/comparisons';
-import { addNumeral, createNumeralCard } from '../../shared/math/builders/numberCards';
+} from '../../common/math/builders/comparisons';
+import { addNumeral, createNumeralCard } from '../../common/math/builders/numberCards';
 import {
   createNumberGapItem,
   createOrderingItem,
   createStreetDiagram,
-} from '../../shared/math/builders/ordering';
-import { addCaption, createNumeral, createUnknownBox } from '../../shared/math/parts';
-import { createSticks } from '../../shared/math/sticks';
-import { createSortItem } from '../../shared/sorting';
-import { composeSpeech, createSlide } from '../../shared/speech';
-import { createMoveThumbnail, createPicture } from '../../shared/visuals';
+} from '../../common/math/builders/ordering';
+import { addCaption, createNumeral, createUnknownBox } from '../../common/math/parts';
+import { createSticks } from '../../common/math/sticks';
+import { createSortItem } from '../../common/sorting';
+import { composeSpeech, createSlide } from '../../common/speech';
+import { createMoveThumbnail, createPicture } from '../../common/visuals';
 import { defineLesson } from '../builders/lesson';
 import { createBoxRect, createSteps } from '../visuals/canvas';
 import { createChartPiece, createHundredChart, getChartCellBox } from '../visuals/hundredChart';

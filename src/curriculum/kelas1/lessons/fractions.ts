@@ -1,9 +1,9 @@
 import type { ColourItem } from '@/types/items/colour';
 import type { Card } from '@/types/items/item';
-import { createNamedCard, createPictureCard } from '../../shared/cards';
-import { createSortItem } from '../../shared/sorting';
-import { composeSpeech, createSlide } from '../../shared/speech';
-import { createMoveThumbnail, createPicture } from '../../shared/visuals';
+import { createNamedCard, createPictureCard } from '../../common/cards';
+import { createSortItem } from '../../common/sorting';
+import { composeSpeech, createSlide } from '../../common/speech';
+import { createMoveThumbnail, createPicture } from '../../common/visuals';
 import {
   buildFractionSearch,
   createColoringItem,

@@ -5,15 +5,15 @@ import type { Card } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
 import { getElement } from '@/utils/array';
 import { pickElements } from '@/utils/random';
-import { createPictureCard } from '../../shared/cards';
-import { composeSpeech, createSlide } from '../../shared/speech';
+import { createPictureCard } from '../../common/cards';
+import { composeSpeech, createSlide } from '../../common/speech';
 import {
   createComposition,
   createLayer,
   createPicture,
   createShape,
   createText,
-} from '../../shared/visuals';
+} from '../../common/visuals';
 import {
   ACTIONS,
   BELONGINGS,

@@ -1,33 +1,33 @@
 import type { ChoiceItem } from '@/types/items/choice';
 import type { Slide } from '@/types/items/item';
 import { createRange } from '@/utils/array';
-import { buildMatch, MATCH_PROMPTS } from '../../shared/matching';
-import { createEquationStimuli, createSolvedEquation } from '../../shared/math/builders/arithmetic';
+import { buildMatch, MATCH_PROMPTS } from '../../common/matching';
+import { createEquationStimuli, createSolvedEquation } from '../../common/math/builders/arithmetic';
 import {
   createNumberOptions,
   createNumeralCard,
   createSilentCard,
   type CardFactory,
-} from '../../shared/math/builders/numberCards';
-import { createDigitItem } from '../../shared/math/builders/numerals';
-import { createTrainDiagram } from '../../shared/math/builders/ordering';
+} from '../../common/math/builders/numberCards';
+import { createDigitItem } from '../../common/math/builders/numerals';
+import { createTrainDiagram } from '../../common/math/builders/ordering';
 import {
   createBundlingSlide,
   createPlaceValueSpeech,
   createStickBuildItem,
   createStickCountItem,
-} from '../../shared/math/builders/placeValue';
+} from '../../common/math/builders/placeValue';
 import {
   createEquation,
   createEquationQuestion,
   createEquationSpeech,
   createOperationCard,
   type Operation,
-} from '../../shared/math/equations';
-import { addCaption, createNumeral } from '../../shared/math/parts';
-import { BUNDLE, createSticks } from '../../shared/math/sticks';
-import { composeSpeech, createSlide } from '../../shared/speech';
-import { createMoveThumbnail, createPicture } from '../../shared/visuals';
+} from '../../common/math/equations';
+import { addCaption, createNumeral } from '../../common/math/parts';
+import { BUNDLE, createSticks } from '../../common/math/sticks';
+import { composeSpeech, createSlide } from '../../common/speech';
+import { createMoveThumbnail, createPicture } from '../../common/visuals';
 import { defineLesson } from '../builders/lesson';
 
 const TOTAL_QUESTION = 'Ada berapa semuanya?';

@@ -3,18 +3,18 @@ import type { Card } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
 import { pickElement, shuffleElements, type Random } from '@/utils/random';
-import { createPictureCard } from '../../shared/cards';
-import { createNumberOptions, createNumeralCard } from '../../shared/math/builders/numberCards';
-import { createEquationSpeech } from '../../shared/math/equations';
-import { addCaption } from '../../shared/math/parts';
-import { createSortItem } from '../../shared/sorting';
-import { composeSpeech, createSlide } from '../../shared/speech';
+import { createPictureCard } from '../../common/cards';
+import { createNumberOptions, createNumeralCard } from '../../common/math/builders/numberCards';
+import { createEquationSpeech } from '../../common/math/equations';
+import { addCaption } from '../../common/math/parts';
+import { createSortItem } from '../../common/sorting';
+import { composeSpeech, createSlide } from '../../common/speech';
 import {
   createComposition,
   createLayer,
   createMoveThumbnail,
   createPicture,
-} from '../../shared/visuals';
+} from '../../common/visuals';
 import { defineLesson } from '../builders/lesson';
 import { createOptions } from '../builders/options';
 import {

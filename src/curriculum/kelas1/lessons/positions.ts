@@ -3,14 +3,14 @@ import { formatRect } from '@/geometry/shapePaths';
 import { colors } from '@/theme/tokens';
 import { createRange, getElement } from '@/utils/array';
 import { pickElement, pickElements, shuffleElements } from '@/utils/random';
-import { createPictureCard, markCardSilent } from '../../shared/cards';
-import { composeSpeech, createSlide } from '../../shared/speech';
+import { createPictureCard, markCardSilent } from '../../common/cards';
+import { composeSpeech, createSlide } from '../../common/speech';
 import {
   createComposition,
   createLayer,
   createMoveThumbnail,
   createPicture,
-} from '../../shared/visuals';
+} from '../../common/visuals';
 import { CRAYON_COLOR_IDS } from '../builders/instructions';
 import { defineLesson } from '../builders/lesson';
 import { createOptions, createSamples } from '../builders/options';

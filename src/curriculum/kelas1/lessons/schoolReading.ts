@@ -7,10 +7,10 @@ import {
   createPictureCard,
   getWordPicture,
   markCardSilent,
-} from '../../shared/cards';
-import { createSortItem } from '../../shared/sorting';
-import { composeSpeech, createSlide } from '../../shared/speech';
-import { createMoveThumbnail, createPicture, createText } from '../../shared/visuals';
+} from '../../common/cards';
+import { createSortItem } from '../../common/sorting';
+import { composeSpeech, createSlide } from '../../common/speech';
+import { createMoveThumbnail, createPicture, createText } from '../../common/visuals';
 import { defineLesson } from '../builders/lesson';
 import {
   CHILD_NAMES,

@@ -1,7 +1,7 @@
 import type { ChoiceItem } from '@/types/items/choice';
 import type { Visual } from '@/types/visual';
 import type { Random } from '@/utils/random';
-import { getWordPicture } from '../../shared/cards';
+import { getWordPicture } from '../../common/cards';
 import {
   buildFrogJumps,
   buildResultMatch,
@@ -11,21 +11,21 @@ import {
   createEquationStimuli,
   createResultFields,
   createSolvedEquation,
-} from '../../shared/math/builders/arithmetic';
-import { createFrameFillItem } from '../../shared/math/builders/containers';
-import { getCountable } from '../../shared/math/builders/countables';
-import { createStoryItem, createStorySlides, type Story } from '../../shared/math/builders/stories';
-import { createCrossedOutGroup } from '../../shared/math/changingGroups';
+} from '../../common/math/builders/arithmetic';
+import { createFrameFillItem } from '../../common/math/builders/containers';
+import { getCountable } from '../../common/math/builders/countables';
+import { createStoryItem, createStorySlides, type Story } from '../../common/math/builders/stories';
+import { createCrossedOutGroup } from '../../common/math/changingGroups';
 import {
   createEquation,
   createEquationSpeech,
   createOperationCard,
   type Operation,
-} from '../../shared/math/equations';
-import { addCaption } from '../../shared/math/parts';
-import { createTenFrame } from '../../shared/math/tenFrames';
-import { composeSpeech, createSlide } from '../../shared/speech';
-import { createMoveThumbnail, createPicture } from '../../shared/visuals';
+} from '../../common/math/equations';
+import { addCaption } from '../../common/math/parts';
+import { createTenFrame } from '../../common/math/tenFrames';
+import { composeSpeech, createSlide } from '../../common/speech';
+import { createMoveThumbnail, createPicture } from '../../common/visuals';
 import { defineLesson } from '../builders/lesson';
 import {
   ALL_STORIES,

@@ -1,5 +1,5 @@
-import type { Story } from '../../shared/math/builders/stories';
-import type { Operation } from '../../shared/math/equations';
+import type { Story } from '../../common/math/builders/stories';
+import type { Operation } from '../../common/math/equations';
 
 export interface SumStory extends Story {
   operations: readonly Operation[];

@@ -3,8 +3,8 @@ import { colors, subjectPalettes } from '@/theme/tokens';
 import type { Point } from '@/types/geometry';
 import type { CompositionVisual, Visual } from '@/types/visual';
 import { createRange, getCyclicElement } from '@/utils/array';
-import { createNumeral } from '../../shared/math/parts';
-import { createCanvas, createComposition, createLayer, createText } from '../../shared/visuals';
+import { createNumeral } from '../../common/math/parts';
+import { createCanvas, createComposition, createLayer, createText } from '../../common/visuals';
 
 export const DAYS = ['Senin', 'Selasa', 'Rabu', 'Kamis', 'Jumat', 'Sabtu', 'Minggu'];
 

@@ -1,6 +1,6 @@
 import type { Point, Rect } from '@/types/geometry';
 import type { CompositionVisual, Visual } from '@/types/visual';
-import { createComposition, createLayer, createPicture } from '../../shared/visuals';
+import { createComposition, createLayer, createPicture } from '../../common/visuals';
 
 export type Box = readonly [x: number, y: number, width: number, height: number];
 

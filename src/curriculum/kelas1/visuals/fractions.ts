@@ -6,14 +6,14 @@ import { colors } from '@/theme/tokens';
 import type { Point } from '@/types/geometry';
 import type { CompositionVisual, DrawingVisual } from '@/types/visual';
 import { sumValues } from '@/utils/array';
-import { createNumeral } from '../../shared/math/parts';
+import { createNumeral } from '../../common/math/parts';
 import {
   createCanvas,
   createComposition,
   createDrawing,
   createLayer,
   createPicture,
-} from '../../shared/visuals';
+} from '../../common/visuals';
 import { createBoxPolygon } from './canvas';
 
 export type WholeShape = 'circle' | 'bar' | 'square';

@@ -2,8 +2,8 @@ import { formatRect } from '@/geometry/shapePaths';
 import { colors, subjectPalettes } from '@/theme/tokens';
 import type { CompositionVisual, Visual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
-import { createNumeral } from '../../shared/math/parts';
-import { createCanvas, createLayer } from '../../shared/visuals';
+import { createNumeral } from '../../common/math/parts';
+import { createCanvas, createLayer } from '../../common/visuals';
 import type { Box } from './canvas';
 
 const CELL_SIZE = 40;

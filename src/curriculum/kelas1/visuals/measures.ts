@@ -4,9 +4,9 @@ import { formatEllipse, formatRect } from '@/geometry/shapePaths';
 import { colors } from '@/theme/tokens';
 import type { CompositionVisual, DrawingVisual, Layer, Visual } from '@/types/visual';
 import { createRange } from '@/utils/array';
-import { getWordPicture } from '../../shared/cards';
-import { createPencil, createTrain, createWorm } from '../../shared/math/builders/sizes';
-import { createCanvas, createLayer, createPicture } from '../../shared/visuals';
+import { getWordPicture } from '../../common/cards';
+import { createPencil, createTrain, createWorm } from '../../common/math/builders/sizes';
+import { createCanvas, createLayer, createPicture } from '../../common/visuals';
 import type { Box } from './canvas';
 
 /** Where every long object starts in its 300 × 100 drawing. */

@@ -3,14 +3,14 @@ import { colors, subjectPalettes } from '@/theme/tokens';
 import type { CompositionVisual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
 import { shuffleElements, type Random } from '@/utils/random';
-import { getWordPicture } from '../../shared/cards';
+import { getWordPicture } from '../../common/cards';
 import {
   createCanvas,
   createComposition,
   createLayer,
   createPicture,
   createText,
-} from '../../shared/visuals';
+} from '../../common/visuals';
 import type { Box } from './canvas';
 
 export interface Category {

@@ -2,8 +2,8 @@ import type { PictureKey } from '@/data/pictureKeys.generated';
 import { formatRect } from '@/geometry/shapePaths';
 import { colors } from '@/theme/tokens';
 import type { CompositionVisual, Layer } from '@/types/visual';
-import { getWordPicture } from '../../shared/cards';
-import { createCanvas, createComposition, createLayer, createPicture } from '../../shared/visuals';
+import { getWordPicture } from '../../common/cards';
+import { createCanvas, createComposition, createLayer, createPicture } from '../../common/visuals';
 import type { Box } from './canvas';
 
 /** The pictures of each reference object, back to front. */

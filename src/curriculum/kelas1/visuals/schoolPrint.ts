@@ -3,7 +3,7 @@ import { formatEllipse, formatRect } from '@/geometry/shapePaths';
 import { measureText } from '@/geometry/textLayout';
 import { colors, subjectPalettes } from '@/theme/tokens';
 import type { CompositionVisual, TextVisual, Visual } from '@/types/visual';
-import { createCanvas, createLayer, createPicture, createText } from '../../shared/visuals';
+import { createCanvas, createLayer, createPicture, createText } from '../../common/visuals';
 
 const BOARD_COLOR = '#2F6B52';
 const PAPER_STYLE = { fill: colors.card, stroke: colors.borderStrong, strokeWidth: 2 };

@@ -1,8 +1,8 @@
 import { CONTENT_COLORS, type ColorId } from '@/data/colors';
 import { SHAPES, type ShapeId } from '@/data/shapes';
 import type { Card } from '@/types/items/item';
-import { createNamedCard, getWordPicture } from '../../shared/cards';
-import { createShape } from '../../shared/visuals';
+import { createNamedCard, getWordPicture } from '../../common/cards';
+import { createShape } from '../../common/visuals';
 
 /** A shape that is named by its form. */
 export function createShapeCard(shapeId: ShapeId, colorId: ColorId): Card {

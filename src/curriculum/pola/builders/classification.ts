@@ -3,7 +3,7 @@ import type { ChoiceItem } from '@/types/items/choice';
 import type { GroupsDragItem } from '@/types/items/drag';
 import type { Card } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
-import { createSortItem, type SortGroup } from '../../shared/sorting';
+import { createSortItem, type SortGroup } from '../../common/sorting';
 import { createCollage } from '../visuals/arrangements';
 
 export function createCardCollage(cards: readonly Card[], columnCount?: number): Visual {

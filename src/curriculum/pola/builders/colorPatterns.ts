@@ -7,7 +7,7 @@ import type { Point } from '@/types/geometry';
 import type { ColourItem } from '@/types/items/colour';
 import type { DrawingVisual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
-import { createDrawing } from '../../shared/visuals';
+import { createDrawing } from '../../common/visuals';
 import { createTrack } from '../visuals/tracks';
 import { repeatMotif, type Gaps } from './patterns';
 

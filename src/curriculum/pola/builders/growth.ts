@@ -5,8 +5,8 @@ import type { ChoiceItem } from '@/types/items/choice';
 import type { Card, Item } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
-import { createUnknownBox } from '../../shared/math/parts';
-import { createComposition, createDrawing, createLayer, createShape } from '../../shared/visuals';
+import { createUnknownBox } from '../../common/math/parts';
+import { createComposition, createDrawing, createLayer, createShape } from '../../common/visuals';
 
 /** The size of each stage; `null` is the stage that the child must find. */
 type StageCounts = readonly (number | null)[];

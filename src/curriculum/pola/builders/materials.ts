@@ -1,7 +1,7 @@
 import type { ColorId } from '@/data/colors';
 import type { Card } from '@/types/items/item';
-import { createNamedCard, createPictureCard } from '../../shared/cards';
-import { createPicture } from '../../shared/visuals';
+import { createNamedCard, createPictureCard } from '../../common/cards';
+import { createPicture } from '../../common/visuals';
 import { createColorCard, createShapeCard } from './attributeCards';
 
 // What patterns are made of. In each list, neighbors differ in both color and outline.

@@ -8,7 +8,7 @@ import type { ColourItem } from '@/types/items/colour';
 import type { Utterance } from '@/types/narration';
 import { getElement } from '@/utils/array';
 import { shuffleElements, type Random } from '@/utils/random';
-import { createDrawing } from '../../shared/visuals';
+import { createDrawing } from '../../common/visuals';
 import { getColorId } from './attributes';
 import { SIZE_NAMES } from './seriation';
 

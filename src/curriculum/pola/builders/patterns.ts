@@ -5,9 +5,9 @@ import type { RowDragItem } from '@/types/items/drag';
 import type { Card, Slide } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
 import { createRange, getCyclicElement, getElement } from '@/utils/array';
-import { createPictureCard } from '../../shared/cards';
-import { createWindows } from '../../shared/sampling';
-import { createComposition, createDrawing, createLayer } from '../../shared/visuals';
+import { createPictureCard } from '../../common/cards';
+import { createWindows } from '../../common/sampling';
+import { createComposition, createDrawing, createLayer } from '../../common/visuals';
 import { createCollage } from '../visuals/arrangements';
 import { createTrack, createTrackVisual, type TrackTheme } from '../visuals/tracks';
 

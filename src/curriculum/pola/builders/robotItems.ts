@@ -16,8 +16,8 @@ import type { Slide } from '@/types/items/item';
 import type { Direction, ProgramGrid } from '@/types/items/sequence';
 import type { CompositionVisual, Visual } from '@/types/visual';
 import { getElement } from '@/utils/array';
-import { createPictureCard, getWordPicture } from '../../shared/cards';
-import { createComposition, createLayer } from '../../shared/visuals';
+import { createPictureCard, getWordPicture } from '../../common/cards';
+import { createComposition, createLayer } from '../../common/visuals';
 import { createPatternVisual, createRowCard } from './patterns';
 import type { Puzzle } from './robotPuzzles';
 

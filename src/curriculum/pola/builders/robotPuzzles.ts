@@ -2,7 +2,7 @@ import type { Program } from '@/activities/sequence/program/runProgram';
 import type { Point } from '@/types/geometry';
 import type { Direction, ProgramGrid } from '@/types/items/sequence';
 import { getCyclicElement, getElement } from '@/utils/array';
-import { getWordPicture } from '../../shared/cards';
+import { getWordPicture } from '../../common/cards';
 
 const SETTINGS = {
   garden: { terrain: 'grass', obstacleKey: 'batu', goalWords: ['apel', 'bola', 'balon'] },

@@ -6,7 +6,7 @@ import type { MatchItem } from '@/types/items/match';
 import type { OrderingItem } from '@/types/items/sequence';
 import { createRange, getElement } from '@/utils/array';
 import { shuffleElements, type Random } from '@/utils/random';
-import { createNamedCard, getWordPicture } from '../../shared/cards';
+import { createNamedCard, getWordPicture } from '../../common/cards';
 import {
   createLongObject,
   LONG_OBJECTS,

@@ -1,7 +1,7 @@
 import { createLineClip } from '@/data/narration/clips';
 import type { Card, Slide } from '@/types/items/item';
 import { createRange, getElement } from '@/utils/array';
-import { createPicture, createShape } from '../../shared/visuals';
+import { createPicture, createShape } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import {
   ATTRIBUTES,

@@ -1,8 +1,8 @@
 import type { ActivityContent } from '@/types/activity';
 import type { Card } from '@/types/items/item';
 import { getElement } from '@/utils/array';
-import { createWindows } from '../../shared/sampling';
-import { createPicture } from '../../shared/visuals';
+import { createWindows } from '../../common/sampling';
+import { createPicture } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import { createSizeCards } from '../builders/attributeCards';
 import { createColorPatternItem, createNecklace } from '../builders/colorPatterns';

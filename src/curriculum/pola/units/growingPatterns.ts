@@ -8,8 +8,8 @@ import {
   createNumberCard,
   getWordPicture,
   markCardSilent,
-} from '../../shared/cards';
-import { createPicture, createShape } from '../../shared/visuals';
+} from '../../common/cards';
+import { createPicture, createShape } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import {
   createGrowthOptions,

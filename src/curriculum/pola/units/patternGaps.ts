@@ -1,6 +1,6 @@
 import { createLineClip } from '@/data/narration/clips';
-import { createWindows } from '../../shared/sampling';
-import { createPicture, createRow } from '../../shared/visuals';
+import { createWindows } from '../../common/sampling';
+import { createPicture, createRow } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import { createCaterpillar, createColorPatternItem } from '../builders/colorPatterns';
 import {

@@ -1,8 +1,8 @@
 import { createLineClip } from '@/data/narration/clips';
 import type { PictureKey } from '@/data/pictureKeys.generated';
 import { getElement } from '@/utils/array';
-import { createWindows } from '../../shared/sampling';
-import { createComposition, createLayer, createPicture, createRow } from '../../shared/visuals';
+import { createWindows } from '../../common/sampling';
+import { createComposition, createLayer, createPicture, createRow } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import {
   buildProgramActivity,

@@ -6,9 +6,9 @@ import type { Card } from '@/types/items/item';
 import type { DrawingPath, Visual } from '@/types/visual';
 import { getElement } from '@/utils/array';
 import { pickElement } from '@/utils/random';
-import { createPictureCard, getWordPicture } from '../../shared/cards';
-import { createWindows, pickDistractors } from '../../shared/sampling';
-import { createDrawing, createPicture, createShape } from '../../shared/visuals';
+import { createPictureCard, getWordPicture } from '../../common/cards';
+import { createWindows, pickDistractors } from '../../common/sampling';
+import { createDrawing, createPicture, createShape } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import { createColorCard, createShapeCard } from '../builders/attributeCards';
 

@@ -3,7 +3,7 @@ import { createLineClip } from '@/data/narration/clips';
 import type { Card, Slide } from '@/types/items/item';
 import { createRange } from '@/utils/array';
 import type { Random } from '@/utils/random';
-import { createPicture } from '../../shared/visuals';
+import { createPicture } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import {
   createExtremeItems,

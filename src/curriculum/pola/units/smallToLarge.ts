@@ -1,7 +1,7 @@
 import { createLineClip, createWordClip } from '@/data/narration/clips';
 import type { Card, Slide } from '@/types/items/item';
 import { createRange, getElement } from '@/utils/array';
-import { createComposition, createLayer, createPicture } from '../../shared/visuals';
+import { createComposition, createLayer, createPicture } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import { createCardCollage, createNamedSortItem } from '../builders/classification';
 import { createPaintBalloonItem } from '../builders/paintByAttribute';

@@ -1,6 +1,6 @@
 import { createLineClip } from '@/data/narration/clips';
-import { createWindows } from '../../shared/sampling';
-import { createPicture } from '../../shared/visuals';
+import { createWindows } from '../../common/sampling';
+import { createPicture } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import { createCardCollage } from '../builders/classification';
 import { createBunting, createColorPatternItem } from '../builders/colorPatterns';

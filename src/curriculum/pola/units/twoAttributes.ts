@@ -2,7 +2,7 @@ import { createLineClip } from '@/data/narration/clips';
 import type { Card, Slide } from '@/types/items/item';
 import { createRange } from '@/utils/array';
 import { pickElements } from '@/utils/random';
-import { createPicture, createShape } from '../../shared/visuals';
+import { createPicture, createShape } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import {
   createAttributeLabel,

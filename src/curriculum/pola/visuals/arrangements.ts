@@ -2,7 +2,7 @@ import { layOutCells } from '@/geometry/grid';
 import { createRect } from '@/geometry/rect';
 import type { CompositionVisual, Visual } from '@/types/visual';
 import { getElement } from '@/utils/array';
-import { createComposition } from '../../shared/visuals';
+import { createComposition } from '../../common/visuals';
 
 const CELL_SIZE = { width: 100, height: 100 };
 const GAP = 8;

@@ -2,7 +2,7 @@ import { CONTENT_COLORS, type ColorId } from '@/data/colors';
 import { colors } from '@/theme/tokens';
 import type { DrawingPath, Visual } from '@/types/visual';
 import { createRange } from '@/utils/array';
-import { createComposition, createDrawing, createLayer } from '../../shared/visuals';
+import { createComposition, createDrawing, createLayer } from '../../common/visuals';
 import { createCirclePath, createFacePaths } from './paths';
 
 type Paint = (typeof CONTENT_COLORS)[ColorId];

@@ -5,7 +5,7 @@ import type { Point } from '@/types/geometry';
 import type { CellDiagram } from '@/types/items/drag';
 import type { DrawingPath, Visual } from '@/types/visual';
 import { createRange, getElement } from '@/utils/array';
-import { createCanvas, createLayer, createPicture, createRow } from '../../shared/visuals';
+import { createCanvas, createLayer, createPicture, createRow } from '../../common/visuals';
 import { createCirclePath, createFacePaths } from './paths';
 
 export type TrackTheme = 'caterpillar' | 'train' | 'kite';

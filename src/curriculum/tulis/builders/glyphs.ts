@@ -12,8 +12,8 @@ import { createHandwriting } from '@/tracing/handwriting';
 import type { ActivityContent } from '@/types/activity';
 import type { Layer, Visual } from '@/types/visual';
 import { getCyclicElement } from '@/utils/array';
-import { getWordPicture } from '../../shared/cards';
-import { createComposition, createLayer } from '../../shared/visuals';
+import { getWordPicture } from '../../common/cards';
+import { createComposition, createLayer } from '../../common/visuals';
 import {
   createInkedText,
   createStrokeContent,

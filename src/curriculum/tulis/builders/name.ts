@@ -7,7 +7,7 @@ import type { ActivityContent } from '@/types/activity';
 import type { RowDragItem } from '@/types/items/drag';
 import type { TextTraceItem } from '@/types/items/trace';
 import { createRange, getCyclicElement, getElement } from '@/utils/array';
-import { createComposition, createLayer, createPicture, createRow } from '../../shared/visuals';
+import { createComposition, createLayer, createPicture, createRow } from '../../common/visuals';
 import { createInkedText, createStrokeContent, getStartHint, INK_COLORS } from './traceContent';
 
 /** A name is traced up to three times, as often as fits in this many glyphs. */

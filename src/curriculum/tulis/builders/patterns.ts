@@ -4,7 +4,7 @@ import { createLineClip } from '@/data/narration/clips';
 import type { PictureKey } from '@/data/pictureKeys.generated';
 import type { ActivityContent } from '@/types/activity';
 import type { PictureVisual } from '@/types/visual';
-import { createPicture } from '../../shared/visuals';
+import { createPicture } from '../../common/visuals';
 import { createStrokeContent, getInkColors, getStartHint } from './traceContent';
 
 type PatternScene = readonly [

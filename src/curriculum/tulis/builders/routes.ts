@@ -5,8 +5,8 @@ import type { ActivityContent } from '@/types/activity';
 import type { RouteTraceItem, Terrain } from '@/types/items/trace';
 import { getCyclicElement, getElement } from '@/utils/array';
 import { shuffleElements, type Random } from '@/utils/random';
-import { pickDistractors } from '../../shared/sampling';
-import { createPicture } from '../../shared/visuals';
+import { pickDistractors } from '../../common/sampling';
+import { createPicture } from '../../common/visuals';
 
 const MEADOW: Terrain = {
   backgroundKey: 'trace_terrain_meadow',

@@ -1,5 +1,5 @@
 import { subjectPalettes } from '@/theme/tokens';
-import { createComposition, createLayer, createPicture, createText } from '../../shared/visuals';
+import { createComposition, createLayer, createPicture, createText } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import { buildDigitTrace, buildLetterTrace } from '../builders/glyphs';
 

@@ -1,4 +1,4 @@
-import { createPicture } from '../../shared/visuals';
+import { createPicture } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import { buildPatternTrace } from '../builders/patterns';
 import { buildCrossingRoadTrace, buildMazeTrace, buildWindingRoadTrace } from '../builders/routes';

@@ -1,6 +1,6 @@
 import type { ActivityContent } from '@/types/activity';
 import type { Random } from '@/utils/random';
-import { createPicture } from '../../shared/visuals';
+import { createPicture } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 import { buildWordTrace } from '../builders/glyphs';
 import { buildInitialTrace, buildNameAssembly, buildNameTrace } from '../builders/name';

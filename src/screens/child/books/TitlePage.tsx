@@ -13,7 +13,7 @@ import { RaisedButton } from '@/components/RaisedButton';
 import { getRectStyle } from '@/components/rectStyle';
 import { RoundButton } from '@/components/RoundButton';
 import { VisualView } from '@/components/visuals/VisualView';
-import { createPicture } from '@/curriculum/shared/visuals';
+import { createPicture } from '@/curriculum/common/visuals';
 import { getLevelOfBook, isNarratedBook } from '@/data/books';
 import type { BookDefinition } from '@/data/books/types';
 import { createLineClip } from '@/data/narration/clips';
