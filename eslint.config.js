@@ -40,7 +40,7 @@ const SUBJECT_DIRECTORIES = ['baca', 'hitung', 'kelas1', 'permainan', 'pola', 't
 const subjectZones = SUBJECT_DIRECTORIES.map((target) => ({
   target,
   from: SUBJECT_DIRECTORIES.filter((directory) => directory !== target),
-  message: 'A builder that two subjects use belongs in src/curriculum/shared.',
+  message: 'A builder that two subjects use belongs in src/curriculum/common.',
 }));
 
 module.exports = defineConfig([
