@@ -23,10 +23,13 @@ test('a program is built, run, repaired and run again by touch', async ({ page }
 
   await test.step('run the empty program, then drag an arrow in and tap it out', async () => {
     await touchTargets('program-run');
+    const arrowPosition = await getTargetCenter(getArrowId('up'));
     await touchTargets(getArrowId('up'), 'program-slot-2');
     await expect(getSlot(2)).toHaveAccessibleName('Langkah 3: atas');
     await touchTargets('program-slot-2');
     await expect(getSlot(2)).toHaveAccessibleName('Langkah 3: kosong');
+    // The next step reads the arrow's position, so it must have glided back first.
+    await expect.poll(() => getTargetCenter(getArrowId('up'))).toEqual(arrowPosition);
   });
 
   await test.step('the robot stops at the blocked arrow, which is marked', async () => {
