@@ -1,6 +1,13 @@
+import { expectAccessibleScreen } from '../support/accessibility';
 import { waitForPictures } from '../support/waitForPictures';
 
-/** Writes `dist/screenshots/<name>-<width>x<height>.png` once the pictures have loaded. */
+/** The smallest and the only landscape size. The other sizes mount the same elements. */
+const ACCESSIBILITY_CHECK_WIDTHS = [320, 1280];
+
+/**
+ * Writes `dist/screenshots/<name>-<width>x<height>.png` once the pictures have loaded, then checks
+ * the screen's accessibility.
+ */
 export async function captureScreen(page, name) {
   await waitForPictures(page);
   const { width, height } = page.viewportSize();
@@ -8,4 +15,5 @@ export async function captureScreen(page, name) {
     path: `dist/screenshots/${name}-${width}x${height}.png`,
     animations: 'disabled',
   });
+  if (ACCESSIBILITY_CHECK_WIDTHS.includes(width)) await expectAccessibleScreen(page, name);
 }
