@@ -17,7 +17,7 @@ export function Picture({ pictureKey, size, style, ...imageProps }: PictureProps
     <Image
       source={PICTURE_MODULES[pictureKey]()}
       contentFit="contain"
-      alt=""
+      accessibilityLabel=""
       accessible={false}
       draggable={false}
       style={[{ width: size, height: size }, style]}
