@@ -1,4 +1,6 @@
 export const WHITE = '#FFFFFF';
+export const STEEL = '#B9C7CE';
+export const STEEL_SHADE = '#8599A3';
 
 function mixColors(color: string, otherColor: string, ratio: number): string {
   const channels = [1, 3, 5].map((offset) => {

@@ -1,4 +1,5 @@
 import type { MascotPose } from '@/types/mascot';
+import { createElement } from '@/worksheets/render/svgMarkup';
 import {
   defineRadialGradient,
   defineVerticalGradient,
@@ -66,7 +67,7 @@ function drawOpenMouth(scale: number): string {
   return drawGroup(
     { x: 136, y: 129, scale },
     outline,
-    drawClippedGroup('mouth', outline, drawEllipse(0, 15, 9, 7, '#FF8593')),
+    drawClippedGroup(outline, drawEllipse(0, 15, 9, 7, '#FF8593')),
   );
 }
 
@@ -187,7 +188,9 @@ const POSES: Record<MascotPose, PoseParts> = {
 export const MASCOT_POSES = Object.keys(POSES) as MascotPose[];
 
 function drawHead({ headTilt, face }: PoseParts): string {
-  return `<g transform="rotate(${headTilt} 136 160)">${[
+  return createElement(
+    'g',
+    { transform: `rotate(${headTilt} 136 160)` },
     drawAntenna('M116 56Q114 30', 96, 22),
     drawAntenna('M156 56Q158 30', 176, 22),
     drawPath(HEAD_PATH, 'url(#shell)'),
@@ -196,7 +199,7 @@ function drawHead({ headTilt, face }: PoseParts): string {
     drawEllipse(97, 133, 10, 6.5, '#FF9C8F99'),
     drawEllipse(175, 133, 10, 6.5, '#FF9C8F99'),
     face,
-  ].join('')}</g>`;
+  );
 }
 
 function drawBody(): string {
@@ -247,5 +250,8 @@ export function drawMascotStencil(): string {
     ),
     drawStroke(SMILE_PATH, solid, 6),
   ];
-  return `<mask id="stencil">${parts.join('')}</mask><rect width="${MASCOT_SIZE}" height="${MASCOT_SIZE}" mask="url(#stencil)"/>`;
+  return (
+    createElement('mask', { id: 'stencil' }, ...parts) +
+    createElement('rect', { width: MASCOT_SIZE, height: MASCOT_SIZE, mask: 'url(#stencil)' })
+  );
 }

@@ -1,20 +1,18 @@
-import { getNotoBody, type PictureSource, wrapSvg } from './pictureSource';
+import { getNotoBody, NOTO_SIZE, wrapSvg, type PictureSource } from './pictureSource';
 import {
-  defineVerticalGradient,
   drawCircle,
   drawClippedGroup,
   drawEllipse,
+  drawGradientPath,
   drawGroup,
   drawPath,
+  drawSequence,
   drawStroke,
+  type Markup,
   type Placement,
 } from './svgElements';
 
 /** Parts for objects in the style of Noto Emoji, lit from the top left of their box. */
-
-const BOX_SIZE = 128;
-
-let shadedPathCount = 0;
 
 /** Fills a shape, shades its lower right edge and clips `details` to it. */
 export function drawShadedPath(
@@ -23,15 +21,12 @@ export function drawShadedPath(
   shadeColor: string,
   ...details: string[]
 ): string {
-  const id = `shaded${shadedPathCount++}`;
   return drawClippedGroup(
-    id,
-    drawPath(pathData, baseColor),
+    drawPath(pathData),
     drawPath(pathData, shadeColor),
     drawGroup({ x: -4.5, y: -4.5 }, drawPath(pathData, baseColor)),
     ...details,
-    defineVerticalGradient(`${id}light`, '#FFFFFF24', '#FFFFFF00', '#FFFFFF00'),
-    drawPath(pathData, `url(#${id}light)`),
+    drawGradientPath(pathData, '#FFFFFF24', '#FFFFFF00', '#FFFFFF00'),
   );
 }
 
@@ -46,16 +41,20 @@ export function drawEye(x: number, y: number, radius: number): string {
   );
 }
 
+export function drawLeaf(placement: Placement): string {
+  return drawGroup(
+    placement,
+    drawPath('M0 0Q14 -17 40 0Q16 15 0 0Z', '#5FA832'),
+    drawStroke('M2 0H30', '#9CCC65', 1.6),
+  );
+}
+
 export function drawPlate(centerY: number, radiusY: number): string {
   return (
     drawEllipse(64, centerY + 3, 61, radiusY, '#94C0D6') +
     drawEllipse(64, centerY, 61, radiusY, '#DCEEF7') +
     drawEllipse(64, centerY, 50, radiusY * 0.76, '#F7FCFF')
   );
-}
-
-export function drawSequence(count: number, drawElement: (index: number) => string): string {
-  return Array.from({ length: count }, (_, index) => drawElement(index)).join('');
 }
 
 /** Repeats `element` around the point (`x`, `y`). */
@@ -67,16 +66,11 @@ export function drawRadialPattern(x: number, y: number, count: number, element: 
 
 /** Tiles the box with `element`; every second row is offset by half of `spacingX`. */
 export function drawStaggeredPattern(spacingX: number, spacingY: number, element: string): string {
-  return drawSequence(Math.ceil(BOX_SIZE / spacingY) + 1, (row) =>
-    drawSequence(Math.ceil(BOX_SIZE / spacingX) + 1, (column) =>
+  return drawSequence(Math.ceil(NOTO_SIZE / spacingY) + 1, (row) =>
+    drawSequence(Math.ceil(NOTO_SIZE / spacingX) + 1, (column) =>
       drawGroup({ x: (column + (row % 2) / 2) * spacingX, y: row * spacingY }, element),
     ),
   );
-}
-
-/** Draws a Noto Emoji icon in the square with top-left corner (`x`, `y`) and side `size`. */
-export function drawIconAtCorner(iconName: string, x: number, y: number, size: number): string {
-  return drawGroup({ x, y, scale: size / BOX_SIZE }, getNotoBody(iconName));
 }
 
 /** The keys of `replacements` are lowercase six-digit hex colors. */
@@ -85,10 +79,10 @@ export function replaceColors(element: string, replacements: Record<string, stri
 }
 
 /** `drawings` maps picture keys to SVG elements, back to front. */
-export function createDrawnSources(drawings: Record<string, string[]>): PictureSource[] {
+export function createDrawnSources(drawings: Record<string, Markup>): PictureSource[] {
   return Object.entries(drawings).map(([key, elements]) => ({
     key,
-    svg: wrapSvg(elements.join('')),
+    svg: wrapSvg(elements),
   }));
 }
 
@@ -101,7 +95,7 @@ export function drawIcon(
   placement?: Placement,
 ): string {
   return drawGroup(
-    { x, y, scale: size / BOX_SIZE, ...placement },
-    drawGroup({ x: -BOX_SIZE / 2, y: -BOX_SIZE / 2 }, getNotoBody(iconName)),
+    { x, y, scale: size / NOTO_SIZE, ...placement },
+    drawGroup({ x: -NOTO_SIZE / 2, y: -NOTO_SIZE / 2 }, getNotoBody(iconName)),
   );
 }

@@ -20,7 +20,6 @@ export function drawBackdrop(
   ...elements: string[]
 ): string {
   return drawClippedGroup(
-    'backdrop',
     drawRect(1, 1, 126, 126, upperColor, 14),
     drawRect(0, 0, 128, 128, upperColor),
     drawRect(0, horizonY, 128, 128, lowerColor),

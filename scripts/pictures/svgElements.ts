@@ -1,5 +1,18 @@
 /** String builders for SVG elements. Colors may carry an alpha channel, as in `#FFFFFF80`. */
 
+/** SVG elements, back to front. */
+export type Markup = string | readonly Markup[];
+
+export function joinMarkup(markup: Markup): string {
+  return typeof markup === 'string' ? markup : markup.map(joinMarkup).join('');
+}
+
+let definitionCount = 0;
+
+function createDefinitionId(): string {
+  return `definition${definitionCount++}`;
+}
+
 export function drawCircle(x: number, y: number, radius: number, fill: string): string {
   return `<circle cx="${x}" cy="${y}" r="${radius}" fill="${fill}"/>`;
 }
@@ -25,7 +38,8 @@ export function drawRect(
   return `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${radius}" fill="${fill}"/>`;
 }
 
-export function drawPath(pathData: string, fill: string): string {
+/** A path that only clips needs no `fill`. */
+export function drawPath(pathData: string, fill = '#000'): string {
   return `<path d="${pathData}" fill="${fill}"/>`;
 }
 
@@ -57,6 +71,8 @@ export interface Placement {
   x?: number;
   y?: number;
   scale?: number;
+  /** Equals `scale` by default. */
+  scaleY?: number;
   /** Clockwise, in degrees. */
   rotation?: number;
   isMirrored?: boolean;
@@ -64,33 +80,59 @@ export interface Placement {
 }
 
 /** Mirrors, scales and rotates `elements` about their origin, then moves that origin to `x`, `y`. */
-export function drawGroup(placement: Placement, ...elements: string[]): string {
-  const { x = 0, y = 0, scale = 1, rotation = 0, isMirrored, opacity = 1 } = placement;
-  const transform = `translate(${x} ${y}) rotate(${rotation}) scale(${isMirrored ? -scale : scale} ${scale})`;
-  return `<g transform="${transform}" opacity="${opacity}">${elements.join('')}</g>`;
+export function drawGroup(placement: Placement, ...elements: Markup[]): string {
+  const {
+    x = 0,
+    y = 0,
+    scale = 1,
+    scaleY = scale,
+    rotation = 0,
+    isMirrored,
+    opacity = 1,
+  } = placement;
+  const transform = `translate(${x} ${y}) rotate(${rotation}) scale(${isMirrored ? -scale : scale} ${scaleY})`;
+  return `<g transform="${transform}" opacity="${opacity}">${joinMarkup(elements)}</g>`;
+}
+
+/** `markup` and its reflection in x = 0. */
+export function drawSymmetricPair(markup: Markup): string {
+  return joinMarkup(markup) + drawGroup({ isMirrored: true }, markup);
+}
+
+export function drawSequence(count: number, drawElement: (index: number) => Markup): string {
+  return joinMarkup(Array.from({ length: count }, (_, index) => drawElement(index)));
 }
 
 /** Draws `elements` only inside the shape `clipElement`. */
-export function drawClippedGroup(id: string, clipElement: string, ...elements: string[]): string {
-  return `<clipPath id="${id}">${clipElement}</clipPath><g clip-path="url(#${id})">${elements.join('')}</g>`;
+export function drawClippedGroup(clipElement: string, ...elements: Markup[]): string {
+  const id = createDefinitionId();
+  return `<clipPath id="${id}">${clipElement}</clipPath><g clip-path="url(#${id})">${joinMarkup(elements)}</g>`;
 }
 
-function createStops(stopColors: string[]): string {
-  return stopColors
-    .map((color, index) => {
-      return `<stop offset="${index / (stopColors.length - 1)}" stop-color="${color}"/>`;
-    })
-    .join('');
+export function defineStop(offset: number, color: string): string {
+  return `<stop offset="${offset}" stop-color="${color}"/>`;
+}
+
+function defineEvenStops(stopColors: string[]): string {
+  return joinMarkup(
+    stopColors.map((color, index) => defineStop(index / (stopColors.length - 1), color)),
+  );
 }
 
 /** Evenly spaced `stopColors` from top to bottom; fill a shape with `url(#id)`. */
 export function defineVerticalGradient(id: string, ...stopColors: string[]): string {
-  return `<linearGradient id="${id}" x2="0" y2="1">${createStops(stopColors)}</linearGradient>`;
+  return `<linearGradient id="${id}" x2="0" y2="1">${defineEvenStops(stopColors)}</linearGradient>`;
 }
 
 /** Evenly spaced `stopColors` from the center outwards; fill a shape with `url(#id)`. */
 export function defineRadialGradient(id: string, ...stopColors: string[]): string {
-  return `<radialGradient id="${id}">${createStops(stopColors)}</radialGradient>`;
+  return `<radialGradient id="${id}">${defineEvenStops(stopColors)}</radialGradient>`;
+}
+
+/** Fills a path with evenly spaced `stopColors` from top to bottom. */
+export function drawGradientPath(pathData: string, ...stopColors: string[]): string {
+  const id = createDefinitionId();
+  return defineVerticalGradient(id, ...stopColors) + drawPath(pathData, `url(#${id})`);
 }
 
 /** A four-pointed glint. */
@@ -99,9 +141,4 @@ export function drawSparkle(x: number, y: number, radius: number, fill: string):
     { x, y, scale: radius / 10 },
     drawRoundedPath('M0-10Q1.5-1.5 10 0Q1.5 1.5 0 10Q-1.5 1.5-10 0Q-1.5-1.5 0-10Z', fill, 0.8),
   );
-}
-
-/** `cornerRadius` expands the shape by that distance and rounds its corners. */
-export function drawShape(d: string, fill: string, cornerRadius = 0): string {
-  return `<path d="${d}" fill="${fill}" stroke="${fill}" stroke-width="${cornerRadius * 2}" stroke-linejoin="round"/>`;
 }

@@ -91,7 +91,6 @@ export function drawStartPiece(landscape: Landscape): string {
     startHeight,
     defineVerticalGradient('sky', ...landscape.skyColors),
     drawClippedGroup(
-      'aboveGround',
       drawPath(`${groundLine}V0H-480Z`, '#000000'),
       drawRect(-480, 0, fullWidth, HORIZON_Y + 20, 'url(#sky)'),
       ...[-410, -270, -150, 160, 290, 430].map((x, index) =>

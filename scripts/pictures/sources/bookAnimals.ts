@@ -1,5 +1,5 @@
 import { formatRelativeEllipse } from '@/geometry/shapePaths';
-import { createDrawnSources, drawEye, drawIconAtCorner, drawShadedPath } from '../objectDrawing';
+import { createDrawnSources, drawEye, drawIcon, drawShadedPath } from '../objectDrawing';
 import {
   drawCircle,
   drawEllipse,
@@ -148,7 +148,7 @@ export default createDrawnSources({
       { x: 18, y: 2, rotation: 5 },
       drawRect(0, 0, 104, 114, '#FFFFFF', 4),
       drawRect(6, 6, 92, 90, '#9FDCF7', 2),
-      drawIconAtCorner('monkey-face', 6, 6, 92),
+      drawIcon('monkey-face', 52, 52, 92),
       drawRoundedPath('M31 62Q52 68 73 62Q71 84 52 84Q33 84 31 62Z', '#7A3B2E', 2.5),
       drawPath('M31 62Q52 68 73 62Q71 84 52 84Q33 84 31 62Z', '#FFFFFF'),
       drawStroke('M41 65V81M52 66V84M63 65V81M34 72Q52 78 70 72', '#C9B8AE', 1.2),
@@ -158,8 +158,8 @@ export default createDrawnSources({
     drawRect(4, 104, 120, 18, '#3E9AA8', 9),
     drawEllipse(64, 106, 60, 11, '#86D0C8'),
     drawStroke('M20 104Q30 80 52 113M20 104Q38 84 54 98', '#1E88D8', 5),
-    drawIconAtCorner('ant', 52, 74, 34),
-    drawIconAtCorner('ant', 86, 75, 34),
+    drawIcon('ant', 69, 91, 34),
+    drawIcon('ant', 103, 92, 34),
   ],
   book_cocoon: [
     drawStroke('M40 4V24', '#6E8F3A', 4),

@@ -1,4 +1,4 @@
-import { createDrawnSources, drawIconAtCorner } from '../objectDrawing';
+import { createDrawnSources, drawIcon } from '../objectDrawing';
 import { BLUE, GREEN, RED, YELLOW } from '../story/palette';
 import { drawCircle, drawGroup, drawRect, drawStroke } from '../svgElements';
 
@@ -22,7 +22,7 @@ export default createDrawnSources({
     drawRect(0, 104, 128, 10, '#C8965A', 5),
   ],
   ui_listen: [
-    drawIconAtCorner('ear-medium-skin-tone', 30, 12, 104),
+    drawIcon('ear-medium-skin-tone', 82, 64, 104),
     drawStroke('M34 48Q24 64 34 80M18 34Q0 64 18 94', BLUE, 7),
   ],
 });

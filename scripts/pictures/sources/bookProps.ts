@@ -2,9 +2,8 @@ import { formatRelativeEllipse } from '@/geometry/shapePaths';
 import {
   createDrawnSources,
   drawHighlight,
-  drawIconAtCorner,
+  drawIcon,
   drawRadialPattern,
-  drawSequence,
   drawShadedPath,
   drawStaggeredPattern,
 } from '../objectDrawing';
@@ -17,22 +16,15 @@ import {
   drawPath,
   drawRect,
   drawRoundedPath,
+  drawSequence,
   drawStroke,
 } from '../svgElements';
-import cultureSources from './wordCulture';
-import foodSources from './wordFood';
+import { getWordDrawing } from '../wordPictures';
 
 const SAND_COLORS = ['#E9BC6E', '#CF9C4C'] as const;
 const DOOR_COLOR = '#9C6F30';
 
-/** The SVG elements of a word picture, in a 128 × 128 box. */
-function getWordDrawing(key: string): string {
-  const source = [...cultureSources, ...foodSources].find((candidate) => candidate.key === key);
-  if (!source) throw new Error(`Unknown word picture key: ${key}`);
-  return source.svg.replace(/^<svg[^>]*>|<\/svg>$/g, '');
-}
-
-function drawLeaf(x: number, y: number, rotation: number, scale = 1): string {
+function drawShadedLeaf(x: number, y: number, rotation: number, scale = 1): string {
   return drawGroup(
     { x, y, rotation, scale },
     drawShadedPath('M0 0C-26 8-22-22 0-36C22-22 26 8 0 0Z', '#3F9E4A', '#2F833C'),
@@ -66,16 +58,16 @@ export default [
       ),
       drawEllipse(64, 112, 22, 13, '#A8447C'),
       drawShadedPath('M14 124Q24 106 44 113Q64 118 84 113Q104 106 114 124Z', '#9A6A43', '#7D5233'),
-      drawLeaf(36, 88, -72, 0.9),
-      drawLeaf(92, 88, 72, 0.9),
-      drawLeaf(40, 60, -42),
-      drawLeaf(88, 60, 42),
-      drawLeaf(64, 44, 0, 1.1),
-      drawLeaf(64, 82, 0, 0.9),
+      drawShadedLeaf(36, 88, -72, 0.9),
+      drawShadedLeaf(92, 88, 72, 0.9),
+      drawShadedLeaf(40, 60, -42),
+      drawShadedLeaf(88, 60, 42),
+      drawShadedLeaf(64, 44, 0, 1.1),
+      drawShadedLeaf(64, 82, 0, 0.9),
     ],
     book_giant_yam: [
-      drawLeaf(62, 12, -70, 0.5),
-      drawLeaf(66, 12, 70, 0.5),
+      drawShadedLeaf(62, 12, -70, 0.5),
+      drawShadedLeaf(66, 12, 70, 0.5),
       drawShadedPath(
         'M64 6Q96 22 97 66Q96 106 66 124Q32 110 31 68Q32 24 64 6Z',
         '#B04B84',
@@ -111,7 +103,7 @@ export default [
     ],
     book_pumpkin: [
       drawStroke('M64 44Q62 28 72 22', '#5E8A35', 9),
-      drawLeaf(60, 40, -62, 0.7),
+      drawShadedLeaf(60, 40, -62, 0.7),
       ...[32, 96, 48, 80, 64].map((x) =>
         drawShadedPath(
           formatRelativeEllipse(x, 82, x === 64 ? 18 : 27, 41 - Math.abs(x - 64) / 8),
@@ -230,14 +222,14 @@ export default [
     ],
     book_full_pedicab: [
       getWordDrawing('becak'),
-      drawIconAtCorner('rooster', 14, 22, 46),
-      drawIconAtCorner('ear-of-corn', 42, 50, 26),
-      drawIconAtCorner('banana', 20, 56, 26),
-      drawIconAtCorner('watermelon', 2, 72, 28),
+      drawIcon('rooster', 37, 45, 46),
+      drawIcon('ear-of-corn', 55, 63, 26),
+      drawIcon('banana', 33, 69, 26),
+      drawIcon('watermelon', 16, 86, 28),
     ],
     book_loose_kite: [drawGroup({ x: 70, y: 48, rotation: 25 }, KITE)],
     book_sheltered_bird: [
-      drawIconAtCorner('bird', 30, 56, 56),
+      drawIcon('bird', 58, 84, 56),
       drawShadedPath(
         'M22 98Q58 108 94 98Q90 124 58 124Q26 124 22 98Z',
         '#B9834A',

@@ -14,12 +14,11 @@ import {
   HEAD_FRAME_SIZE,
   type Pose,
 } from '@/data/scenes/rig';
-import type { PictureSource } from '../pictureSource';
+import { createFramedSource, type PictureSource } from '../pictureSource';
 import { CHARACTERS } from '../story/characters';
 import { drawBody } from '../story/drawBody';
 import { drawHead } from '../story/drawHead';
 import { drawForearm } from '../story/drawLimbs';
-import { createFramedSource } from '../story/markup';
 
 /** Higher than the default, because a head is also shown alone as a close-up. */
 const HEAD_PIXELS_PER_UNIT = 2.4;

@@ -9,7 +9,6 @@ import { drawCloud, drawFigure } from '../scenery/terrain';
 import { createTileSource, drawBackdrop, drawFace, INK } from '../scenery/tile';
 import { CHARACTERS } from '../story/characters';
 import { drawHead } from '../story/drawHead';
-import { positionMarkup } from '../story/markup';
 import {
   defineVerticalGradient,
   drawCircle,
@@ -142,8 +141,14 @@ const TILE_ELEMENTS: Record<GameId, string[]> = {
     drawBackdrop('#7FDDD2', '#DDF8EE', '#9BD77E'),
     drawIcon('sun', -200, 130, 96),
     drawIcon('cloud-with-rain', 204, 130, 96),
-    positionMarkup([52, 168], drawHead(CHARACTERS.sari, 'crying', true), 1.02, 8),
-    positionMarkup([-52, 86], drawHead(CHARACTERS.edo, 'happy', true), 1.08, -8),
+    drawGroup(
+      { x: 52, y: 168, scale: 1.02, rotation: 8 },
+      drawHead(CHARACTERS.sari, 'crying', true),
+    ),
+    drawGroup(
+      { x: -52, y: 86, scale: 1.08, rotation: -8 },
+      drawHead(CHARACTERS.edo, 'happy', true),
+    ),
   ],
 };
 

@@ -34,7 +34,7 @@ function drawStarRow(starCount: number): string {
   const stars = [0, 1, 2].map((index) =>
     drawGroup({ x: index * 128 }, index < starCount ? FILLED_STAR : EMPTY_STAR),
   );
-  return wrapSvg(stars.join(''), 3 * 128, 128);
+  return wrapSvg(stars, 3 * 128, 128);
 }
 
 // The fingertip's outer edge is at (51.2, 5.12), which is (40%, 4%) of the square.

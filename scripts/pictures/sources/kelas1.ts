@@ -1,13 +1,6 @@
-import {
-  createDrawnSources,
-  drawIconAtCorner,
-  drawRadialPattern,
-  drawSequence,
-  drawShadedPath,
-} from '../objectDrawing';
+import { createDrawnSources, drawIcon, drawRadialPattern, drawShadedPath } from '../objectDrawing';
 import { createNotoSources, wrapSvg, type PictureSource } from '../pictureSource';
 import { createBackgroundSources } from '../story/backgroundSource';
-import { positionMarkup } from '../story/markup';
 import { drawLawn, drawPalm, drawSky } from '../story/outdoorScenery';
 import {
   defineVerticalGradient,
@@ -18,6 +11,7 @@ import {
   drawPath,
   drawRect,
   drawRoundedPath,
+  drawSequence,
   drawSparkle,
   drawStroke,
 } from '../svgElements';
@@ -26,7 +20,7 @@ const SKIN_COLOR = '#E0A370';
 
 /** A unit of length fills the width of its picture, so that adjacent units touch. */
 function createUnitSource(key: string, ...elements: string[]): PictureSource {
-  return { key, width: 240, svg: wrapSvg(elements.join(''), 120, 80) };
+  return { key, width: 240, svg: wrapSvg(elements, 120, 80) };
 }
 
 function drawCandle(height: number): string[] {
@@ -59,7 +53,6 @@ function drawDayPart(
   return [
     defineVerticalGradient('sky', ...skyColors),
     drawClippedGroup(
-      'frame',
       drawRect(0, 0, 128, 128, '#FFF', 16),
       drawRect(0, 0, 128, 128, 'url(#sky)'),
       sky,
@@ -93,7 +86,7 @@ export default [
       drawCircle(372, 246, 70, '#FFE9B080'),
       drawCircle(372, 246, 48, '#E8492B'),
       drawLawn('#94AD55'),
-      positionMarkup([40, 280], drawPalm('#4C7F4B', '#8A6242')),
+      drawGroup({ x: 40, y: 280 }, drawPalm('#4C7F4B', '#8A6242')),
     ],
   }),
   ...createNotoSources({
@@ -151,7 +144,7 @@ export default [
     school_clothesline: [
       drawStroke('M6 122V34M122 122V34', '#96603A', 4),
       drawStroke('M6 38Q64 46 122 38', '#52606D', 1.2),
-      drawIconAtCorner('t-shirt', 72, 37, 42),
+      drawIcon('t-shirt', 93, 58, 42),
     ],
     school_first_aid: [
       drawStroke('M46 34V20H82V34', '#6E7780', 7),
@@ -159,15 +152,15 @@ export default [
       drawPath('M54 48H74V63H89V83H74V98H54V83H39V63H54Z', '#2C9B4B'),
     ],
     school_hand_washing: [
-      drawIconAtCorner('palms-up-together-medium-skin-tone', 24, 48, 80),
+      drawIcon('palms-up-together-medium-skin-tone', 64, 88, 80),
       drawStroke('M14 14H52q12 0 12 12', '#8FA6BC', 13),
       drawStroke('M57 38v10M64 38v24M71 38v14', '#42A5F5', 4),
-      drawIconAtCorner('bubbles', 88, 44, 38),
+      drawIcon('bubbles', 107, 63, 38),
     ],
     school_no_running: [
       drawCircle(64, 64, 62, '#E0352B'),
       drawCircle(64, 64, 51, '#FFF'),
-      drawIconAtCorner('person-running', 22, 22, 84),
+      drawIcon('person-running', 64, 64, 84),
       drawStroke('M26 26L102 102', '#E0352B', 8),
     ],
     school_balloon_burst: [
@@ -198,7 +191,7 @@ export default [
       drawCircle(64, 38, 30, '#12847A'),
       drawGroup({ x: 40, y: 14, scale: 0.375 }, tooth),
     ],
-    school_ice_melting: [drawWaterPuddle(46), drawIconAtCorner('ice', 32, 46, 62)],
+    school_ice_melting: [drawWaterPuddle(46), drawIcon('ice', 63, 77, 62)],
     school_ice_melted: [drawWaterPuddle(60)],
     school_candle_tall: drawCandle(78),
     school_candle_medium: drawCandle(44),
@@ -232,18 +225,18 @@ export default [
       ['#9FD8FA', '#FFF3C4'],
       '#9BD66F',
       drawSun(24, 78, '#FFD23F'),
-      drawIconAtCorner('rooster', 84, 78, 44),
+      drawIcon('rooster', 106, 100, 44),
     ),
     school_noon: drawDayPart(['#3FA9F5', '#BDE6FD'], '#7FCB52', drawSun(64, 28, '#FFE14D')),
     school_afternoon: drawDayPart(
       ['#F08A5D', '#FFC46B'],
       '#8A9F47',
-      drawCircle(106, 80, 17, '#E8492B') + drawIconAtCorner('kite', 10, 12, 40),
+      drawCircle(106, 80, 17, '#E8492B') + drawIcon('kite', 30, 32, 40),
     ),
     school_night: drawDayPart(
       ['#1B2160', '#454A9E'],
       '#24555A',
-      drawIconAtCorner('crescent-moon', 78, 10, 38) +
+      drawIcon('crescent-moon', 97, 29, 38) +
         drawSparkle(22, 24, 7, '#FFF3B0') +
         drawSparkle(52, 38, 5, '#FFF3B0') +
         drawSparkle(18, 60, 5, '#FFF3B0'),

@@ -1,5 +1,5 @@
 import { formatRelativeEllipse } from '@/geometry/shapePaths';
-import { createDrawnSources, drawHighlight, drawSequence, drawShadedPath } from '../objectDrawing';
+import { createDrawnSources, drawHighlight, drawShadedPath } from '../objectDrawing';
 import { createNotoSources, wrapSvg, type PictureSource } from '../pictureSource';
 import {
   defineVerticalGradient,
@@ -9,6 +9,7 @@ import {
   drawPath,
   drawRect,
   drawRoundedPath,
+  drawSequence,
   drawStroke,
 } from '../svgElements';
 
@@ -18,7 +19,7 @@ function createSource(
   width: number,
   ...elements: string[]
 ): PictureSource {
-  return { key, width, svg: wrapSvg(elements.join(''), boxWidth, boxHeight) };
+  return { key, width, svg: wrapSvg(elements, boxWidth, boxHeight) };
 }
 
 /** Centered on the origin. */
@@ -39,7 +40,6 @@ function createGround(name: string, rimColor: string, fillColors: string[], ...d
     defineVerticalGradient('fill', ...fillColors),
     drawRect(0, 0, 320, 180, rimColor, 24),
     drawClippedGroup(
-      'inside',
       drawRect(6, 6, 308, 168, '#FFF', 19),
       drawRect(0, 0, 320, 180, 'url(#fill)'),
       ...details,
@@ -97,7 +97,6 @@ export default [
     [160, 100],
     800,
     drawClippedGroup(
-      'cloth',
       drawRect(0, 0, 160, 100, '#FFF', 6),
       drawRect(0, 0, 160, 100, '#6C45BE'),
       drawSequence(8, (index) => drawRect(index * 20 + 1.5, -8, 17, 104, '#8660D8', 8)),

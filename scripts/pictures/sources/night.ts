@@ -1,5 +1,6 @@
 import { sceneColors } from '@/theme/scenery';
 import { createRange } from '@/utils/array';
+import { createElement } from '@/worksheets/render/svgMarkup';
 import { drawIcon } from '../objectDrawing';
 import { wrapSvg, type PictureSource } from '../pictureSource';
 import { drawKampung } from '../scenery/kampung';
@@ -59,7 +60,7 @@ function drawNightScene(width: number): string {
       drawCloud(-560, -380, 1.3),
       drawCloud(600, -540, 1.2),
     ),
-    `<g filter="url(#moonlight)">${landscape}</g>`,
+    createElement('g', { filter: 'url(#moonlight)' }, landscape),
     // The lit windows of the kampung's stilt house.
     ...[123, 169].map(
       (x) => drawCircle(x, -70, 26, 'url(#glow)') + drawRect(x - 5, -76, 10, 13, '#FFE08A', 2),

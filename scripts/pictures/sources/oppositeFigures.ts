@@ -2,24 +2,19 @@ import type { ChildExpression, ChildId } from '@/data/scenes/cast';
 import { CHILD_POSES } from '@/data/scenes/childPoses';
 import { getFaceCenter, type Pose } from '@/data/scenes/rig';
 import { formatRelativeEllipse } from '@/geometry/shapePaths';
-import {
-  createDrawnSources,
-  drawIconAtCorner,
-  drawSequence,
-  drawShadedPath,
-} from '../objectDrawing';
+import { createDrawnSources, drawIcon, drawShadedPath } from '../objectDrawing';
 import { drawArrow, drawBackdrop, drawDrop, drawHouse, GROUND } from '../oppositeParts';
 import { CHARACTERS } from '../story/characters';
 import { drawBody } from '../story/drawBody';
 import { drawHead } from '../story/drawHead';
 import { drawForearm } from '../story/drawLimbs';
-import { positionMarkup } from '../story/markup';
 import {
   drawCircle,
   drawGroup,
   drawPath,
   drawRect,
   drawRoundedPath,
+  drawSequence,
   drawStroke,
   type Placement,
 } from '../svgElements';
@@ -55,15 +50,11 @@ function drawChild(
   ...heldElements: string[]
 ): string {
   const character = CHARACTERS[childId];
+  const [x, y] = getFaceCenter(pose, 1);
   return drawGroup(
     placement,
-    positionMarkup([0, 0], drawBody(character, pose, false)),
-    positionMarkup(
-      getFaceCenter(pose, 1),
-      drawHead(character, expression, true),
-      1,
-      pose.headDegrees,
-    ),
+    drawBody(character, pose, false),
+    drawGroup({ x, y, rotation: pose.headDegrees }, drawHead(character, expression, true)),
     ...heldElements,
   );
 }
@@ -169,7 +160,7 @@ export default createDrawnSources({
         drawRock(0, -12, 1.2),
       ),
       ...[-1, 1].map((side) =>
-        positionMarkup([side * 76, -58], drawForearm(CHARACTERS.edo), 1, 90 - side * 22),
+        drawGroup({ x: side * 76, y: -58, rotation: 90 - side * 22 }, drawForearm(CHARACTERS.edo)),
       ),
     ),
     drawDrop(24, 26),
@@ -205,7 +196,7 @@ export default createDrawnSources({
   opposite_lambat: [
     GROUND,
     drawChild('budi', CHILD_POSES.walk, 'calm', { x: 34, y: 120, scale: 0.48 }),
-    drawGroup({ x: 124, isMirrored: true }, drawIconAtCorner('snail', 0, 70, 52)),
+    drawGroup({ x: 124, isMirrored: true }, drawIcon('snail', 26, 96, 52)),
   ],
   opposite_naik: [
     drawChild('sari', CLIMBING, 'calm', { x: 42, y: 99, scale: 0.39 }),

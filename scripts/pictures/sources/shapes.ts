@@ -1,4 +1,5 @@
 import { formatRelativeEllipse } from '@/geometry/shapePaths';
+import { createElement } from '@/worksheets/render/svgMarkup';
 import {
   createDrawnSources,
   drawHighlight,
@@ -7,6 +8,7 @@ import {
 } from '../objectDrawing';
 import { createNotoSources } from '../pictureSource';
 import {
+  defineStop,
   drawCircle,
   drawClippedGroup,
   drawEllipse,
@@ -21,13 +23,25 @@ const CONE_PATH = 'M64 5L108 102A44 17 0 0 1 20 102Z';
 
 /** Shades a curved surface from left to right; fill it with `url(#surface)`. */
 function defineSurfaceGradient(baseColor: string, lightColor: string, shadeColor: string): string {
-  return `<linearGradient id="surface"><stop stop-color="${baseColor}"/><stop offset=".32" stop-color="${lightColor}"/><stop offset="1" stop-color="${shadeColor}"/></linearGradient>`;
+  return createElement(
+    'linearGradient',
+    { id: 'surface' },
+    defineStop(0, baseColor),
+    defineStop(0.32, lightColor),
+    defineStop(1, shadeColor),
+  );
 }
 
 export default [
   ...createDrawnSources({
     solid_sphere: [
-      '<radialGradient id="surface" cx=".35" cy=".3" r=".75"><stop stop-color="#FFC2B8"/><stop offset=".4" stop-color="#F4564A"/><stop offset="1" stop-color="#A81F18"/></radialGradient>',
+      createElement(
+        'radialGradient',
+        { id: 'surface', cx: 0.35, cy: 0.3, r: 0.75 },
+        defineStop(0, '#FFC2B8'),
+        defineStop(0.4, '#F4564A'),
+        defineStop(1, '#A81F18'),
+      ),
       drawEllipse(68, 116, 40, 8, SHADOW),
       drawCircle(64, 62, 55, 'url(#surface)'),
     ],
@@ -52,7 +66,6 @@ export default [
     solid_party_hat: [
       defineSurfaceGradient('#9455D9', '#BE92F2', '#66349E'),
       drawClippedGroup(
-        'hat',
         drawPath(CONE_PATH, '#FFF'),
         drawPath(CONE_PATH, 'url(#surface)'),
         drawStroke('M40 32Q64 48 88 32M26 58Q64 82 102 58', '#FFD831', 7),

@@ -1,14 +1,9 @@
 import { STICKER_IDS } from '@/data/stickers';
+import { createElement } from '@/worksheets/render/svgMarkup';
 import { createDrawnSources } from '../objectDrawing';
 import { wrapSvg } from '../pictureSource';
 import { drawGroup, drawRect, drawStroke } from '../svgElements';
-import nouns from './nouns';
-import wordCulture from './wordCulture';
-import wordFood from './wordFood';
-import wordHousehold from './wordHousehold';
-import wordNature from './wordNature';
-
-const WORD_SOURCES = [...nouns, ...wordCulture, ...wordFood, ...wordHousehold, ...wordNature];
+import { getWordDrawing } from '../wordPictures';
 
 /** Thresholding the blurred alpha channel gives a rounded white border; a second blur its shadow. */
 const DIE_CUT_FILTER = `<filter id="dieCut" filterUnits="userSpaceOnUse" x="0" y="0" width="128" height="128" color-interpolation-filters="sRGB">
@@ -21,10 +16,11 @@ const DIE_CUT_FILTER = `<filter id="dieCut" filterUnits="userSpaceOnUse" x="0" y
 </filter>`;
 
 function drawSticker(stickerId: string): string {
-  const source = WORD_SOURCES.find(({ key }) => key === stickerId);
-  if (!source) throw new Error(`No picture in WORD_SOURCES for stickerId ${stickerId}`);
-  const elements = source.svg.replace(/^<svg[^>]*>|<\/svg>$/g, '');
-  return `<g filter="url(#dieCut)">${drawGroup({ x: 12, y: 11, scale: 104 / 128 }, elements)}</g>`;
+  return createElement(
+    'g',
+    { filter: 'url(#dieCut)' },
+    drawGroup({ x: 12, y: 11, scale: 104 / 128 }, getWordDrawing(stickerId)),
+  );
 }
 
 export default [

@@ -2,9 +2,8 @@ import { formatRelativeEllipse } from '@/geometry/shapePaths';
 import {
   createDrawnSources,
   drawHighlight,
-  drawIconAtCorner,
+  drawIcon,
   drawRadialPattern,
-  drawSequence,
   drawShadedPath,
   drawStaggeredPattern,
 } from '../objectDrawing';
@@ -15,6 +14,7 @@ import {
   drawPath,
   drawRect,
   drawRoundedPath,
+  drawSequence,
   drawSparkle,
   drawStroke,
 } from '../svgElements';
@@ -148,7 +148,7 @@ export default createDrawnSources({
     drawEllipse(107, 63, 7, 15, '#EBD2A0'),
   ],
   peci: [
-    drawIconAtCorner('boy-medium-skin-tone', 10, 21, 108),
+    drawIcon('boy-medium-skin-tone', 64, 75, 108),
     drawShadedPath(
       'M20 14Q64 0 108 14L113 62Q64 52 15 62Z',
       '#37373F',
@@ -234,7 +234,7 @@ export default createDrawnSources({
       '#A7B0B5',
       '#7C858A',
     ),
-    drawIconAtCorner('hot-pepper', 10, 40, 42),
+    drawIcon('hot-pepper', 31, 61, 42),
   ],
   warung: [
     drawRect(13, 36, 102, 86, '#E9C083', 3),
@@ -242,7 +242,7 @@ export default createDrawnSources({
     ...['#EF5350', '#FFD630', '#4FC3F7'].map((color, column) =>
       drawSequence(3, (row) => drawRect(25 + column * 11, 54 + row * 9, 8, 8, color, 1)),
     ),
-    drawIconAtCorner('woman-with-headscarf-medium-skin-tone', 66, 52, 38),
+    drawIcon('woman-with-headscarf-medium-skin-tone', 85, 71, 38),
     drawRect(13, 90, 102, 33, '#2E9E8B', 3),
     drawStroke('M30 96V120M47 96V120M64 96V120M81 96V120M98 96V120', '#23806F', 2),
     drawRect(7, 86, 114, 8, '#B5773F', 3),

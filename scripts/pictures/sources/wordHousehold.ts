@@ -1,11 +1,12 @@
 import { formatRelativeEllipse } from '@/geometry/shapePaths';
+import { createElement } from '@/worksheets/render/svgMarkup';
+import { STEEL, STEEL_SHADE } from '../colors';
 import {
   createDrawnSources,
   drawEye,
   drawHighlight,
-  drawIconAtCorner,
+  drawIcon,
   drawRadialPattern,
-  drawSequence,
   drawShadedPath,
   drawStaggeredPattern,
 } from '../objectDrawing';
@@ -16,6 +17,7 @@ import {
   drawPath,
   drawRect,
   drawRoundedPath,
+  drawSequence,
   drawSparkle,
   drawStroke,
 } from '../svgElements';
@@ -23,8 +25,6 @@ import {
 const WOOD = '#C98748';
 const WOOD_LIGHT = '#E3AB6B';
 const WOOD_SHADE = '#96592B';
-const STEEL = '#B9C7CE';
-const STEEL_SHADE = '#8599A3';
 
 function drawFlower(x: number, y: number, color: string): string {
   return (
@@ -54,8 +54,8 @@ export default createDrawnSources({
     drawEllipse(44, 50, 36, 12, '#B82860'),
     drawEllipse(44, 54, 31, 8, '#6FD0FA'),
     drawHighlight('M18 74L21 98'),
-    drawIconAtCorner('droplet', 22, 6, 24),
-    drawIconAtCorner('droplet', 48, 12, 17),
+    drawIcon('droplet', 34, 18, 24),
+    drawIcon('droplet', 56.5, 20.5, 17),
   ],
   lemari: [
     drawRect(24, 112, 12, 13, WOOD_SHADE, 3),
@@ -67,7 +67,7 @@ export default createDrawnSources({
     drawCircle(58, 58, 2.8, '#6D4222'),
     drawRect(65, 19, 39, 74, '#6D4222', 2),
     drawStroke('M66 28H103M84 28V38', STEEL, 2.5),
-    drawIconAtCorner('t-shirt', 66, 35, 36),
+    drawIcon('t-shirt', 84, 53, 36),
     drawRect(70, 80, 28, 6, '#EF5350', 2),
     drawRect(70, 86, 28, 6, '#FFD630', 2),
     drawRoundedPath('M104 20L121 14V100L104 92Z', WOOD_LIGHT, 1.5),
@@ -272,7 +272,7 @@ export default createDrawnSources({
     ].map(
       (pathData) =>
         drawStroke(pathData, '#A9742C', 12) +
-        `<g stroke-dasharray="3 8">${drawStroke(pathData, '#E6BC72', 9)}</g>`,
+        createElement('g', { 'stroke-dasharray': '3 8' }, drawStroke(pathData, '#E6BC72', 9)),
     ),
     drawStroke('M112 109l10 -8M113 110l11 -1M112 112l9 6', '#D6A85A', 3),
   ],
@@ -289,21 +289,6 @@ export default createDrawnSources({
       drawStroke('M12 26h2M30 35h3M46 25h2M28 8h3M50 6h2', '#A33E22', 2),
     ),
   ),
-  handuk: [
-    drawStroke('M6 16H122', STEEL_SHADE, 6),
-    drawCircle(7, 16, 6, STEEL),
-    drawCircle(121, 16, 6, STEEL),
-    drawRect(30, 12, 76, 110, '#E08A14', 6),
-    drawShadedPath(
-      'M30 8H96Q102 8 100 20V102H22V18Q22 8 30 8Z',
-      '#FFB938',
-      '#F5A020',
-      drawStaggeredPattern(8, 6, drawCircle(0, 0, 1, '#FFD580')),
-      drawRect(20, 74, 82, 8, '#FFF'),
-      drawRect(20, 86, 82, 4, '#FFF'),
-    ),
-    drawSequence(13, (index) => drawStroke(`M${24 + index * 6.2} 102v6`, '#FFB938', 3)),
-  ],
   sofa: [
     drawRect(16, 98, 10, 12, WOOD_SHADE, 3),
     drawRect(102, 98, 10, 12, WOOD_SHADE, 3),
@@ -316,57 +301,6 @@ export default createDrawnSources({
     drawRect(2, 56, 21, 44, '#E24F46', 10),
     drawRect(105, 56, 21, 44, '#E24F46', 10),
     drawHighlight('M28 44Q29 38 36 38', 3),
-  ],
-  dasi: [
-    drawStroke('M58 22L38 6H90L70 22', '#B71C1C', 6),
-    drawShadedPath(
-      'M57 34H71L87 102L64 125L41 102Z',
-      '#E53935',
-      '#C02626',
-      drawSequence(5, (index) => drawStroke(`M36 ${62 + index * 19}l56 -30`, '#FFE082', 5)),
-    ),
-    drawShadedPath('M50 16H78L72 38H56Z', '#EF5350', '#C02626'),
-  ],
-  rok: [
-    drawShadedPath(
-      'M38 28H90L123 102Q64 126 5 102Z',
-      '#E8413C',
-      '#C02626',
-      drawStroke('M46 30L28 110M58 30L52 114M70 30L76 114M82 30L100 110', '#B71C1C', 2.5),
-      drawStroke('M6 93Q64 117 122 93', '#FFF', 3.5),
-    ),
-    drawRect(36, 16, 56, 14, '#B71C1C', 4),
-    drawCircle(64, 23, 3, '#FFE082'),
-  ],
-  jaket: [
-    drawShadedPath(
-      'M40 26Q18 30 13 52L4 104H22L32 62H96L106 104H124L115 52Q110 30 88 26Z',
-      '#2E9E6B',
-      '#1E7A51',
-    ),
-    drawShadedPath('M38 26H90L99 60V114H29V60Z', '#3BB87E', '#279564'),
-    drawRect(29, 111, 70, 11, '#1B6B47', 4),
-    drawRect(3, 101, 20, 9, '#1B6B47', 3),
-    drawRect(105, 101, 20, 9, '#1B6B47', 3),
-    drawPath('M64 44C20 36 36 3 64 3S108 36 64 44Z', '#56CC95'),
-    drawPath('M64 38C38 30 46 12 64 12S90 30 64 38Z', '#1B6B47'),
-    drawStroke('M64 42V120', '#FFE082', 3.5),
-    drawRect(61, 50, 6, 11, '#FFF', 2),
-    drawStroke('M53 42V60M75 42V60', '#FFF', 2),
-    drawStroke('M48 84L40 100M80 84L88 100', '#1B6B47', 3.5),
-  ],
-  helm: [
-    drawShadedPath(
-      'M12 66C10 -6 120 -6 122 70Q122 96 112 104L40 118Q14 118 8 96Z',
-      '#EF4136',
-      '#C02626',
-      drawStroke('M50 14Q100 18 120 62', '#FFF', 7),
-    ),
-    drawShadedPath('M10 48H66Q86 50 84 66Q80 82 56 86L5 88Q2 66 10 48Z', '#4F7C99', '#34566E'),
-    drawHighlight('M22 57L16 78M34 57L28 78', 4),
-    drawCircle(80, 62, 8, STEEL),
-    drawCircle(80, 62, 3, STEEL_SHADE),
-    drawStroke('M22 101H40', '#8E1B1B', 4),
   ],
   lem: [
     drawRoundedPath('M60 24L62 6H66L68 24Z', '#FF8F1F', 2),
@@ -413,7 +347,7 @@ export default createDrawnSources({
     drawCircle(46, 50, 4, '#F79A94'),
     drawCircle(82, 50, 4, '#F79A94'),
     drawStroke('M58 52Q64 58 70 52', '#C2185B', 2),
-    drawIconAtCorner('ribbon', 22, 12, 22),
-    drawIconAtCorner('ribbon', 84, 12, 22),
+    drawIcon('ribbon', 33, 23, 22),
+    drawIcon('ribbon', 95, 23, 22),
   ],
 });

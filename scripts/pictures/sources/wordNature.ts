@@ -3,9 +3,8 @@ import {
   createDrawnSources,
   drawEye,
   drawHighlight,
-  drawIconAtCorner,
+  drawIcon,
   drawRadialPattern,
-  drawSequence,
   drawShadedPath,
   drawStaggeredPattern,
 } from '../objectDrawing';
@@ -18,6 +17,7 @@ import {
   drawPath,
   drawRect,
   drawRoundedPath,
+  drawSequence,
   drawStroke,
 } from '../svgElements';
 
@@ -25,7 +25,6 @@ function drawLandscape(...elements: string[]): string[] {
   return [
     defineVerticalGradient('sky', '#7CCBF7', '#E1F5FE', '#E1F5FE'),
     drawClippedGroup(
-      'landscape',
       drawRect(4, 4, 120, 120, '#000', 12),
       drawRect(0, 0, 128, 128, 'url(#sky)'),
       ...elements,
@@ -208,9 +207,9 @@ export default createDrawnSources({
       '#3FAEEF',
     ),
     drawStroke('M66 68q6 3 14 1M52 90q8 4 18 0M40 110q10 4 20 0M76 84q5 2 10 0', '#D3EFFC', 2.5),
-    drawIconAtCorner('deciduous-tree', 4, 30, 40),
-    drawIconAtCorner('rock', 94, 98, 24),
-    drawIconAtCorner('palm-tree', 90, 24, 36),
+    drawIcon('deciduous-tree', 24, 50, 40),
+    drawIcon('rock', 106, 110, 24),
+    drawIcon('palm-tree', 108, 42, 36),
   ),
   danau: drawLandscape(
     drawPath('M-8 62L30 20L58 50L90 16L136 62Z', '#5E9C7A'),
@@ -231,7 +230,7 @@ export default createDrawnSources({
     drawStroke('M28 40H100', '#B5773F', 5),
     drawStroke('M64 40V56', '#C8933F', 2.5),
     drawCircle(64, 40, 6, '#78909C'),
-    drawIconAtCorner('bucket', 51, 51, 26),
+    drawIcon('bucket', 64, 64, 26),
     drawShadedPath(
       'M20 82C24 97 104 97 108 82V114C104 129 24 129 20 114Z',
       '#D3653C',

@@ -2,7 +2,7 @@ import { formatRelativeEllipse } from '@/geometry/shapePaths';
 import {
   createDrawnSources,
   drawEye,
-  drawIconAtCorner,
+  drawIcon,
   drawRadialPattern,
   drawShadedPath,
   replaceColors,
@@ -28,7 +28,7 @@ function drawShoulders(color: string): string {
 }
 
 function drawHijabHead(baseColor: string, shadeColor: string, lightColor: string): string {
-  const icon = replaceColors(drawIconAtCorner('woman-with-headscarf-medium-skin-tone', 5, 0, 118), {
+  const icon = replaceColors(drawIcon('woman-with-headscarf-medium-skin-tone', 64, 59, 118), {
     '#792d96': baseColor,
     '#842aa6': baseColor,
     '#8a29b0': baseColor,
@@ -37,19 +37,15 @@ function drawHijabHead(baseColor: string, shadeColor: string, lightColor: string
     '#a23dc9': lightColor,
   });
   // The icon's own gray shoulders are cut off.
-  return drawClippedGroup(
-    'hijab',
-    drawPath('M0 0H128V84H97Q98 114 64 115Q30 114 31 84H0Z', '#000'),
-    icon,
-  );
+  return drawClippedGroup(drawPath('M0 0H128V84H97Q98 114 64 115Q30 114 31 84H0Z', '#000'), icon);
 }
 
 function drawHead(iconName: string): string {
-  return drawIconAtCorner(`${iconName}-medium-skin-tone`, 15, 0, 98);
+  return drawIcon(`${iconName}-medium-skin-tone`, 64, 49, 98);
 }
 
 function cropPortrait(...elements: string[]): string[] {
-  return [drawClippedGroup('portrait', drawRect(0, 0, 128, 125, '#000', 6), ...elements)];
+  return [drawClippedGroup(drawRect(0, 0, 128, 125, '#000', 6), ...elements)];
 }
 
 function drawParentWithChild(
@@ -63,7 +59,7 @@ function drawParentWithChild(
     drawStroke('M24 104Q30 122 62 117', '#00000022', 17),
     drawStroke('M24 102Q30 120 62 115', shirtColor, 15),
     drawStroke('M69 114L80 113M71 112L75 108', '#BA8D68', 10),
-    drawIconAtCorner('red-heart', 91, 16, 30),
+    drawIcon('red-heart', 106, 31, 30),
   );
 }
 
@@ -120,7 +116,7 @@ export default createDrawnSources({
       '#D6A44E',
       drawStroke('M58 3L24 50M58 3L47 52M58 3L69 52M58 3L92 50M30 25Q58 33 86 25', '#C8933F', 1.5),
     ),
-    drawIconAtCorner('sheaf-of-rice', 70, 66, 58),
+    drawIcon('sheaf-of-rice', 99, 95, 58),
   ),
   nyanyi: cropPortrait(
     drawGroup(
@@ -137,7 +133,7 @@ export default createDrawnSources({
       drawShadedPath(formatRelativeEllipse(9, 13, 13), '#CFD8DC', '#90A4AE'),
       drawCircle(28, 41, 10, '#BA8D68'),
     ),
-    drawIconAtCorner('musical-notes', 89, 8, 38),
+    drawIcon('musical-notes', 108, 27, 38),
   ),
   foto: [
     drawGroup(
@@ -145,7 +141,6 @@ export default createDrawnSources({
       drawRect(-49, -56, 98, 112, '#B8CBD6', 5),
       drawRect(-47, -54, 94, 107, '#FFF', 4),
       drawClippedGroup(
-        'photo',
         drawRect(-40, -47, 80, 82, '#000', 2),
         drawRect(-40, -47, 80, 82, '#9BDCFB'),
         drawEllipse(0, 34, 70, 26, '#8BC34A'),

@@ -1,15 +1,15 @@
 import type { AttachmentId } from '@/data/scenes/rig';
 import { WHITE } from '../colors';
-import { drawCircle, drawRect, drawStroke } from '../svgElements';
-import { BED, CHAIR, drawBlanket, SWING } from './furniture';
 import {
-  applyTransform,
-  drawGroundShadow,
-  drawShadedShape,
-  positionMarkup,
-  repeatMarkup,
+  drawCircle,
+  drawGroup,
+  drawRect,
+  drawSequence,
+  drawStroke,
   type Markup,
-} from './markup';
+} from '../svgElements';
+import { BED, CHAIR, drawBlanket, SWING } from './furniture';
+import { drawCrescentShadedPath, drawGroundShadow } from './shading';
 
 interface Attachment {
   back?: Markup;
@@ -42,8 +42,8 @@ const BUBBLES = [
 ] as const;
 
 const WHEEL = [
-  repeatMarkup(4, (index) =>
-    positionMarkup([0, 0], drawStroke('M-26 0H26', '#C3CCD6', 1.5), 1, index * 45),
+  drawSequence(4, (index) =>
+    drawGroup({ rotation: index * 45 }, drawStroke('M-26 0H26', '#C3CCD6', 1.5)),
   ),
   drawStroke('M-28 0a28 28 0 1 0 56 0a28 28 0 1 0-56 0', '#4A4F5E', 7),
 ];
@@ -52,7 +52,7 @@ export const ATTACHMENTS: Record<AttachmentId, Attachment> = {
   chair: { hasShadow: true, back: [drawGroundShadow(0, 52), CHAIR] },
   largeChair: {
     hasShadow: true,
-    back: [drawGroundShadow(2, 68), applyTransform('translate(-4 0) scale(1.25 1.32)', CHAIR)],
+    back: [drawGroundShadow(2, 68), drawGroup({ x: -4, scale: 1.25, scaleY: 1.32 }, CHAIR)],
   },
   sleepingBed: {
     hasShadow: true,
@@ -74,7 +74,7 @@ export const ATTACHMENTS: Record<AttachmentId, Attachment> = {
     hiddenParts: 'legs',
     back: drawGroundShadow(0, 76),
     front: [
-      drawShadedShape('M-78-50H78L68-12Q65 0 52 0H-52Q-65 0-68-12Z', '#F2705E', 7),
+      drawCrescentShadedPath('M-78-50H78L68-12Q65 0 52 0H-52Q-65 0-68-12Z', '#F2705E', 7),
       drawRect(-85, -55, 170, 12, '#F8917F', 6),
       FOAM_CIRCLES.map(([x, y, radius]) => drawCircle(x, y + 1, radius + 1.5, '#C5E6F7')),
       FOAM_CIRCLES.map(([x, y, radius]) => drawCircle(x, y, radius, WHITE)),
@@ -90,7 +90,7 @@ export const ATTACHMENTS: Record<AttachmentId, Attachment> = {
     hasShadow: true,
     back: [
       drawGroundShadow(2, 88),
-      [-56, 60].map((x) => positionMarkup([x, -31], WHEEL)),
+      [-56, 60].map((x) => drawGroup({ x, y: -31 }, WHEEL)),
       drawStroke('M-56-31L-22-66L-6-29ZM-6-29L45-76L-22-62M60-31L40-98', '#E8453C', 6),
       drawStroke('M40-96V-108M28-107L52-112M4-32L-14-22', '#4A4F5E', 5),
       drawCircle(-6, -29, 7, '#4A4F5E'),

@@ -1,6 +1,6 @@
 import { SCENE_HEIGHT, SCENE_WIDTH } from '@/data/scenes/sceneLayout';
-import type { PictureSource } from '../pictureSource';
-import { createFramedSource, type Markup } from './markup';
+import { createFramedSource, type PictureSource } from '../pictureSource';
+import type { Markup } from '../svgElements';
 
 /** `backgrounds` maps background ids to drawings in scene coordinates. */
 export function createBackgroundSources(backgrounds: Record<string, Markup>): PictureSource[] {

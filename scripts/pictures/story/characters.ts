@@ -1,6 +1,17 @@
 import type { CharacterId } from '@/data/scenes/cast';
 import { WHITE } from '../colors';
-import { drawCircle, drawEllipse, drawRect, drawShape, drawStroke } from '../svgElements';
+import {
+  drawCircle,
+  drawEllipse,
+  drawGroup,
+  drawPath,
+  drawRect,
+  drawRoundedPath,
+  drawSequence,
+  drawStroke,
+  drawSymmetricPair,
+  type Markup,
+} from '../svgElements';
 import {
   BOB,
   createHijab,
@@ -13,7 +24,6 @@ import {
   SIDE_PART,
   type Hairstyle,
 } from './hairstyles';
-import { drawSymmetricPair, positionMarkup, repeatMarkup, type Markup } from './markup';
 
 export interface Character {
   skinColor: string;
@@ -30,20 +40,20 @@ export interface Character {
 }
 
 function drawRoundCollar(color: string): Markup {
-  return drawSymmetricPair(drawShape('M0 5Q3 17 12 15Q19 12 16 0Z', color));
+  return drawSymmetricPair(drawPath('M0 5Q3 17 12 15Q19 12 16 0Z', color));
 }
 
 function drawShirtCollar(color: string): Markup {
   return [
-    drawSymmetricPair(drawShape('M0 8L8 15L14 4L9 0Z', color, 1)),
-    repeatMarkup(4, (index) => drawCircle(0, 20 + index * 11, 1.5, color)),
+    drawSymmetricPair(drawRoundedPath('M0 8L8 15L14 4L9 0Z', color, 1)),
+    drawSequence(4, (index) => drawCircle(0, 20 + index * 11, 1.5, color)),
   ];
 }
 
 /** The four-petal kawung batik motif. */
 function drawKawung(color: string): Markup {
-  return repeatMarkup(4, (index) =>
-    positionMarkup([0, 0], drawEllipse(3.6, 0, 2.8, 1.7, color), 1, 45 + index * 90),
+  return drawSequence(4, (index) =>
+    drawGroup({ rotation: 45 + index * 90 }, drawEllipse(3.6, 0, 2.8, 1.7, color)),
   );
 }
 
@@ -82,7 +92,7 @@ export const CHARACTERS: Record<CharacterId, Character> = {
     topColor: '#FFC02E',
     topPattern: [
       drawEllipse(0, 2, 14, 10, '#F07F24'),
-      drawShape('M2 24L5 31L12 32L7 37L8 44L2 40L-4 44L-3 37L-8 32L-1 31Z', '#F0642A', 1),
+      drawRoundedPath('M2 24L5 31L12 32L7 37L8 44L2 40L-4 44L-3 37L-8 32L-1 31Z', '#F0642A', 1),
     ],
     bottom: 'shorts',
     bottomColor: '#23875A',
@@ -94,7 +104,7 @@ export const CHARACTERS: Record<CharacterId, Character> = {
     topColor: '#22B3A4',
     topPattern: [
       drawRoundCollar('#FFF3C9'),
-      positionMarkup([1, 33], [drawKawung(WHITE), drawCircle(0, 0, 1.8, '#FFC02E')], 1.6),
+      drawGroup({ x: 1, y: 33, scale: 1.6 }, drawKawung(WHITE), drawCircle(0, 0, 1.8, '#FFC02E')),
     ],
     bottom: 'skirt',
     bottomColor: '#F58A3C',
@@ -105,7 +115,7 @@ export const CHARACTERS: Record<CharacterId, Character> = {
     hairstyle: createHijab('#F78FB8'),
     topColor: '#8E66DB',
     hasLongSleeves: true,
-    topPattern: repeatMarkup(6, (index) => drawCircle(-22 + index * 9, 57, 2.4, '#FFD9E8')),
+    topPattern: drawSequence(6, (index) => drawCircle(-22 + index * 9, 57, 2.4, '#FFD9E8')),
     bottom: 'trousers',
     bottomColor: '#5B459E',
     sandalColor: '#EC5F98',
@@ -126,11 +136,10 @@ export const CHARACTERS: Record<CharacterId, Character> = {
     hairstyle: SIDE_PART,
     topColor: '#B85A2E',
     topPattern: [
-      repeatMarkup(20, (index) =>
-        positionMarkup(
-          [-21 + (index % 4) * 14, 10 + Math.floor(index / 4) * 12],
+      drawSequence(20, (index) =>
+        drawGroup(
+          { x: -21 + (index % 4) * 14, y: 10 + Math.floor(index / 4) * 12, scale: 0.8 },
           drawKawung('#F2BC72'),
-          0.8,
         ),
       ),
       drawShirtCollar('#7E391D'),
@@ -169,7 +178,7 @@ export const CHARACTERS: Record<CharacterId, Character> = {
     topColor: '#F6EFE0',
     topPattern: [
       drawStroke('M-11 0V22M11 0V22', '#3E9B4F', 3.5),
-      drawShape('M-14 20H14Q15 36 26 40V70H-26V40Q-15 36-14 20Z', '#3E9B4F'),
+      drawPath('M-14 20H14Q15 36 26 40V70H-26V40Q-15 36-14 20Z', '#3E9B4F'),
       drawRect(-9, 42, 18, 13, '#74C27C', 3),
     ],
     bottom: 'trousers',

@@ -4,19 +4,19 @@ import { getDistance, interpolatePoint } from '@/geometry/polyline';
 import type { Point } from '@/types/geometry';
 import { getElement } from '@/utils/array';
 import { darkenColor } from '../colors';
-import { drawShape, drawStroke } from '../svgElements';
+import {
+  drawClippedGroup,
+  drawGroup,
+  drawPath,
+  drawRoundedPath,
+  drawSequence,
+  drawStroke,
+  type Markup,
+} from '../svgElements';
 import { ATTACHMENTS } from './attachments';
 import type { Character } from './characters';
 import { drawArm, drawLeg } from './drawLimbs';
-import {
-  applyTransform,
-  clipMarkup,
-  drawGroundShadow,
-  drawShadedShape,
-  positionMarkup,
-  repeatMarkup,
-  type Markup,
-} from './markup';
+import { drawCrescentShadedPath, drawGroundShadow } from './shading';
 
 const TORSO_LENGTH = 60;
 const UNTUCKED_TOP =
@@ -58,7 +58,13 @@ function createTorsoSpace({ neck, hip }: Pose, widthScale: number) {
   const degrees = getDirectionDegrees(neck, hip) - 90;
   const lengthScale = getDistance(neck, hip) / TORSO_LENGTH;
   return {
-    transform: `translate(${neck}) rotate(${degrees}) scale(${widthScale} ${lengthScale})`,
+    placement: {
+      x: neck[0],
+      y: neck[1],
+      rotation: degrees,
+      scale: widthScale,
+      scaleY: lengthScale,
+    },
     mapPoint: (x: number, y: number) =>
       offsetPoint(neck, [x * widthScale, y * lengthScale], degrees),
   };
@@ -94,14 +100,18 @@ function drawSkirt(
     ? createHullPath([...waistPoints, ...kneePoints, ...shinPoints]) +
       createHullPath([...kneePoints, ...shinPoints, ...anklePoints])
     : createHullPath([...waistPoints, ...kneePoints]);
-  const motifs = repeatMarkup(12, (row) =>
-    repeatMarkup(12, (column) =>
-      positionMarkup([-92 + column * 16 + (row % 2) * 8, -3 - row * 13], skirtMotif),
+  const motifs = drawSequence(12, (row) =>
+    drawSequence(12, (column) =>
+      drawGroup({ x: -92 + column * 16 + (row % 2) * 8, y: -3 - row * 13 }, skirtMotif),
     ),
   );
   return [
-    drawShape(outline, darkenColor(bottomColor, 0.14), 2),
-    clipMarkup(outline, [positionMarkup([3, -1], drawShape(outline, bottomColor)), motifs]),
+    drawRoundedPath(outline, darkenColor(bottomColor, 0.14), 2),
+    drawClippedGroup(
+      drawPath(outline),
+      drawGroup({ x: 3, y: -1 }, drawPath(outline, bottomColor)),
+      motifs,
+    ),
   ];
 }
 
@@ -118,7 +128,7 @@ export function drawBody(dressedCharacter: Character, pose: Pose, isAdult: boole
       ? { ...dressedCharacter, topColor: dressedCharacter.skinColor, topPattern: '' }
       : dressedCharacter;
   const limbScale = isAdult ? ADULT_LIMB_SCALE : 1;
-  const { transform, mapPoint } = createTorsoSpace(pose, isAdult ? 1.26 : 1);
+  const { placement, mapPoint } = createTorsoSpace(pose, isAdult ? 1.26 : 1);
   const hasSkirt = character.bottom === 'skirt' || character.bottom === 'longSkirt';
   const topOutline = hasSkirt ? TUCKED_TOP : UNTUCKED_TOP;
   const shoulderY = isAdult ? 11 : 13;
@@ -141,10 +151,11 @@ export function drawBody(dressedCharacter: Character, pose: Pose, isAdult: boole
   const figure = [
     drawArms(true),
     hiddenParts === 'legs' ? '' : lowerBody,
-    applyTransform(transform, [
-      drawShadedShape(topOutline, character.topColor),
-      clipMarkup(topOutline, character.topPattern),
-    ]),
+    drawGroup(
+      placement,
+      drawCrescentShadedPath(topOutline, character.topColor),
+      drawClippedGroup(drawPath(topOutline), character.topPattern),
+    ),
     drawArms(false),
   ];
   const isNearGround = pose.hip[1] > -28;

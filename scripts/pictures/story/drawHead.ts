@@ -1,15 +1,20 @@
 import type { ChildExpression } from '@/data/scenes/cast';
 import { darkenColor, WHITE } from '../colors';
-import { drawCircle, drawEllipse, drawRect, drawShape, drawStroke } from '../svgElements';
-import type { Character } from './characters';
 import {
-  clipMarkup,
-  drawGradient,
-  drawShadedShape,
+  drawCircle,
+  drawClippedGroup,
+  drawEllipse,
+  drawGradientPath,
+  drawGroup,
+  drawPath,
+  drawRect,
+  drawRoundedPath,
+  drawStroke,
   drawSymmetricPair,
-  positionMarkup,
   type Markup,
-} from './markup';
+} from '../svgElements';
+import type { Character } from './characters';
+import { drawCrescentShadedPath } from './shading';
 
 const FACE = 'M-50-4C-50-34-28-48 0-48S50-34 50-4C53 28 30 46 0 46S-53 28-50-4Z';
 const INK = '#33201C';
@@ -29,7 +34,7 @@ interface Expression {
 
 /** Both eyes from one drawing, unmirrored so that highlights and gaze agree. */
 function drawEyes(eye: Markup): Markup {
-  return [-20, 20].map((x) => positionMarkup([x, 4], eye));
+  return [-20, 20].map((x) => drawGroup({ x, y: 4 }, eye));
 }
 
 function drawStrokePair(d: string, width = 3.4): Markup {
@@ -37,7 +42,10 @@ function drawStrokePair(d: string, width = 3.4): Markup {
 }
 
 function drawOpenMouth(d: string, tongueY: number, teeth: Markup = ''): Markup {
-  return [drawShape(d, MOUTH, 0.8), clipMarkup(d, [drawEllipse(0, tongueY, 10, 7, TONGUE), teeth])];
+  return [
+    drawRoundedPath(d, MOUTH, 0.8),
+    drawClippedGroup(drawPath(d), drawEllipse(0, tongueY, 10, 7, TONGUE), teeth),
+  ];
 }
 
 function drawWideEyes(pupilRadius: number): Markup {
@@ -51,11 +59,11 @@ function drawWideEyes(pupilRadius: number): Markup {
 
 const OPEN_EYE = [drawEllipse(0, 0, 6.6, 8.4, INK), drawCircle(2, -3.2, 2.6, WHITE)];
 const DROPLET = [
-  drawShape('M0-9C3-3 6 0 6 4A6 6 0 0 1-6 4C-6 0-3-3 0-9Z', TEAR),
+  drawPath('M0-9C3-3 6 0 6 4A6 6 0 0 1-6 4C-6 0-3-3 0-9Z', TEAR),
   drawEllipse(-2, 4, 1.4, 2.4, WHITE),
 ];
 const STEAM_OUTLINE = 'M-13 13L-7 1A6 6 0 0 1-3-9A7 7 0 0 1 10-8A6 6 0 0 1 8 4A5 5 0 0 1-1 6Z';
-const STEAM = [drawShape(STEAM_OUTLINE, '#F0523F', 2.2), drawShape(STEAM_OUTLINE, WHITE)];
+const STEAM = [drawRoundedPath(STEAM_OUTLINE, '#F0523F', 2.2), drawPath(STEAM_OUTLINE, WHITE)];
 
 const EXPRESSIONS: Record<ChildExpression, Expression> = {
   calm: {
@@ -80,13 +88,13 @@ const EXPRESSIONS: Record<ChildExpression, Expression> = {
     features: [
       drawEyes([
         drawEllipse(0, 6, 9.5, 6, '#BFE8FF'),
-        positionMarkup([0, 1], OPEN_EYE, 1.08),
+        drawGroup({ y: 1, scale: 1.08 }, OPEN_EYE),
         drawCircle(-2.4, 4.6, 1.5, WHITE),
       ]),
       drawStrokePair('M9-17Q17-8 31-6'),
       drawStroke('M-12 34Q0 20 12 34', MOUTH, 4),
     ],
-    marks: positionMarkup([-22, 23], DROPLET),
+    marks: drawGroup({ x: -22, y: 23 }, DROPLET),
   },
   crying: {
     features: [
@@ -96,36 +104,40 @@ const EXPRESSIONS: Record<ChildExpression, Expression> = {
       drawOpenMouth('M-15 37C-17 13 17 13 15 37Q0 41-15 37Z', 40),
     ],
     marks: drawSymmetricPair([
-      positionMarkup([68, 14], DROPLET, 1.1, -65),
-      positionMarkup([65, 36], DROPLET, 0.9, -40),
+      drawGroup({ x: 68, y: 14, scale: 1.1, rotation: -65 }, DROPLET),
+      drawGroup({ x: 65, y: 36, scale: 0.9, rotation: -40 }, DROPLET),
     ]),
   },
   angry: {
-    tint: drawGradient(FACE, '#F0281EB8', '#F0281E18'),
+    tint: drawGradientPath(FACE, '#F0281EB8', '#F0281E18'),
     features: [
       drawSymmetricPair(
-        clipMarkup('M8 3L33-7V20H8Z', [
+        drawClippedGroup(
+          drawPath('M8 3L33-7V20H8Z'),
           drawEllipse(20, 4, 10.5, 10, WHITE),
           drawCircle(19, 4, 6, INK),
-        ]),
+        ),
       ),
       drawStrokePair('M8 0L32-12', 6),
-      drawShape('M-15 35C-14 19 14 19 15 35Q0 32-15 35Z', MOUTH, 2.4),
-      drawShape('M-13 33C-11 21 11 21 13 33Q0 30-13 33Z', WHITE),
+      drawRoundedPath('M-15 35C-14 19 14 19 15 35Q0 32-15 35Z', MOUTH, 2.4),
+      drawPath('M-13 33C-11 21 11 21 13 33Q0 30-13 33Z', WHITE),
     ],
-    marks: drawSymmetricPair(positionMarkup([60, -60], STEAM)),
+    marks: drawSymmetricPair(drawGroup({ x: 60, y: -60 }, STEAM)),
   },
   scared: {
-    tint: clipMarkup(FACE, drawGradient('M-52-44H52V4H-52Z', '#5C8DF0', '#8FB4FF00')),
+    tint: drawClippedGroup(
+      drawPath(FACE),
+      drawGradientPath('M-52-44H52V4H-52Z', '#5C8DF0', '#8FB4FF00'),
+    ),
     features: [
       drawWideEyes(4.6),
       drawStrokePair('M8-21Q16-12 32-11'),
-      drawShape('M-19 36C-20 19-8 25 0 24S20 19 19 36Q10 33 0 36Q-10 33-19 36Z', MOUTH, 2),
-      drawShape('M-17 34C-18 22-8 26 0 25.5S18 22 17 34Q10 32 0 34.5Q-10 32-17 34Z', WHITE),
+      drawRoundedPath('M-19 36C-20 19-8 25 0 24S20 19 19 36Q10 33 0 36Q-10 33-19 36Z', MOUTH, 2),
+      drawPath('M-17 34C-18 22-8 26 0 25.5S18 22 17 34Q10 32 0 34.5Q-10 32-17 34Z', WHITE),
       drawStroke('M-17 30L-11 28L-6 31L0 28L6 31L11 28L17 30', MOUTH, 1.4),
     ],
     marks: [
-      positionMarkup([46, -20], DROPLET, 1.25),
+      drawGroup({ x: 46, y: -20, scale: 1.25 }, DROPLET),
       drawSymmetricPair(
         drawStroke('M62-66l7 2l-1 8l8 2l-1 8M70 28l4 6l-7 4l3 7l-7 4', '#5C7FE0', 3),
       ),
@@ -139,7 +151,7 @@ const EXPRESSIONS: Record<ChildExpression, Expression> = {
     ],
     marks: drawSymmetricPair(
       [30, 43, 56].map((degrees) =>
-        positionMarkup([0, 0], drawShape('M0-75L-3-89H3Z', '#FF8F1F', 1.5), 1, degrees),
+        drawGroup({ rotation: degrees }, drawRoundedPath('M0-75L-3-89H3Z', '#FF8F1F', 1.5)),
       ),
     ),
   },
@@ -186,15 +198,13 @@ export function drawHead(
   return [
     hairstyle.back,
     hairstyle.coversEars ? '' : drawSymmetricPair(ear),
-    drawShadedShape(FACE, skinColor, 3),
+    drawCrescentShadedPath(FACE, skinColor, 3),
     tint,
-    positionMarkup(
-      [FEATURE_OFFSET_X, 0],
-      [
-        drawSymmetricPair(drawEllipse(31, 19, 8.5, 6, '#F7605A48')),
-        drawStroke('M-3 14Q1 17.5 5 14', darkenColor(skinColor, 0.32), 2.6),
-        features,
-      ],
+    drawGroup(
+      { x: FEATURE_OFFSET_X },
+      drawSymmetricPair(drawEllipse(31, 19, 8.5, 6, '#F7605A48')),
+      drawStroke('M-3 14Q1 17.5 5 14', darkenColor(skinColor, 0.32), 2.6),
+      features,
     ),
     hairstyle.front,
     hasMarks ? marks : '',

@@ -2,9 +2,16 @@ import { getDirectionDegrees, type Arm, type Leg } from '@/data/scenes/rig';
 import { getDistance, interpolatePoint } from '@/geometry/polyline';
 import type { Point } from '@/types/geometry';
 import { darkenColor, lightenColor } from '../colors';
-import { drawButtStroke, drawCircle, drawRect, drawShape, drawStroke } from '../svgElements';
+import {
+  drawButtStroke,
+  drawCircle,
+  drawGroup,
+  drawRect,
+  drawRoundedPath,
+  drawStroke,
+  type Markup,
+} from '../svgElements';
 import type { Character } from './characters';
-import { applyTransform, mirrorMarkup, positionMarkup, type Markup } from './markup';
 
 const ARM_WIDTH = 13;
 const SLEEVE_WIDTH = 16;
@@ -73,28 +80,25 @@ export function drawArm(character: Character, shoulder: Point, arm: Arm, scale: 
     drawRimmedLine(createLimbPath(shoulder, elbow, hand), skinColor, ARM_WIDTH * scale),
     drawRimmedLine(sleevePath, topColor, sleeveWidth, drawButtStroke),
     drawCircle(...shoulder, (sleeveWidth + RIM_WIDTH / 2) / 2, topColor),
-    positionMarkup(
-      hand,
-      applyTransform(`scale(1 ${thumbSide})`, drawHand(character, shape)),
-      scale,
-      getDirectionDegrees(elbow, hand),
+    drawGroup(
+      { x: hand[0], y: hand[1], scale, rotation: getDirectionDegrees(elbow, hand) },
+      drawGroup({ scaleY: thumbSide }, drawHand(character, shape)),
     ),
   ];
 }
 
 function drawFoot({ skinColor, sandalColor }: Character, leg: Leg, scale: number): Markup {
   const outline = 'M-7.5-2H7Q10 1 15 2Q21 4 20 8H-8Q-10 4-7.5-2Z';
-  const foot = positionMarkup(
-    [0, 0],
-    [
-      drawShape(outline, skinColor, 0.5),
-      drawStroke('M10 1.5L5 8M-7.5-0.5H8', sandalColor, 4.2),
-      drawStroke('M-8 9H20', darkenColor(sandalColor), 4.4),
-    ],
-    scale,
-    leg.footDegrees,
+  const foot = drawGroup(
+    { scale, rotation: leg.footDegrees },
+    drawRoundedPath(outline, skinColor, 0.5),
+    drawStroke('M10 1.5L5 8M-7.5-0.5H8', sandalColor, 4.2),
+    drawStroke('M-8 9H20', darkenColor(sandalColor), 4.4),
   );
-  return positionMarkup(leg.ankle, leg.isFootMirrored ? mirrorMarkup(foot) : foot);
+  return drawGroup(
+    { x: leg.ankle[0], y: leg.ankle[1] },
+    leg.isFootMirrored ? drawGroup({ isMirrored: true }, foot) : foot,
+  );
 }
 
 export function drawLeg(character: Character, hipJoint: Point, leg: Leg, scale: number): Markup {

@@ -1,15 +1,19 @@
 // Side views, with the origin on the ground below the center. Props and poses share them.
 import { lightenColor, WHITE } from '../colors';
-import { drawButtStroke, drawCircle, drawRect, drawShape, drawStroke } from '../svgElements';
 import {
-  clipMarkup,
-  drawShadedShape,
+  drawButtStroke,
+  drawCircle,
+  drawClippedGroup,
+  drawGroup,
+  drawPath,
+  drawRect,
+  drawSequence,
+  drawStroke,
   drawSymmetricPair,
-  positionMarkup,
-  repeatMarkup,
   type Markup,
-} from './markup';
+} from '../svgElements';
 import { getAccentColor, GREEN, RED, YELLOW } from './palette';
+import { drawCrescentShadedPath } from './shading';
 
 export const WOOD = '#C98648';
 export const DARK_WOOD = '#9C5F32';
@@ -30,16 +34,21 @@ export const BED = [
   drawRect(106, -74, 14, 74, DARK_WOOD, 7),
   drawRect(-108, -56, 216, 30, '#FFF6E6', 10),
   drawRect(-110, -32, 220, 18, WOOD, 3),
-  drawShadedShape('M-104-64Q-116-124-92-122L-30-92Q-12-70-30-52H-92Q-102-52-104-64Z', '#FFFDF7', 4),
+  drawCrescentShadedPath(
+    'M-104-64Q-116-124-92-122L-30-92Q-12-70-30-52H-92Q-102-52-104-64Z',
+    '#FFFDF7',
+    4,
+  ),
 ];
 
 /** `topEdge` is path data from the left end of the blanket to x = 106. */
 export function drawBlanket(topEdge: string, leftX: number): Markup {
   const outline = `${topEdge}V-30Q106-22 98-22H${leftX + 8}Q${leftX}-22 ${leftX}-30Z`;
   return [
-    drawShadedShape(outline, BLANKET),
-    clipMarkup(outline, [
-      repeatMarkup(32, (index) =>
+    drawCrescentShadedPath(outline, BLANKET),
+    drawClippedGroup(
+      drawPath(outline),
+      drawSequence(32, (index) =>
         drawCircle(
           -76 + (index % 8) * 24 + (Math.floor(index / 8) % 2) * 12,
           -36 - Math.floor(index / 8) * 18,
@@ -48,7 +57,7 @@ export function drawBlanket(topEdge: string, leftX: number): Markup {
         ),
       ),
       drawRect(leftX - 10, -120, 24, 100, '#C9E7FF'),
-    ]),
+    ),
   ];
 }
 
@@ -71,28 +80,26 @@ export const TOWEL = [
 /** Centered on the origin. */
 export function drawFlower(color: string): Markup {
   return [
-    repeatMarkup(5, (index) =>
-      positionMarkup([0, 0], drawCircle(0, -6, 4.8, color), 1, index * 72),
-    ),
+    drawSequence(5, (index) => drawGroup({ rotation: index * 72 }, drawCircle(0, -6, 4.8, color))),
     drawCircle(0, 0, 3.8, YELLOW),
   ];
 }
 
 export const POT = [
-  drawShadedShape('M-22-32H22L17-4Q16 0 12 0H-12Q-16 0-17-4Z', '#D9784A'),
+  drawCrescentShadedPath('M-22-32H22L17-4Q16 0 12 0H-12Q-16 0-17-4Z', '#D9784A'),
   drawRect(-26, -40, 52, 11, '#E8935F', 4),
 ];
 
 export const PLANT = [
   drawStroke('M0-36V-96', '#3E9B4F', 4.5),
-  drawSymmetricPair(drawShape('M0-48Q6-80 38-78Q34-48 0-48Z', GREEN)),
-  positionMarkup([0, -101], drawFlower(RED), 2),
+  drawSymmetricPair(drawPath('M0-48Q6-80 38-78Q34-48 0-48Z', GREEN)),
+  drawGroup({ y: -101, scale: 2 }, drawFlower(RED)),
   POT,
 ];
 
 /** Upright books, from x = 0 rightward. */
 export function drawBooks(count: number): Markup {
-  return repeatMarkup(count, (index) => {
+  return drawSequence(count, (index) => {
     const height = 30 + ((index * 7) % 11);
     return [
       drawRect(index * 12, -height, 11, height, lightenColor(getAccentColor(index), 0.2), 2),

@@ -1,13 +1,16 @@
 import { darkenColor, lightenColor, WHITE } from '../colors';
-import { drawCircle, drawShape, drawStroke } from '../svgElements';
 import {
-  clipMarkup,
-  drawShadedShape,
+  drawCircle,
+  drawClippedGroup,
+  drawGroup,
+  drawPath,
+  drawRoundedPath,
+  drawSequence,
+  drawStroke,
   drawSymmetricPair,
-  positionMarkup,
-  repeatMarkup,
   type Markup,
-} from './markup';
+} from '../svgElements';
+import { drawCrescentShadedPath } from './shading';
 
 /** Drawn behind and over the face, whose center is the origin. */
 export interface Hairstyle {
@@ -22,10 +25,7 @@ const SCALP = 'M-53 8C-64-38-36-60 0-60S64-38 53 8Z';
 const SHINE = drawStroke('M-36-42Q-26-52-10-53', HAIR_SHINE, 4);
 
 function drawPartedFringe(color: string): string {
-  return drawShape(
-    'M-52 4C-60-36-34-56 0-56S60-36 52 4C48-18 26-24 8-39C-10-24-44-20-52 4Z',
-    color,
-  );
+  return drawPath('M-52 4C-60-36-34-56 0-56S60-36 52 4C48-18 26-24 8-39C-10-24-44-20-52 4Z', color);
 }
 
 function drawGlasses(color: string): string {
@@ -34,16 +34,16 @@ function drawGlasses(color: string): string {
     color,
     2.4,
   );
-  return positionMarkup([4, 2], drawSymmetricPair(lens));
+  return drawGroup({ x: 4, y: 2 }, drawSymmetricPair(lens));
 }
 
 export const PIGTAILS: Hairstyle = {
   back: [
     drawSymmetricPair([
-      drawShape('M48-32C66-46 82-26 79-4C78 10 72 20 62 25C65 12 54 4 54-12Z', HAIR),
+      drawPath('M48-32C66-46 82-26 79-4C78 10 72 20 62 25C65 12 54 4 54-12Z', HAIR),
       drawStroke('M69-24Q75-14 72 0', HAIR_SHINE, 3),
     ]),
-    drawShape(SCALP, HAIR),
+    drawPath(SCALP, HAIR),
   ],
   front: [
     drawPartedFringe(HAIR),
@@ -54,11 +54,11 @@ export const PIGTAILS: Hairstyle = {
 
 export const SHORT_HAIR: Hairstyle = {
   back: [
-    drawShape(SCALP, HAIR),
-    drawShape('M-14-56Q-20-66-14-70Q-6-66-2-60Q0-68 9-69Q11-62 8-56Z', HAIR),
+    drawPath(SCALP, HAIR),
+    drawPath('M-14-56Q-20-66-14-70Q-6-66-2-60Q0-68 9-69Q11-62 8-56Z', HAIR),
   ],
   front: [
-    drawShape(
+    drawPath(
       'M-52 4C-60-36-34-56 0-56S60-36 52 4Q45-8 43-25Q32-23 22-32L21-25Q4-24-8-33L-9-26Q-26-24-38-29Q-42-8-52 4Z',
       HAIR,
     ),
@@ -67,9 +67,12 @@ export const SHORT_HAIR: Hairstyle = {
 };
 
 function drawCurls(count: number, radiusX: number, radiusY: number, curl: Markup): Markup {
-  return repeatMarkup(count, (index) => {
+  return drawSequence(count, (index) => {
     const radians = (Math.PI * index) / (count - 1);
-    return positionMarkup([radiusX * Math.cos(radians), -16 - radiusY * Math.sin(radians)], curl);
+    return drawGroup(
+      { x: radiusX * Math.cos(radians), y: -16 - radiusY * Math.sin(radians) },
+      curl,
+    );
   });
 }
 
@@ -83,21 +86,17 @@ export const CURLY_HAIR: Hairstyle = {
 
 export const BOB: Hairstyle = {
   coversEars: true,
-  back: drawShape(
+  back: drawPath(
     'M-44 42C-66 42-66 16-63-8C-60-44-34-60 0-60S60-44 63-8C66 16 66 42 44 42Z',
     '#2C2633',
   ),
   front: [
-    drawShape(
-      'M-50 24C-68-30-40-56 0-56S68-30 50 24Q49-6 43-25Q2-31-39-25Q-47-6-50 24Z',
-      '#2C2633',
-    ),
+    drawPath('M-50 24C-68-30-40-56 0-56S68-30 50 24Q49-6 43-25Q2-31-39-25Q-47-6-50 24Z', '#2C2633'),
     drawStroke('M-38-40Q-28-51-10-52', '#575068', 4),
-    positionMarkup(
-      [40, -36],
-      [drawSymmetricPair(drawShape('M0 0L11-6V6Z', '#F4564A', 2)), drawCircle(0, 0, 4, '#C9362F')],
-      1,
-      28,
+    drawGroup(
+      { x: 40, y: -36, rotation: 28 },
+      drawSymmetricPair(drawRoundedPath('M0 0L11-6V6Z', '#F4564A', 2)),
+      drawCircle(0, 0, 4, '#C9362F'),
     ),
   ],
 };
@@ -110,8 +109,8 @@ export function createHijab(color: string): Hairstyle {
     coversEars: true,
     back: '',
     front: [
-      clipMarkup(opening, drawShape('M-50-16Q3-46 54-16V-50H-50Z', '#FFF8EE')),
-      clipMarkup(outline + opening, drawShadedShape(outline, color)),
+      drawClippedGroup(drawPath(opening), drawPath('M-50-16Q3-46 54-16V-50H-50Z', '#FFF8EE')),
+      drawClippedGroup(drawPath(outline + opening), drawCrescentShadedPath(outline, color)),
       drawStroke(opening, darkenColor(color, 0.12), 2),
       drawStroke('M-26 49Q-2 62 24 50', darkenColor(color, 0.14), 2.4),
       drawStroke('M-40-36Q-30-50-12-53', lightenColor(color, 0.4), 4),
@@ -119,28 +118,28 @@ export function createHijab(color: string): Hairstyle {
   };
 }
 
-const SIDE_PART_FRINGE = drawShape(
+const SIDE_PART_FRINGE = drawPath(
   'M-52 4C-62-40-34-60 0-60C30-68 62-42 52 4Q44-10 42-28Q6-22-28-38Q-44-26-46-6Z',
   HAIR,
 );
 
 export const SIDE_PART: Hairstyle = {
-  back: drawShape(SCALP, HAIR),
+  back: drawPath(SCALP, HAIR),
   front: [SIDE_PART_FRINGE, drawStroke('M-14-50Q10-56 30-46', HAIR_SHINE, 4)],
 };
 
 export const PECI: Hairstyle = {
   back: '',
   front: [
-    drawSymmetricPair(drawShape('M52 4Q57-16 48-32H41Q43-10 52 4Z', HAIR)),
-    drawShape('M-46-30L-42-61Q0-69 42-61L46-30Q0-37-46-30Z', '#2F3040', 3),
+    drawSymmetricPair(drawPath('M52 4Q57-16 48-32H41Q43-10 52 4Z', HAIR)),
+    drawRoundedPath('M-46-30L-42-61Q0-69 42-61L46-30Q0-37-46-30Z', '#2F3040', 3),
     drawStroke('M-36-55Q-20-59-4-59', '#55576E', 3),
-    positionMarkup([4, 0], drawSymmetricPair(drawShape('M0 17Q12 12 20 22Q8 24 0 20Z', HAIR))),
+    drawGroup({ x: 4 }, drawSymmetricPair(drawPath('M0 17Q12 12 20 22Q8 24 0 20Z', HAIR))),
   ],
 };
 
 export const SHOULDER_LENGTH_HAIR: Hairstyle = {
-  back: drawShape(
+  back: drawPath(
     'M-30 50C-62 62-72 38-62 14C-68-40-38-61 0-61S68-40 62 14C72 38 62 62 30 50L0 30Z',
     HAIR,
   ),
@@ -153,7 +152,7 @@ export const SHOULDER_LENGTH_HAIR: Hairstyle = {
 };
 
 export const GRAY_BUN: Hairstyle = {
-  back: [drawCircle(-12, -60, 19, '#ADB0BA'), drawShape(SCALP, '#CDD0D8')],
+  back: [drawCircle(-12, -60, 19, '#ADB0BA'), drawPath(SCALP, '#CDD0D8')],
   front: [
     drawPartedFringe('#CDD0D8'),
     drawStroke('M-42-28Q-28-44-6-48M20-46Q38-40 46-24', '#EEF0F4', 3),

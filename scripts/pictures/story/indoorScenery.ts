@@ -1,15 +1,20 @@
 import { FLOOR_LINE_Y, SCENE_HEIGHT, SCENE_WIDTH } from '@/data/scenes/sceneLayout';
 import { darkenColor, lightenColor, WHITE } from '../colors';
-import { drawCircle, drawEllipse, drawRect, drawShape, drawStroke } from '../svgElements';
-import { WOOD } from './furniture';
 import {
-  clipMarkup,
-  drawGradient,
+  drawCircle,
+  drawClippedGroup,
+  drawEllipse,
+  drawGradientPath,
+  drawGroup,
+  drawPath,
+  drawRect,
+  drawRoundedPath,
+  drawSequence,
+  drawStroke,
   drawSymmetricPair,
-  positionMarkup,
-  repeatMarkup,
   type Markup,
-} from './markup';
+} from '../svgElements';
+import { WOOD } from './furniture';
 import { CLOUD, drawCrescent, drawStars } from './outdoorScenery';
 import { getAccentColor } from './palette';
 
@@ -17,9 +22,13 @@ import { getAccentColor } from './palette';
 export function drawRoom(wallColor: string, floorColor: string): Markup {
   const groutColor = darkenColor(floorColor, 0.06);
   return [
-    drawGradient(`M0 0H${SCENE_WIDTH}V${FLOOR_LINE_Y}H0Z`, wallColor, lightenColor(wallColor, 0.2)),
+    drawGradientPath(
+      `M0 0H${SCENE_WIDTH}V${FLOOR_LINE_Y}H0Z`,
+      wallColor,
+      lightenColor(wallColor, 0.2),
+    ),
     drawRect(0, FLOOR_LINE_Y, SCENE_WIDTH, SCENE_HEIGHT - FLOOR_LINE_Y, floorColor),
-    repeatMarkup(9, (index) =>
+    drawSequence(9, (index) =>
       drawStroke(
         `M${index * 60} ${FLOOR_LINE_Y}L${index * 90 - 120} ${SCENE_HEIGHT}`,
         groutColor,
@@ -36,21 +45,21 @@ export function drawWindow(curtainColor: string, isNight = false): Markup {
   const view = isNight
     ? [
         drawRect(-48, 0, 96, 100, '#232C66'),
-        positionMarkup([-50, 6], drawStars(22), 0.45),
-        positionMarkup([-12, 28], drawCrescent(), 0.5),
+        drawGroup({ x: -50, y: 6, scale: 0.45 }, drawStars(22)),
+        drawGroup({ x: -12, y: 28, scale: 0.5 }, drawCrescent()),
       ]
     : [
         drawRect(-48, 0, 96, 100, '#A9E0FA'),
         drawCircle(16, 28, 12, '#FFE07A'),
-        positionMarkup([-16, 44], CLOUD, 0.45),
+        drawGroup({ x: -16, y: 44, scale: 0.45 }, CLOUD),
         drawEllipse(0, 104, 70, 28, '#9AD47F'),
       ];
   return [
     drawRect(-48, 0, 96, 100, '#FFFAF0', 5),
-    clipMarkup('M-42 6H42V94H-42Z', view),
+    drawClippedGroup(drawPath('M-42 6H42V94H-42Z'), view),
     drawStroke('M0 4V96M-44 54H44', '#FFFAF0', 4),
     drawSymmetricPair([
-      drawShape('M24-4H56V106H40Q40 84 47 68Q26 44 24-4Z', curtainColor, 1),
+      drawRoundedPath('M24-4H56V106H40Q40 84 47 68Q26 44 24-4Z', curtainColor, 1),
       drawStroke('M46 68H56', darkenColor(curtainColor), 4),
     ]),
     drawStroke('M-61-5H61', WOOD, 5),
@@ -59,19 +68,17 @@ export function drawWindow(curtainColor: string, isNight = false): Markup {
 
 /** A board whose top left corner is the origin, under `contents`. */
 export function drawWallShelf(width: number, contents: Markup): Markup {
-  return [positionMarkup([8, 0], contents), drawRect(0, 0, width, 7, WOOD, 3)];
+  return [drawGroup({ x: 8 }, contents), drawRect(0, 0, width, 7, WOOD, 3)];
 }
 
 /** Jars that stand on y = 0, from x = 0 rightward. */
 export function drawJars(count: number): Markup {
-  return repeatMarkup(count, (index) =>
-    positionMarkup(
-      [index * 30, 0],
-      [
-        drawRect(0, -28, 24, 28, '#F4FBFD', 6),
-        drawRect(3, -19, 18, 16, lightenColor(getAccentColor(index + 2), 0.4), 4),
-        drawRect(2, -33, 20, 7, lightenColor(getAccentColor(index), 0.15), 3),
-      ],
+  return drawSequence(count, (index) =>
+    drawGroup(
+      { x: index * 30 },
+      drawRect(0, -28, 24, 28, '#F4FBFD', 6),
+      drawRect(3, -19, 18, 16, lightenColor(getAccentColor(index + 2), 0.4), 4),
+      drawRect(2, -33, 20, 7, lightenColor(getAccentColor(index), 0.15), 3),
     ),
   );
 }
@@ -86,7 +93,7 @@ export const FRAMED_PICTURE = [
   drawRect(-36, -26, 72, 52, WOOD, 4),
   drawRect(-31, -21, 62, 42, '#D6F0FF'),
   drawCircle(1, -3, 8, '#FFD36B'),
-  drawShape('M-31 14L-15-10L1 10L16-8L31 14Z', '#86B3CE'),
+  drawPath('M-31 14L-15-10L1 10L16-8L31 14Z', '#86B3CE'),
   drawRect(-31, 12, 62, 9, '#9AD47F'),
 ];
 

@@ -2,15 +2,19 @@
 import { FLOOR_LINE_Y, SCENE_HEIGHT, SCENE_WIDTH } from '@/data/scenes/sceneLayout';
 import type { Point } from '@/types/geometry';
 import { darkenColor, lightenColor, WHITE } from '../colors';
-import { drawCircle, drawRect, drawShape, drawStroke } from '../svgElements';
 import {
-  clipMarkup,
-  drawGradient,
+  drawCircle,
+  drawClippedGroup,
+  drawGradientPath,
+  drawGroup,
+  drawPath,
+  drawRect,
+  drawRoundedPath,
+  drawSequence,
+  drawStroke,
   drawSymmetricPair,
-  positionMarkup,
-  repeatMarkup,
   type Markup,
-} from './markup';
+} from '../svgElements';
 
 export const CLOUD = [
   drawRect(-42, -18, 84, 20, WHITE, 10),
@@ -19,18 +23,18 @@ export const CLOUD = [
 ];
 
 export function drawSky(topColor: string, bottomColor: string): Markup {
-  return drawGradient(`M0 0H${SCENE_WIDTH}V${FLOOR_LINE_Y + 1}H0Z`, topColor, bottomColor);
+  return drawGradientPath(`M0 0H${SCENE_WIDTH}V${FLOOR_LINE_Y + 1}H0Z`, topColor, bottomColor);
 }
 
 export const DAY_SKY = [
   drawSky('#97D8F8', '#EAF9FF'),
-  positionMarkup([190, 50], CLOUD, 0.8),
-  positionMarkup([350, 72], CLOUD, 0.6),
+  drawGroup({ x: 190, y: 50, scale: 0.8 }, CLOUD),
+  drawGroup({ x: 350, y: 72, scale: 0.6 }, CLOUD),
 ];
 export const SUN = [drawCircle(0, 0, 33, '#FFF3B880'), drawCircle(0, 0, 23, '#FFDD66')];
 
 export function drawGround(color: string): Markup {
-  return drawGradient(
+  return drawGradientPath(
     `M0 ${FLOOR_LINE_Y}H${SCENE_WIDTH}V${SCENE_HEIGHT}H0Z`,
     lightenColor(color, 0.16),
     color,
@@ -41,26 +45,28 @@ export function drawLawn(color = '#A8D97C'): Markup {
   const tuft = drawStroke('M-5 0L-8-6M0 0V-9M5 0L8-6', '#3E8B4F40', 2.4);
   return [
     drawGround(color),
-    repeatMarkup(9, (index) => positionMarkup([22 + index * 55, 284 + ((index * 47) % 70)], tuft)),
+    drawSequence(9, (index) =>
+      drawGroup({ x: 22 + index * 55, y: 284 + ((index * 47) % 70) }, tuft),
+    ),
   ];
 }
 
 export function drawBush(color = '#7CC46E'): Markup {
   return [
-    drawShape('M-44 0C-56-22-36-38-22-30C-18-54 18-54 22-32C42-40 56-18 44 0Z', color),
+    drawPath('M-44 0C-56-22-36-38-22-30C-18-54 18-54 22-32C42-40 56-18 44 0Z', color),
     drawStroke('M-8-36Q2-42 11-34M27-24Q35-25 38-17', lightenColor(color, 0.22), 4),
   ];
 }
 
 /** Distant foliage along the whole floor line, in scene coordinates. */
 export function drawTreeLine(color = '#B5E0AE'): Markup {
-  return repeatMarkup(11, (index) =>
+  return drawSequence(11, (index) =>
     drawCircle(index * 50, FLOOR_LINE_Y - 4, 30 + ((index * 7) % 16), color),
   );
 }
 
 export const TREE = [
-  drawShape('M-16 0Q-8-50-12-130H12Q8-50 16 0Z', '#A9744A'),
+  drawPath('M-16 0Q-8-50-12-130H12Q8-50 16 0Z', '#A9744A'),
   drawCircle(-42, -138, 38, '#5FB25E'),
   drawCircle(42, -140, 38, '#5FB25E'),
   drawCircle(0, -134, 34, '#5FB25E'),
@@ -70,25 +76,21 @@ export const TREE = [
 ];
 
 export function drawPalm(leafColor = '#4FAE62', trunkColor = '#B88A5A'): Markup {
-  const frond = drawShape('M0 0Q34-30 70 8Q34-6 0 0Z', leafColor, 2);
+  const frond = drawRoundedPath('M0 0Q34-30 70 8Q34-6 0 0Z', leafColor, 2);
   return [
-    drawShape('M-9 0Q-8-90 8-170H17Q4-90 9 0Z', trunkColor),
-    positionMarkup(
-      [12, -170],
-      [
-        drawSymmetricPair(
-          [-52, -12, 28].map((degrees) => positionMarkup([0, 0], frond, 1, degrees)),
-        ),
-        drawSymmetricPair(drawCircle(7, 7, 7.5, darkenColor(trunkColor))),
-      ],
+    drawPath('M-9 0Q-8-90 8-170H17Q4-90 9 0Z', trunkColor),
+    drawGroup(
+      { x: 12, y: -170 },
+      drawSymmetricPair([-52, -12, 28].map((degrees) => drawGroup({ rotation: degrees }, frond))),
+      drawSymmetricPair(drawCircle(7, 7, 7.5, darkenColor(trunkColor))),
     ),
   ];
 }
 
 export function drawVolcano(color = '#A9CBE3'): Markup {
   return [
-    drawShape('M-190 0Q-70-50-22-124Q0-118 22-124Q70-50 190 0Z', color),
-    drawShape('M6-121L22-124Q70-50 190 0H70Q24-56 6-121Z', lightenColor(color, 0.16)),
+    drawPath('M-190 0Q-70-50-22-124Q0-118 22-124Q70-50 190 0Z', color),
+    drawPath('M6-121L22-124Q70-50 190 0H70Q24-56 6-121Z', lightenColor(color, 0.16)),
   ];
 }
 
@@ -99,10 +101,10 @@ export function drawHouse(wallColor: string): Markup {
     drawRect(-84, -106, 168, 106, wallColor),
     drawRect(-84, -104, 168, 12, darkenColor(wallColor, 0.1)),
     drawRect(-88, -12, 176, 12, '#CDBBA5', 2),
-    drawShape(roof, '#DD7A55', 3),
-    clipMarkup(
-      roof,
-      repeatMarkup(4, (row) =>
+    drawRoundedPath(roof, '#DD7A55', 3),
+    drawClippedGroup(
+      drawPath(roof),
+      drawSequence(4, (row) =>
         drawStroke(
           `M${-112 + (row % 2) * 8} ${-156 + row * 14}${'q8 9 16 0'.repeat(14)}`,
           '#C66543',
@@ -124,20 +126,20 @@ export function drawHouse(wallColor: string): Markup {
 export function drawFence(postCount: number, color: string): Markup {
   return [
     drawStroke(`M0-14H${postCount * 18}M0-34H${postCount * 18}`, darkenColor(color, 0.1), 4),
-    repeatMarkup(postCount, (index) => drawRect(index * 18 + 4, -46, 9, 46, color, 4)),
+    drawSequence(postCount, (index) => drawRect(index * 18 + 4, -46, 9, 46, color, 4)),
   ];
 }
 
 /** A scalloped awning whose top left corner is the origin; each stripe is 30 wide. */
 export function drawAwning(stripeCount: number, color: string): Markup {
-  return repeatMarkup(stripeCount, (index) =>
-    drawShape(`M${index * 30} 0h30v26a15 12 0 0 1-30 0Z`, index % 2 ? '#FFFAF0' : color),
+  return drawSequence(stripeCount, (index) =>
+    drawPath(`M${index * 30} 0h30v26a15 12 0 0 1-30 0Z`, index % 2 ? '#FFFAF0' : color),
   );
 }
 
 /** Centered on the origin. */
 export function drawCrescent(): Markup {
-  return drawShape('M4-26A26 26 0 1 0 25 9A21 21 0 0 1 4-26Z', '#FFEFA8', 1);
+  return drawRoundedPath('M4-26A26 26 0 1 0 25 9A21 21 0 0 1 4-26Z', '#FFEFA8', 1);
 }
 
 /** An evenly scattered point in the top `height` units of the scene (the R2 low-discrepancy sequence). */
@@ -147,8 +149,9 @@ export function getScatterPoint(index: number, height: number): Point {
 
 /** Scattered over the upper half of the scene. */
 export function drawStars(count: number): Markup {
-  const star = drawShape('M0-5Q1-1 5 0Q1 1 0 5Q-1 1-5 0Q-1-1 0-5Z', '#FFF6CF');
-  return repeatMarkup(count, (index) =>
-    positionMarkup(getScatterPoint(index, SCENE_HEIGHT / 2), star, 0.6 + (index % 3) * 0.35),
-  );
+  const star = drawPath('M0-5Q1-1 5 0Q1 1 0 5Q-1 1-5 0Q-1-1 0-5Z', '#FFF6CF');
+  return drawSequence(count, (index) => {
+    const [x, y] = getScatterPoint(index, SCENE_HEIGHT / 2);
+    return drawGroup({ x, y, scale: 0.6 + (index % 3) * 0.35 }, star);
+  });
 }

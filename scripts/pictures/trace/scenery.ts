@@ -1,11 +1,12 @@
 // Coordinates are the font units of a pattern. A backdrop is wider than any scene.
 import { WHITE } from '../colors';
 import {
-  defineVerticalGradient,
   drawCircle,
   drawEllipse,
+  drawGradientPath,
   drawGroup,
   drawRect,
+  drawSequence,
   drawStroke,
 } from '../svgElements';
 
@@ -13,11 +14,7 @@ export const WOOD = '#B9834F';
 
 /** Fills the scene below `y`. */
 export function drawBand(y: number, topColor: string, bottomColor: string): string {
-  const id = `band${y}`;
-  return (
-    defineVerticalGradient(id, topColor, bottomColor) +
-    drawRect(-60, y, 220, 140 - y, `url(#${id})`)
-  );
+  return drawGradientPath(`M-60 ${y}H160V140H-60Z`, topColor, bottomColor);
 }
 
 export function drawCloud(x: number, y: number, scale = 1, color = WHITE): string {
@@ -39,9 +36,9 @@ function drawRipple(x: number, y: number): string {
 
 /** Spreads copies of a detail over the scene below `y`. */
 export function scatterDetail(y: number, drawDetail: (x: number, y: number) => string): string {
-  return Array.from({ length: Math.round((132 - y) / 3.5) }, (_, index) =>
+  return drawSequence(Math.round((132 - y) / 3.5), (index) =>
     drawDetail(-35 + ((index * 57) % 148), y + 8 + index * 3.5),
-  ).join('');
+  );
 }
 
 export const SKY = drawBand(-40, '#9BD9F8', '#EAF9FF');
