@@ -11,8 +11,12 @@ export async function readLockAnswer(page: Page): Promise<number> {
   return words.reduce((product, word) => product * FACTORS[word], 1);
 }
 
-export async function submitLockAnswer(page: Page, answer: number) {
+export async function typeLockAnswer(page: Page, answer: number) {
   for (const digit of String(answer)) await page.getByTestId(`parent-lock-key-${digit}`).tap();
+}
+
+export async function submitLockAnswer(page: Page, answer: number) {
+  await typeLockAnswer(page, answer);
   await page.getByTestId('parent-lock-submit').tap();
 }
 
