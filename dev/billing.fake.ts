@@ -14,6 +14,7 @@ import { encodeFakeToken, type FakePurchase } from '../functions/dev/fakeToken';
 const BILLING_PERIOD_MS = 30 * millisecondsInDay;
 /** Long enough for the Store's busy state to be seen, as behind a real purchase sheet. */
 const PURCHASE_SHEET_MS = 400;
+const SLOW_RESPONSE_MS = 6000;
 
 const PRODUCTS: Product[] = [
   { productId: 'full', displayPrice: 'Rp149.000' },
@@ -24,6 +25,7 @@ const PRODUCTS: Product[] = [
 /** With `refused`, a purchase returns a token that the verifier does not accept. */
 export const BILLING_OUTCOMES = [
   'ok',
+  'slow',
   'cancelled',
   'failed',
   'pending',
@@ -66,6 +68,11 @@ export function createFakeStore({
   const getPeriodEnd = (productId: ProductId, startTime = clock.getTime()) =>
     productId === SUBSCRIPTION_ID ? startTime + BILLING_PERIOD_MS : null;
 
+  async function delaySlowResponse() {
+    if (getSettings().billingOutcome === 'slow')
+      await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MS));
+  }
+
   function getConnectionFailure(): BillingResult<never> | undefined {
     const { isOffline, billingOutcome } = getSettings();
     if (isOffline) return { status: 'failed', reason: 'offline' };
@@ -94,8 +101,12 @@ export function createFakeStore({
   }
 
   const billing: Billing = {
-    getProducts: async () => getConnectionFailure() ?? { status: 'ok', value: PRODUCTS },
+    async getProducts() {
+      await delaySlowResponse();
+      return getConnectionFailure() ?? { status: 'ok', value: PRODUCTS };
+    },
     async purchase(productId) {
+      await delaySlowResponse();
       await new Promise((resolve) => setTimeout(resolve, PURCHASE_SHEET_MS));
       const forcedResult = getConnectionFailure() ?? getForcedResult();
       if (forcedResult) return forcedResult;
@@ -116,6 +127,7 @@ export function createFakeStore({
       return { status: 'ok', value: createReceipt(order) };
     },
     async restore() {
+      await delaySlowResponse();
       const receipts = (await readOrders()).filter(isActive).map(createReceipt);
       return getConnectionFailure() ?? getForcedResult() ?? { status: 'ok', value: receipts };
     },

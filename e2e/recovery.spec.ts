@@ -1,4 +1,5 @@
 import { playAttempts } from '../test/progressFixtures';
+import { injectRenderFault, injectStorageFault, removeFault } from './support/faults';
 import { openNameScreen } from './support/firstRun';
 import { expect, test } from './support/fixtures';
 import { moveToBackground } from './support/lifecycle';
@@ -14,22 +15,6 @@ const FIVE_STAR_TEXT = JSON.stringify({
 
 function readStorageEntry(page, key) {
   return page.evaluate((entryKey) => localStorage[entryKey], key);
-}
-
-/** From the next launch, `methodName` throws for the app's keys until `removeFault` is called. */
-function injectStorageFault(page, methodName) {
-  return page.addInitScript((name) => {
-    const method = Storage.prototype[name];
-    Storage.prototype[name] = function runFaultyMethod(key, value) {
-      if (key.startsWith('kunang.') && !sessionStorage.isFaultRemoved)
-        throw new Error(`${name} failed`);
-      return method.call(this, key, value);
-    };
-  }, methodName);
-}
-
-function removeFault(page) {
-  return page.evaluate(() => (sessionStorage.isFaultRemoved = 'true'));
 }
 
 test.beforeEach(async ({ page }) => {
@@ -103,14 +88,7 @@ test.describe('a render error', () => {
   test.use({ expectedErrorPattern: /injected render error/ });
 
   test('shows the recovery screen, which leads home with every star', async ({ page }) => {
-    // Child Home calls Date.UTC while it renders the streak.
-    await page.addInitScript(() => {
-      const { UTC } = Date;
-      Date.UTC = (...dateParts) => {
-        if (!sessionStorage.isFaultRemoved) throw new Error('injected render error');
-        return UTC(...dateParts);
-      };
-    });
+    await injectRenderFault(page);
     await page.goto('/');
     await expect(page.getByTestId('recovery-screen')).toBeVisible();
     await removeFault(page);

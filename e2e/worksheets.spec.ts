@@ -1,6 +1,7 @@
 import { samplePath } from '@/geometry/path';
 import { isNearVertex } from '@/geometry/polyline';
 import { layOutGlyphs } from '@/tracing/glyphLayout';
+import { injectPrintFault } from './support/faults';
 import { expect, test } from './support/fixtures';
 import { expectFilledA4, sharePdf } from './support/pdf';
 import { openPreview, openWorksheets, printPreview } from './support/worksheets';
@@ -119,11 +120,7 @@ test('selected sheets share as one file, with the variation that the preview sho
 
 test('a failed print suggests Share, which still works', async ({ page }) => {
   await openWorksheets(page);
-  await page.addInitScript(() => {
-    window.print = () => {
-      throw new Error('No print service');
-    };
-  });
+  await injectPrintFault(page);
   await openPreview(page, 'lines-verticals');
   await page.getByTestId('worksheet-print').tap();
   await expect(page.getByTestId('worksheet-error')).toContainText('Pilih Bagikan PDF');

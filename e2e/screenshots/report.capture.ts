@@ -1,28 +1,35 @@
-import { test } from '../support/fixtures';
+import { getAllUnits } from '@/curriculum/catalog';
+import { createSampleHistory } from '../../dev/sampleHistory';
+import { expect, test } from '../support/fixtures';
 import { openParentArea } from '../support/parentLock';
 import { startWithProfile } from '../support/storage';
-import { doubleTextSize } from '../support/textSize';
-import { captureScreen } from './captureScreen';
+import { captureParentScreen, captureWholePage, WIDEST_NAME } from './captureParentScreen';
 
-test('report and home activities', async ({ page }) => {
+async function openReport(page) {
+  await page.getByTestId('parent-link-report').tap();
+  await expect(page.getByTestId('report-skills-baca')).toBeVisible();
+}
+
+test('Parent Home and the Report of a new child', async ({ page }) => {
   await startWithProfile(page);
-  await openParentArea(page, 'report');
-  await captureScreen(page, 'report-empty');
+  await openParentArea(page);
+  await captureParentScreen(page, 'parent-home-empty');
+  await openReport(page);
+  await captureWholePage(page, 'report-empty');
+});
 
-  await page.goto('/?controls');
-  await page.getByTestId('dev-sample-history').tap();
-  await openParentArea(page, 'home-activities');
-  await captureScreen(page, 'report-home-activities');
+test('Parent Home, Home Activities and the Report after forty days', async ({ page }) => {
+  const progress = createSampleHistory(getAllUnits(), Date.now());
+  await startWithProfile(page, { name: WIDEST_NAME, progress });
+  await openParentArea(page);
+  await captureWholePage(page, 'parent-home');
+  await page.getByTestId('parent-link-home-activities').tap();
+  await expect(page.getByTestId(/^home-activity-/).nth(7)).toBeVisible();
+  await captureParentScreen(page, 'home-activities');
   await page.getByTestId('home-activities-screen-back').tap();
 
-  await page.getByTestId('parent-link-report').tap();
-  await captureScreen(page, 'report-week');
+  await openReport(page);
+  await captureParentScreen(page, 'report-week');
   await page.getByTestId('report-period-30').tap();
-  for (const testId of ['report-chart', 'report-findings', 'report-subject-baca']) {
-    await page.getByTestId(testId).evaluate((element) => element.scrollIntoView());
-    await captureScreen(page, testId);
-  }
-  await doubleTextSize(page);
-  await page.getByTestId('report-minutes').evaluate((element) => element.scrollIntoView());
-  await captureScreen(page, 'report-large-text');
+  await captureWholePage(page, 'report-month');
 });

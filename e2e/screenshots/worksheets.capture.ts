@@ -1,60 +1,52 @@
 import { mkdir } from 'node:fs/promises';
 import sharp from 'sharp';
 import { printWorksheets, WORKSHEET_LOADERS } from '../support/allPages';
-import { openDevControls } from '../support/devControls';
+import { injectPrintFault } from '../support/faults';
 import { expect, test } from '../support/fixtures';
-import { doubleTextSize } from '../support/textSize';
 import { openPreview, openWorksheets } from '../support/worksheets';
-import { captureScreen } from './captureScreen';
+import { captureParentScreen, captureWholePage, WIDEST_NAME } from './captureParentScreen';
 
 test('worksheets without a subscription', async ({ page }) => {
   await openWorksheets(page);
   await expect(page.getByTestId('worksheet-category-colour').locator('svg')).toBeVisible();
-  await captureScreen(page, 'worksheets');
-  await page.getByTestId('worksheet-category-maze').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'worksheets-categories');
+  await captureWholePage(page, 'worksheets');
+  await page.getByTestId('worksheet-category-maze').tap();
+  await expect(
+    page
+      .getByTestId(/^worksheet-item-/)
+      .nth(8)
+      .locator('svg'),
+  ).toBeVisible();
+  await captureParentScreen(page, 'worksheets-list-locked');
+  await page.getByTestId('worksheet-list-back').tap();
   await page.getByTestId('worksheet-category-letters').tap();
   await page.getByTestId('worksheet-select-letters-upper-i').tap();
   await page.getByTestId('worksheet-select-letters-upper-j').tap();
-  await captureScreen(page, 'worksheets-list');
+  await expect(page.getByTestId('worksheet-item-letters-upper-l').locator('svg')).toBeVisible();
+  await captureParentScreen(page, 'worksheets-list');
   await page.getByTestId('worksheet-preview-selected').tap();
-  await expect(page.getByTestId('worksheet-page')).toBeVisible();
-  await captureScreen(page, 'worksheets-preview');
-  await doubleTextSize(page);
-  await captureScreen(page, 'worksheets-preview-large-text');
-  await page.getByTestId('worksheet-preview-back').tap();
-  await captureScreen(page, 'worksheets-list-large-text');
+  await expect(page.getByTestId('worksheet-page').locator('svg')).toBeVisible();
+  await captureParentScreen(page, 'worksheets-preview');
+  await injectPrintFault(page);
+  await page.getByTestId('worksheet-print').tap();
+  await captureParentScreen(page, 'worksheets-print-error', 'worksheet-error');
 });
 
-test('the name sheet and monthly packs', async ({ page }) => {
-  await openWorksheets(page, { productIds: ['worksheets_monthly'] });
+test('worksheets with a subscription and the widest name', async ({ page }) => {
+  await openWorksheets(page, { name: WIDEST_NAME, productIds: ['worksheets_monthly'] });
   await openPreview(page, 'name-large');
-  await captureScreen(page, 'worksheets-name');
+  await captureParentScreen(page, 'worksheets-name');
+  await page.getByTestId('name-input').fill('');
+  await captureParentScreen(page, 'worksheets-name-empty');
+  await page.getByTestId('name-input').fill('Sari 2');
+  await captureParentScreen(page, 'worksheets-name-error', 'name-error');
   await page.getByTestId('worksheet-preview-back').tap();
   await page.getByTestId('worksheet-list-back').tap();
-
-  await page.getByTestId('monthly-packs-link').tap();
-  const downloadButtons = page.getByTestId(/^pack-download-/);
-  await downloadButtons.first().tap();
-  await expect(page.getByTestId(/^pack-open-/)).toBeVisible();
-  const { tapControl } = await openDevControls(page);
-  await tapControl('dev-pack-corrupt');
-  await downloadButtons.first().tap();
-  await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreen(page, 'worksheets-packs');
-  await tapControl('dev-pack-slow');
-  await downloadButtons.first().tap();
-  await expect(page.getByRole('progressbar')).toContainText(/[1-9]\d%/);
-  await captureScreen(page, 'worksheets-pack-download');
-  await page
-    .getByTestId(/^pack-open-/)
-    .first()
-    .tap();
-  await expect(page.getByTestId(/^worksheet-item-.*-6$/).locator('svg')).toBeVisible();
-  await captureScreen(page, 'worksheets-pack');
-  await page.getByTestId(/^worksheet-item-.*-6$/).tap();
-  await expect(page.getByTestId('worksheet-page')).toBeVisible();
-  await captureScreen(page, 'worksheets-variation');
+  await page.getByTestId('worksheet-category-count').tap();
+  await page.getByTestId('worksheet-select-all').tap();
+  await page.getByTestId('worksheet-preview-selected').tap();
+  await expect(page.getByTestId('worksheet-page').locator('svg')).toBeVisible();
+  await captureParentScreen(page, 'worksheets-variation');
 });
 
 test('contact sheets of every printed page', async ({ context, viewport }) => {
