@@ -1,4 +1,5 @@
-import { getAllActivities, getUnitOfActivity, getUnits } from '@/curriculum/catalog';
+import { getUnitOfActivity, getUnits } from '@/curriculum/catalog';
+import { getActivityVariants } from '../support/activityVariants';
 import { test } from '../support/fixtures';
 import { openUnit } from '../support/openActivity';
 import { runFuzzTest } from './runFuzzTest';
@@ -11,21 +12,16 @@ const TIMER_MODES = ['real', 'accelerated'];
 const FUZZ_SEED = Number(process.env.FUZZ_SEED ?? 1);
 const INITIAL_COMPLETED_IDS = getUnits('hitung')[0].activityIds.slice(-1);
 
-/** One scenario for the first activity of each activity type and variant. */
 function createActivityScenarios() {
-  const scenariosByName = new Map();
-  for (const { id, type, contentJson } of getAllActivities()) {
-    const name = [type, contentJson.items[0].variant, 'activity'].filter(Boolean).join(' ');
-    if (scenariosByName.has(name)) continue;
-    const unit = getUnitOfActivity(id);
-    scenariosByName.set(name, {
-      name,
+  return getActivityVariants().map(({ name, activityId }) => {
+    const unit = getUnitOfActivity(activityId);
+    return {
+      name: `${name} activity`,
       openScreen: (page) => openUnit(page, unit),
-      precedingIds: unit.activityIds.slice(0, unit.activityIds.indexOf(id)),
+      precedingIds: unit.activityIds.slice(0, unit.activityIds.indexOf(activityId)),
       productIds: unit.tier === 'free' ? [] : ['full', 'kelas1'],
-    });
-  }
-  return [...scenariosByName.values()];
+    };
+  });
 }
 
 const scenarios = [

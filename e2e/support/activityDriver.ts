@@ -49,17 +49,23 @@ export async function createActivityDriver(page, activityId, childName = 'Sari')
         .map(([x, y]) => [stageBox.x + x, stageBox.y + y]);
     },
 
+    getSolutionSteps(roundIndex) {
+      return solveRound(definition, rounds[roundIndex]).map(({ action, state }) => ({
+        action,
+        state,
+        path: driver.getPagePath(roundIndex, action, state),
+      }));
+    },
+
     getSolutionPaths(roundIndex) {
-      return solveRound(definition, rounds[roundIndex]).map(({ action, state }) =>
-        driver.getPagePath(roundIndex, action, state),
-      );
+      return driver.getSolutionSteps(roundIndex).map(({ path }) => path);
     },
 
     async solveRound(roundIndex) {
       await driver.waitForRound(roundIndex);
       const round = rounds[roundIndex];
-      for (const { action, state } of solveRound(definition, round)) {
-        await touchscreen.followPath(driver.getPagePath(roundIndex, action, state));
+      for (const { action, state, path } of driver.getSolutionSteps(roundIndex)) {
+        await touchscreen.followPath(path);
         const { frames, outcome } = definition.gradeAction(round.item, state, action);
         if (!frames || outcome === 'solved') continue;
         // Input is ignored while frames play, and the stage is marked busy only after a render.

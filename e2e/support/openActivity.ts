@@ -23,8 +23,8 @@ export function createProgress(activityIds, time = Date.now()) {
   );
 }
 
-/** From Child Home, taps the subject's tile, the game's tile if any, and then the unit. */
-export async function openUnit(page, { subjectId, gameId, order }) {
+/** From Child Home, taps the subject's tile and the game's tile if any. Returns the unit's button. */
+async function openMapAtUnit(page, { subjectId, gameId, order }) {
   await page.getByTestId(`subject-tile-${subjectId}`).tap();
   if (gameId) await page.getByTestId(`game-tile-${gameId}`).tap();
   await expect(page.getByTestId('subject-map')).toBeVisible();
@@ -37,17 +37,27 @@ export async function openUnit(page, { subjectId, gameId, order }) {
     await mountedButtons.nth(order < Number(firstOrder) ? 0 : -1).scrollIntoViewIfNeeded();
     await expect(unitButton).toBeVisible({ timeout: 200 });
   }).toPass({ intervals: [0] });
+  return unitButton;
+}
+
+export async function openUnit(page, unit) {
+  const unitButton = await openMapAtUnit(page, unit);
   await unitButton.tap();
 }
 
-/** Launches as a child whose next activity in its unit is `activityId`, and opens it. */
-export async function openActivity(page, activityId, profileOptions = {}) {
+/** Launches as a child whose next activity in its unit is `activityId`. Returns the unit's button. */
+export async function openMapAtActivity(page, activityId, profileOptions = {}) {
   const unit = getUnitOfActivity(activityId);
   await startWithProfile(page, {
     progress: createProgress(unit.activityIds.slice(0, unit.activityIds.indexOf(activityId))),
     productIds: unit.tier === 'free' ? [] : ['full', 'kelas1'],
     ...profileOptions,
   });
-  await openUnit(page, unit);
+  return openMapAtUnit(page, unit);
+}
+
+export async function openActivity(page, activityId, profileOptions = {}) {
+  const unitButton = await openMapAtActivity(page, activityId, profileOptions);
+  await unitButton.tap();
   return createActivityDriver(page, activityId, profileOptions.name);
 }
