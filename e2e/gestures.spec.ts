@@ -93,6 +93,23 @@ for (const activityId of ['baca.claps.sort', 'pola.same.shadows']) {
   });
 }
 
+test('the idle prompt waits for the end of a long touch', async ({ page }) => {
+  await page.clock.install();
+  const { touchscreen } = await openFirstItem(page, 'baca.msb.build');
+  const countRingsAfterIdling = async () => {
+    await page.clock.fastForward(8000);
+    return page.getByTestId('target-ring').count();
+  };
+  // No clip ends by itself from here on, so the rings stay until the clock advances again.
+  await page.evaluate(() => void (HTMLMediaElement.prototype.play = async () => {}));
+
+  await touchscreen.pressPointer(await getCenter(page.getByTestId('drag-tile-0')));
+  await touchscreen.movePointer([200, 200]);
+  for (let index = 0; index < 8; index++) expect(await countRingsAfterIdling()).toBe(0);
+  await touchscreen.releasePointer();
+  await expect.poll(countRingsAfterIdling, { intervals: [0] }).toBeGreaterThan(0);
+});
+
 test('idling pulses the options, and a second error shows the hand on the answer', async ({
   page,
 }) => {

@@ -1,5 +1,5 @@
-import { useEffect, useReducer, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useCallback, useEffect, useReducer, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/DoubleTapGuard';
 import { Mascot } from '@/components/Mascot';
@@ -71,7 +71,12 @@ export function ActivityPlayer(props: ActivityPlayerProps) {
     },
     props,
   );
-  const namedTargetId = useStepPlayback(isForeground ? state.step : null, narrator, dispatch);
+  const isTouchingRef = useRef(false);
+  // Memoized, because a new function would restart the step.
+  const handleStepEnd = useCallback((event: PlayerEvent) => {
+    dispatch(event.type === 'stepEnded' ? { ...event, isTouching: isTouchingRef.current } : event);
+  }, []);
+  const namedTargetId = useStepPlayback(isForeground ? state.step : null, narrator, handleStepEnd);
   const { headerRect, stageRect, footerRect } = layOutPlayer(
     useWindowDimensions(),
     useSafeAreaInsets(),
@@ -90,8 +95,14 @@ export function ActivityPlayer(props: ActivityPlayerProps) {
 
   function handleInput(event: PlayerEvent) {
     if (!isOpened && event.type === 'acted') return;
+    // An action may unmount the touched view, whose touch end event is then lost.
+    if (event.type === 'acted') isTouchingRef.current = false;
     recordInteraction();
     dispatch(event);
+  }
+
+  function trackTouches({ nativeEvent }: GestureResponderEvent) {
+    isTouchingRef.current = nativeEvent.touches.length > 0;
   }
 
   const { roundIndex, slideIndex } = state;
@@ -142,6 +153,10 @@ export function ActivityPlayer(props: ActivityPlayerProps) {
         testID={slide || round.isExample ? 'activity-demonstration' : 'activity-stage'}
         aria-busy={!isOpened || !isAcceptingInput(state)}
         style={getRectStyle(stageRect)}
+        onTouchStart={trackTouches}
+        onTouchMove={trackTouches}
+        onTouchEnd={trackTouches}
+        onTouchCancel={trackTouches}
       >
         {slide ? (
           <VisualPanel

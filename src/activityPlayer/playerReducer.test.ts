@@ -85,6 +85,17 @@ describe.each(ACTIVITY_IDS)('%s', (activityId) => {
     expect(endStep(state)).toMatchObject({ phase: 'awaitingInput', step: null });
   });
 
+  test('the idle timeout restarts during a touch', () => {
+    const state = endStep(startPlayer(activityId));
+    const nextState = reducePlayer(state, {
+      type: 'stepEnded',
+      step: state.step,
+      isTouching: true,
+    });
+    expect(nextState).toEqual(state);
+    expect(nextState.step).not.toBe(state.step);
+  });
+
   test('the first error asks for a retry, and the second shows the answer', () => {
     const afterFirstError = submitError(startPlayer(activityId));
     expect(getStepText(afterFirstError)).toMatch(/.+Ayo, coba lagi\./);

@@ -23,7 +23,7 @@ const MIN_SLIDE_MS = 2000;
 const MIN_FEEDBACK_MS = 1200;
 
 export type PlayerEvent =
-  | { type: 'stepEnded'; step: Step }
+  | { type: 'stepEnded'; step: Step; isTouching?: boolean }
   | { type: 'acted'; roundIndex: number; action: unknown }
   | { type: 'touched'; speech: Utterance }
   | { type: 'replayRequested' }
@@ -157,7 +157,7 @@ function applyGrade(previousState: PlayerState, grade: Grade): PlayerState {
     : startPrompt(advancedState, [{ speech: grade.speech }], 'pop');
 }
 
-function endStep(state: PlayerState): PlayerState {
+function endStep(state: PlayerState, isTouching = false): PlayerState {
   const round = getRound(state);
   switch (state.phase) {
     case 'slides':
@@ -168,6 +168,7 @@ function endStep(state: PlayerState): PlayerState {
       if (round.isExample) {
         return applyAction(state, getDefinition(state.type).getNextAction(round.item, round.state));
       }
+      if (isTouching) return awaitInput(state);
       return {
         ...repeatPrompt(state),
         idlePromptCount: state.idlePromptCount + 1,
@@ -185,7 +186,7 @@ export function reducePlayer(state: PlayerState, event: PlayerEvent): PlayerStat
   const round = getRound(state);
   switch (event.type) {
     case 'stepEnded':
-      return event.step === state.step ? endStep(state) : state;
+      return event.step === state.step ? endStep(state, event.isTouching) : state;
     case 'acted':
       return isAcceptingInput(state) && event.roundIndex === state.roundIndex
         ? applyAction(state, event.action)
