@@ -2,6 +2,7 @@ import { getUnit } from '@/curriculum/catalog';
 import { CONTENT_COLORS } from '@/data/colors';
 import { accelerateNarration } from './support/accelerateNarration';
 import { expect, test } from './support/fixtures';
+import { moveToBackground } from './support/lifecycle';
 import { openActivity, openUnit } from './support/openActivity';
 import { readProgress, startWithProfile } from './support/storage';
 import { getCenter } from './support/touchscreen';
@@ -88,6 +89,33 @@ test('a child paints, recolors and undoes, and the check mark stores the picture
   const { colorings, attempts } = await readProgress(page);
   expect(colorings).toEqual({ 'ice-cream': { cone: 'purple', cherry: 'blue' } });
   expect(attempts.at(-1)).toMatchObject({ completed: true, correct: 0, wrong: 0 });
+});
+
+test('an unfinished picture returns after leaving, and after the app ends in the background', async ({
+  page,
+}) => {
+  await openPicture(page, 'permainan.coloring-1.ice-cream');
+  const unit = getUnit('permainan.coloring-1');
+  const [cone, cherry] = [0, 3].map((index) => page.getByTestId(`colour-region-${index}`));
+  async function paintRed(region) {
+    await expect(page.getByTestId('activity-stage')).toHaveAttribute('aria-busy', 'false');
+    await page.getByTestId('colour-swatch-0').tap();
+    await region.tap();
+    await expect(region).toHaveAccessibleName(/merah$/);
+  }
+
+  await paintRed(cone);
+  await page.getByTestId('activity-exit').tap();
+  await page.getByTestId(`unit-permainan-${unit.order}`).tap();
+  await paintRed(cherry);
+  await moveToBackground(page);
+  await expect
+    .poll(async () => (await readProgress(page)).colorings)
+    .toEqual({ 'ice-cream.draft': { cone: 'red', cherry: 'red' } });
+
+  await page.reload();
+  await openUnit(page, unit);
+  for (const region of [cone, cherry]) await expect(region).toHaveAccessibleName(/merah$/);
 });
 
 test('a game shows its own four levels and their home ideas, and its third level is locked', async ({

@@ -17,7 +17,10 @@ function getProgressCounters({ starCount, streak, attempts, activities, skills, 
     ['starCount', starCount],
     ['streak.best', streak.best],
     ['last attempt id', attempts.at(-1)?.id ?? 0],
-    ['coloring count', Object.keys(colorings).length],
+    [
+      'finished coloring count',
+      Object.keys(colorings).filter((key) => !key.endsWith('.draft')).length,
+    ],
     ...Object.entries(activities).map(([id, [bestStars]]) => [`bestStars of ${id}`, bestStars]),
     ...Object.entries(skills).map(([id, skill]) => [`practiceCount of ${id}`, skill.practiceCount]),
   ]);

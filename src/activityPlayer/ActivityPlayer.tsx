@@ -10,6 +10,7 @@ import { createRect, fitRect } from '@/geometry/rect';
 import { getAspectRatio } from '@/geometry/visualSize';
 import { palettes, spacing, type Palette } from '@/theme/tokens';
 import type { Activity } from '@/types/activity';
+import type { Coloring } from '@/types/attempt';
 import type { Narrator } from '@/types/narration';
 import { getElement } from '@/utils/array';
 import { createRandom } from '@/utils/random';
@@ -28,6 +29,7 @@ import {
 import { ProgressDots } from './ProgressDots';
 import { RoundStage } from './RoundStage';
 import { useAttemptReport, type AttemptReportOptions } from './useAttemptReport';
+import { useColoringDraft } from './useColoringDraft';
 import { useStepPlayback } from './useStepPlayback';
 import { VisualPanel } from './VisualPanel';
 
@@ -43,6 +45,7 @@ interface ActivityPlayerProps extends AttemptReportOptions {
   narrator: Narrator;
   /** Draws the speech bubble beside the mascot. */
   renderCaption: (instruction: string) => ReactNode;
+  onColoringDraft: (coloring: Coloring) => void;
   /** Called after the last item's feedback. */
   onFinish: () => void;
   onExit: () => void;
@@ -71,6 +74,7 @@ export function ActivityPlayer(props: ActivityPlayerProps) {
     },
     props,
   );
+  useColoringDraft(state, isForeground, props.onColoringDraft);
   const isTouchingRef = useRef(false);
   // Memoized, because a new function would restart the step.
   const handleStepEnd = useCallback((event: PlayerEvent) => {

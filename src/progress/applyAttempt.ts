@@ -1,6 +1,7 @@
 import type { AttemptResult } from '@/types/attempt';
 import type { Unit } from '@/types/catalog';
 import { advanceChallenges } from './challenges';
+import { setColoring } from './colorings';
 import { updateConfusions } from './confusions';
 import { addDailyTotals } from './dailyTotals';
 import { getLocalDay } from './localDay';
@@ -36,7 +37,9 @@ export function applyAttempt(
     attempt,
     progress: {
       ...rewardedProgress,
-      colorings: addColoring(progress.colorings, result),
+      colorings: result.coloring
+        ? setColoring(progress.colorings, result.coloring, result.completed)
+        : progress.colorings,
       confusions: updateConfusions(progress.confusions, result, today),
       dailyTotals: addDailyTotals(progress.dailyTotals, today, unit.subjectId, [
         clampToNonNegativeInteger(result.activeMs / 1000),
@@ -92,12 +95,6 @@ function applyCompletion(
       skills: addSkillPractice(progress.skills, unit.skillIds, attempt, today),
     },
   };
-}
-
-function addColoring(colorings: Progress['colorings'], { completed, coloring }: AttemptResult) {
-  return completed && coloring
-    ? { ...colorings, [coloring.pictureSlug]: coloring.regionColors }
-    : colorings;
 }
 
 /** JSON stores NaN and Infinity as null, which would invalidate the document and its backup. */

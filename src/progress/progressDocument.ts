@@ -92,7 +92,7 @@ const progressSchema = v.object({
   activities: v.record(v.string(), activityRecordSchema),
   /** By skill id. */
   skills: v.record(v.string(), skillProgressSchema),
-  /** The latest finished coloring by picture slug: color ids by region id. */
+  /** Color ids by region id, under `<picture slug>` once finished and `<picture slug>.draft` before. */
   colorings: v.optional(v.record(v.string(), v.record(v.string(), v.string())), {}),
   /** The three challenges of the latest week that had a completed attempt. */
   challenges: v.optional(v.array(challengeSchema), []),

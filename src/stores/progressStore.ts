@@ -1,8 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { applyAttempt } from '@/progress/applyAttempt';
+import { setColoring } from '@/progress/colorings';
 import type { Attempt, Progress } from '@/progress/progressDocument';
 import type { PersistedDocument } from '@/storage/persistedDocument';
-import type { AttemptResult } from '@/types/attempt';
+import type { AttemptResult, Coloring } from '@/types/attempt';
 import type { Unit } from '@/types/catalog';
 import type { Clock } from '@/types/services';
 
@@ -12,6 +13,7 @@ interface ProgressStoreState {
   hasUnreportedLoss: boolean;
   /** Updates `progress` at once and saves it in the background. */
   recordAttempt(result: AttemptResult, unit: Unit): Attempt;
+  saveColoringDraft(coloring: Coloring): void;
   acknowledgeLoss(): void;
   /** Reads and writes `nextDocument` from now on. Only the profile store calls it. */
   attachDocument(nextDocument: PersistedDocument<Progress>): void;
@@ -32,6 +34,12 @@ export function createProgressStore(
       progressDocument.saveValue(progress);
       set({ progress });
       return attempt;
+    },
+    saveColoringDraft(coloring) {
+      const colorings = setColoring(get().progress.colorings, coloring, false);
+      const progress = { ...get().progress, colorings };
+      progressDocument.saveValue(progress);
+      set({ progress });
     },
     acknowledgeLoss() {
       progressDocument.wasUnrecoverable = false;

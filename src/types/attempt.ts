@@ -9,6 +9,12 @@ export interface Confusion {
 /** The color id of each painted region, by region id. */
 export type RegionColors = Readonly<Record<string, string>>;
 
+/** The picture that free coloring produced. */
+export interface Coloring {
+  pictureSlug: string;
+  regionColors: RegionColors;
+}
+
 /** What the player reports, once, when an activity is completed or abandoned. */
 export interface AttemptResult {
   activityId: string;
@@ -20,8 +26,7 @@ export interface AttemptResult {
   wrong: number;
   completed: boolean;
   confusions: readonly Confusion[];
-  /** The picture that free coloring produced. */
-  coloring?: { pictureSlug: string; regionColors: RegionColors };
+  coloring?: Coloring;
 }
 
 export type AttemptTime = Pick<AttemptResult, 'startedAt' | 'activeMs'>;

@@ -1,9 +1,11 @@
+import { restoreColoringDraft } from '@/activityPlayer/restoreColoringDraft';
 import { getActivity } from '@/curriculum/catalog';
 import { drawStoredColorings } from '@/data/coloringPictures/drawColoring';
 import { createHitAreas, findTouchedRegionIndex } from '@/data/coloringPictures/regionHitTest';
 import { CONTENT_COLORS } from '@/data/colors';
 import { COLORING_LINES } from '@/data/narration/lines/coloring';
 import { PLAYER_LINES } from '@/data/narration/lines/player';
+import { getGalleryColorings } from '@/progress/colorings';
 import { defineProgressDocument, EMPTY_PROGRESS } from '@/progress/progressDocument';
 import { parseDocument, serializeDocument } from '@/storage/documentFormat';
 import { createRandom } from '@/utils/random';
@@ -108,6 +110,44 @@ describe('free coloring', () => {
       ['white', 'green', 'white', 'white'].map((colorId) => CONTENT_COLORS[colorId].fill),
     );
     expect(value.skills.letterSounds).toMatchObject({ practiceCount: 2, gradedCount: 0 });
+  });
+
+  describe('drafts', () => {
+    const finishedResult = getResult([selectColor('red'), paintRegion('head')]);
+    const draftResult = {
+      ...getResult([selectColor('blue'), paintRegion('tail')]),
+      completed: false,
+    };
+    const blankResult = { ...getResult([]), completed: false };
+
+    function getRestoredColors(progress) {
+      const activity = restoreColoringDraft(getActivity('permainan.coloring-1.fish'), progress);
+      return gradeActions(activity.contentJson.items[0], []).state.regionColors;
+    }
+
+    test.each([
+      ['a blank page', [blankResult], {}, undefined],
+      ['a draft', [draftResult], { tail: 'blue' }, { tail: 'blue' }],
+      [
+        'a draft of a finished picture',
+        [finishedResult, draftResult],
+        { tail: 'blue' },
+        { head: 'red' },
+      ],
+      ['a finished draft', [draftResult, finishedResult], {}, { head: 'red' }],
+    ])(
+      'the next attempt and the gallery after %s',
+      (_name, results, expectedColors, expectedGalleryColors) => {
+        const progress = playAttempts(results);
+        expect(getRestoredColors(progress)).toEqual(expectedColors);
+        expect(getGalleryColorings(progress.colorings)).toEqual({ fish: expectedGalleryColors });
+      },
+    );
+
+    test('unknown ids in a draft are dropped', () => {
+      const colorings = { 'fish.draft': { tail: 'gold', horn: 'red', head: 'red' } };
+      expect(getRestoredColors({ colorings })).toEqual({ head: 'red' });
+    });
   });
 
   test('unknown stored ids are ignored, and a document without colorings stays valid', () => {

@@ -1,4 +1,5 @@
 import type { ColorId } from '@/data/colors';
+import type { RegionColors } from '../attempt';
 import type { Point } from '../geometry';
 import type { DrawingPath, DrawingVisual } from '../visual';
 import type { Item } from './item';
@@ -54,4 +55,6 @@ export interface ColoringPicture {
 export interface FreeColourItem extends Item {
   variant: 'free';
   picture: ColoringPicture;
+  /** The child's stored draft. */
+  initialColors?: RegionColors;
 }

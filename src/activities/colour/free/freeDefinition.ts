@@ -46,6 +46,16 @@ export function countPaintedRegions({ regionColors }: FreeState): number {
   return Object.keys(regionColors).length;
 }
 
+/** Stored ids that this release does not know are dropped. */
+function getInitialColors({ picture, initialColors }: FreeColourItem): FreeState['regionColors'] {
+  return Object.fromEntries(
+    picture.regions.flatMap(({ id }) => {
+      const colorId = FREE_PALETTE.find((candidateId) => candidateId === initialColors?.[id]);
+      return colorId ? [[id, colorId]] : [];
+    }),
+  );
+}
+
 function paintRegion(
   { picture }: FreeColourItem,
   state: FreeState,
@@ -102,9 +112,9 @@ function finishPicture({ picture }: FreeColourItem, state: FreeState): Grade<Fre
 }
 
 export const freeDefinition: ActivityDefinition<FreeModel> = {
-  createState: ({ picture }) => ({
-    hitAreas: createHitAreas(picture),
-    regionColors: {},
+  createState: (item) => ({
+    hitAreas: createHitAreas(item.picture),
+    regionColors: getInitialColors(item),
     undoStack: [],
   }),
 

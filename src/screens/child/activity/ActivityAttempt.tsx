@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ActivityPlayer } from '@/activityPlayer/ActivityPlayer';
+import { restoreColoringDraft } from '@/activityPlayer/restoreColoringDraft';
 import { getActivity, getUnit } from '@/curriculum/catalog';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
 import { useIsForeground } from '@/hooks/useIsForeground';
@@ -33,7 +34,9 @@ export function ActivityAttempt({
   const { clock, seedSource } = useServices();
   const progressStore = useStores().progress;
   const { name, handedness } = useActiveProfile();
-  const [activity] = useState(() => getActivity(activityId, name));
+  const [activity] = useState(() =>
+    restoreColoringDraft(getActivity(activityId, name), progressStore.getState().progress),
+  );
   const [seed] = useState(() => seedSource.createSeed());
   const [bestStars] = useState(() =>
     getActivityStars(progressStore.getState().progress, activityId),
@@ -55,6 +58,7 @@ export function ActivityAttempt({
         isForeground={useIsForeground()}
         renderCaption={(instruction) => <FallbackCaption instruction={instruction} />}
         onAttemptEnd={(result) => setAttempt(progressStore.getState().recordAttempt(result, unit))}
+        onColoringDraft={(coloring) => progressStore.getState().saveColoringDraft(coloring)}
         onFinish={() => attempt && onFinish(attempt)}
         onExit={onExit}
       />

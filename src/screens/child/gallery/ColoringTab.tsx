@@ -13,6 +13,7 @@ import { createWordClip } from '@/data/narration/clips';
 import { REWARD_LINES } from '@/data/narration/lines/rewards';
 import { useNarrationOnFocus } from '@/hooks/useNarrationOnFocus';
 import { useProgress } from '@/hooks/useProgress';
+import { getGalleryColorings } from '@/progress/colorings';
 import { getTextSize } from '@/theme/textSize';
 import { colors, palettes, radii, shadows, spacing } from '@/theme/tokens';
 import type { DrawingVisual } from '@/types/visual';
@@ -54,7 +55,7 @@ function ColoringGameButton() {
 }
 
 export function ColoringTab({ width }: { width: number }) {
-  const colorings = drawStoredColorings(useProgress().colorings);
+  const colorings = drawStoredColorings(getGalleryColorings(useProgress().colorings));
   const { height } = useWindowDimensions();
   useNarrationOnFocus([colorings.length > 0 ? REWARD_LINES.colorings : REWARD_LINES.noColorings]);
 
