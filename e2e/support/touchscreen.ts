@@ -5,12 +5,12 @@ const DRAG_END_DELAY_MS = 100;
 export async function createTouchscreen(page) {
   const session = await page.context().newCDPSession(page);
   const pointsById = new Map();
-  let lastType;
+  let minReleaseTime = 0;
 
   function dispatchTouch(type, touchPoints = [...pointsById.values()]) {
-    const endsDrag = type === 'touchEnd' && lastType === 'touchMove';
-    const timestamp = endsDrag ? (Date.now() + DRAG_END_DELAY_MS) / 1000 : undefined;
-    lastType = type;
+    const isEarlyRelease = type === 'touchEnd' && Date.now() < minReleaseTime;
+    const timestamp = isEarlyRelease ? (Date.now() + DRAG_END_DELAY_MS) / 1000 : undefined;
+    minReleaseTime = type === 'touchMove' ? Date.now() + 3 * DRAG_END_DELAY_MS : 0;
     return session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
   }
 
