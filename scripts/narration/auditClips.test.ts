@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { readAppSource } from '../readAppSource';
 import { auditClips } from './auditClips';
 import {
   formatClipPath,
@@ -9,7 +10,7 @@ import {
   MANIFEST_PATH,
   RECORDING_DIRECTORY,
 } from './clipLibrary';
-import { collectClips } from './collectClips';
+import { collectClips, loadLineExports } from './collectClips';
 import { updateClips } from './updateClips';
 
 describe('bundled assets', () => {
@@ -17,6 +18,22 @@ describe('bundled assets', () => {
     const clips = await collectClips();
     expect(clips.length).toBeGreaterThan(100);
     expect(await auditClips(clips, '.')).toEqual([]);
+  });
+
+  it('has no clip for a line that the app never plays', async () => {
+    const sourceCode = readAppSource();
+    const references = (await loadLineExports()).flatMap(([name, value]) => {
+      if (typeof value === 'function') return [];
+      const hasNamedLines =
+        name.endsWith('_LINES') && !Array.isArray(value) && !sourceCode.includes(`${name}[`);
+      return hasNamedLines ? Object.keys(value).map((key) => `${name}.${key}`) : [name];
+    });
+    expect(references).toContain('PLAYER_LINES.tryAgain');
+    expect(
+      references.filter(
+        (reference) => !new RegExp(`(?<!const )\\b${reference}\\b`).test(sourceCode),
+      ),
+    ).toEqual([]);
   });
 
   it('uses only file names that stay distinct as Android resources', () => {

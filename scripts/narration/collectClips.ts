@@ -6,6 +6,7 @@ import { getAllBooks } from '@/data/books';
 import { getAudioKey, normalizeClip } from '@/data/narration/audioKey';
 import { createLineClip } from '@/data/narration/clips';
 import type { Clip } from '@/types/narration';
+import { listNestedObjects } from '../listNestedObjects';
 import { loadLexicon } from './lexicon';
 import { pronounceClips, type PronouncedClip } from './pronunciation';
 
@@ -16,17 +17,9 @@ function isClip(value: object): value is Clip {
 }
 
 /** Every distinct clip nested in `root`, by audio key. */
-export function findClips(root: unknown): Map<string, Clip> {
+export function findClips(root: object): Map<string, Clip> {
   const clipsByKey = new Map<string, Clip>();
-  // A Set iterator also visits later additions, and each object only once.
-  const values = new Set([root]);
-  for (const value of values) {
-    if (typeof value !== 'object' || value === null) continue;
-    if (!isClip(value)) {
-      const isCollection = value instanceof Map || value instanceof Set;
-      for (const child of isCollection ? value.values() : Object.values(value)) values.add(child);
-      continue;
-    }
+  for (const value of listNestedObjects(root).filter(isClip)) {
     const clip = normalizeClip(value);
     const audioKey = getAudioKey(clip);
     const existingText = clipsByKey.get(audioKey)?.text ?? clip.text;
@@ -38,21 +31,22 @@ export function findClips(root: unknown): Map<string, Clip> {
   return clipsByKey;
 }
 
-async function loadLineExports(): Promise<unknown[]> {
+export async function loadLineExports(): Promise<[name: string, value: unknown][]> {
   const fileNames = readdirSync(LINES_DIRECTORY).filter((name) => /(?<!\.test)\.ts$/.test(name));
   const modules: object[] = await Promise.all(
     fileNames.map((fileName) => import(`../../src/data/narration/lines/${fileName}`)),
   );
-  return modules
-    .flatMap((lineModule) => Object.values(lineModule))
-    .map((value) => (typeof value === 'function' && value.length === 0 ? value() : value));
+  return modules.flatMap((lineModule) => Object.entries(lineModule));
 }
 
 /** Every clip that the app can play. */
 export async function collectClips(): Promise<PronouncedClip[]> {
+  const lines = (await loadLineExports()).map(([, value]) =>
+    typeof value === 'function' && value.length === 0 ? value() : value,
+  );
   const titleClips = getAllUnits().map((unit) => createLineClip(unit.titleId));
   const clipsByKey = findClips([
-    await loadLineExports(),
+    lines,
     getAllActivities(),
     getAllBooks().map(buildQuestions),
     titleClips,

@@ -2,18 +2,42 @@ import { readdirSync, readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { PICTURE_KEYS } from '@/data/pictureKeys.generated';
 import appConfig from '../../app.json';
+import { filterUsedKeys } from './filterUsedKeys';
 import { loadSources } from './loadSources';
+import { WORD_SOURCES } from './wordPictures';
 
-test('the sources, both generated indexes and the files list the same pictures', async () => {
+test('the sources, the generated keys and the files list the same pictures', async () => {
   const sourceKeys = (await loadSources()).map(({ key }) => key).sort();
-  const moduleIndex = readFileSync('src/components/pictureModules.generated.ts', 'utf8');
-  const moduleKeys = [...moduleIndex.matchAll(/^ +(\w+): .*assets\/pictures\/\1\.webp/gm)];
 
   expect(PICTURE_KEYS).toEqual(sourceKeys);
-  expect(moduleKeys.map(([, key]) => key)).toEqual(sourceKeys);
   expect(readdirSync('assets/pictures').sort()).toEqual(
     sourceKeys.map((key) => `${key}.webp`).sort(),
   );
+});
+
+describe('used pictures', () => {
+  const usedKeys = filterUsedKeys(PICTURE_KEYS);
+
+  test('the app bundles exactly these (npm run pictures:generate -- index)', () => {
+    const moduleIndex = readFileSync('src/components/pictureModules.generated.ts', 'utf8');
+    const moduleKeys = [...moduleIndex.matchAll(/^ +(\w+): .*assets\/pictures\/\1\.webp/gm)];
+    expect(moduleKeys.map(([, key]) => key)).toEqual(usedKeys);
+  });
+
+  test('only a picture of the word list may be unused', () => {
+    const allowedKeys = new Set([...usedKeys, ...WORD_SOURCES.map(({ key }) => key)]);
+    expect(PICTURE_KEYS.filter((key) => !allowedKeys.has(key))).toEqual([]);
+  });
+
+  test('content, a string literal and a template prefix each count as a use', () => {
+    const sourceCode =
+      '<Picture pictureKey="ui_one" />; getPicture(`tile_${subjectId}`); // ui_two';
+    expect(filterUsedKeys(['kucing', 'ui_one', 'ui_two', 'tile_one'], sourceCode)).toEqual([
+      'kucing',
+      'ui_one',
+      'tile_one',
+    ]);
+  });
 });
 
 test('every picture key is a valid Android resource name', () => {

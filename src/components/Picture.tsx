@@ -15,7 +15,7 @@ interface PictureProps extends Pick<
 export function Picture({ pictureKey, size, style, ...imageProps }: PictureProps) {
   return (
     <Image
-      source={PICTURE_MODULES[pictureKey]()}
+      source={PICTURE_MODULES[pictureKey]?.()}
       contentFit="contain"
       accessibilityLabel=""
       accessible={false}
