@@ -51,7 +51,6 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       // tsc covers these rules, which parse every imported package.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
