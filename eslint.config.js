@@ -58,6 +58,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Only require() evaluates a module both late and synchronously.
+    files: ['src/navigation/deferredModules.ts', 'dev/controls/LazyDevControls.ts'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     files: ['index.ts', 'src/**/*.{ts,tsx}', 'functions/src/**/*.ts'],
     ignores: ['**/*.test.*'],
     rules: {

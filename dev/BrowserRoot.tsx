@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { App } from '@/App';
-import { DevControls } from './controls/DevControls';
+import { LazyDevControls } from './controls/LazyDevControls';
 import { devServices } from './devServices';
 import { DEV_SETTINGS_KEY, devSettings } from './devSettings';
 
@@ -29,7 +29,7 @@ export function BrowserRoot() {
   }, []);
 
   return new URLSearchParams(location.search).has('controls') ? (
-    <DevControls onClose={openApp} onRestart={restartAllTabs} />
+    <LazyDevControls onClose={openApp} onRestart={restartAllTabs} />
   ) : (
     <App services={devServices} />
   );

@@ -2,7 +2,7 @@ import { reloadAppAsync } from 'expo';
 import { useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { App } from '@/App';
-import { DevControls } from './controls/DevControls';
+import { LazyDevControls } from './controls/LazyDevControls';
 import { devServices } from './devServices';
 
 /** Expo Go opens its own menu with three fingers. */
@@ -22,7 +22,7 @@ export function PhoneRoot() {
     >
       <App services={devServices} />
       <Modal visible={areControlsOpen} animationType="slide" onRequestClose={closeControls}>
-        <DevControls onClose={closeControls} onRestart={() => void reloadAppAsync()} />
+        <LazyDevControls onClose={closeControls} onRestart={() => void reloadAppAsync()} />
       </Modal>
     </View>
   );

@@ -4,7 +4,6 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from 'react-error-boundary';
 import { ServicesContext } from '@/hooks/useServices';
@@ -28,23 +27,21 @@ export function App({ services }: { services: Services }) {
   }, [isReady]);
 
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <StatusBar style="dark" />
-        {isReady && failure && (
-          <StorageNoticeScreen failure={failure} isRetrying={isLoading} onRetry={retryHydration} />
-        )}
-        {isReady && stores && (
-          <ServicesContext value={services}>
-            <StoresContext value={stores}>
-              {/* The stores are outside the boundary, so a render error loses no progress. */}
-              <ErrorBoundary FallbackComponent={RecoveryScreen}>
-                <RootNavigator />
-              </ErrorBoundary>
-            </StoresContext>
-          </ServicesContext>
-        )}
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style="dark" />
+      {isReady && failure && (
+        <StorageNoticeScreen failure={failure} isRetrying={isLoading} onRetry={retryHydration} />
+      )}
+      {isReady && stores && (
+        <ServicesContext value={services}>
+          <StoresContext value={stores}>
+            {/* The stores are outside the boundary, so a render error loses no progress. */}
+            <ErrorBoundary FallbackComponent={RecoveryScreen}>
+              <RootNavigator />
+            </ErrorBoundary>
+          </StoresContext>
+        </ServicesContext>
+      )}
+    </SafeAreaProvider>
   );
 }

@@ -1,4 +1,5 @@
 import { TextButton } from '@/components/TextButton';
+import { importDeferredModules } from '@/navigation/useDeferredModules';
 import { defineProfileDocument } from '@/profiles/profileDocument';
 import { defineProgressDocument } from '@/progress/progressDocument';
 import { createDocumentStorage } from '@/storage/documentStorage';
@@ -8,7 +9,7 @@ import { ControlSection } from './ControlSection';
 
 async function storeSampleHistory() {
   // Importing the catalog by any other path would move it into the start-up bundle.
-  const { getAllUnits } = await import('@/navigation/deferredScreens');
+  const { getAllUnits } = (await importDeferredModules()).loadCatalog();
   const now = devServices.clock.getTime();
   const storage = createDocumentStorage(devServices);
   const { activeProfileId } = (await storage.openDocument(defineProfileDocument(now))).getValue();

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useReducer, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/DoubleTapGuard';
 import { Mascot } from '@/components/Mascot';
 import { getRectStyle } from '@/components/rectStyle';
@@ -115,7 +116,7 @@ export function ActivityPlayer(props: ActivityPlayerProps) {
   const instruction = getCaption(getElement(getPromptCues(state), 0).speech);
 
   return (
-    <View testID="activity-player" style={styles.player}>
+    <GestureHandlerRootView testID="activity-player" style={styles.player}>
       <View style={[styles.bar, getRectStyle(headerRect)]}>
         <RoundButton
           testID="activity-exit"
@@ -184,7 +185,7 @@ export function ActivityPlayer(props: ActivityPlayerProps) {
           />
         )}
       </View>
-    </View>
+    </GestureHandlerRootView>
   );
 }
 

@@ -1,8 +1,7 @@
-import type { StyleProp, ViewStyle } from 'react-native';
-import Animated, { css } from 'react-native-reanimated';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { MascotPose } from '@/types/mascot';
+import { AmbientView } from './AmbientView';
 import { Picture } from './Picture';
-import { useAmbientMotion } from './useAmbientMotion';
 
 interface MascotProps {
   pose: MascotPose;
@@ -12,27 +11,11 @@ interface MascotProps {
 
 /** Kunang the firefly, hovering. It is decorative and takes no touches. */
 export function Mascot({ pose, size, style }: MascotProps) {
-  const isAnimated = useAmbientMotion();
   return (
-    <Animated.View
-      style={[styles.mascot, { width: size, height: size }, isAnimated && styles.hover, style]}
-    >
+    <AmbientView animation="hover" style={[styles.mascot, { width: size, height: size }, style]}>
       <Picture pictureKey={`mascot_${pose}`} size={size} />
-    </Animated.View>
+    </AmbientView>
   );
 }
 
-const styles = css.create({
-  mascot: { pointerEvents: 'none' },
-  // A Reanimated CSS animation runs no JavaScript per frame.
-  hover: {
-    animationName: css.keyframes({
-      from: { transform: [{ translateY: 3 }] },
-      to: { transform: [{ translateY: -4 }] },
-    }),
-    animationDuration: 1300,
-    animationDirection: 'alternate',
-    animationIterationCount: 'infinite',
-    animationTimingFunction: 'ease-in-out',
-  },
-});
+const styles = StyleSheet.create({ mascot: { pointerEvents: 'none' } });

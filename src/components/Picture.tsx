@@ -17,6 +17,8 @@ export function Picture({ pictureKey, size, style, ...imageProps }: PictureProps
     <Image
       source={PICTURE_MODULES[pictureKey]?.()}
       contentFit="contain"
+      // The default policy decodes on every mount, and copies bundled files to the disk cache.
+      cachePolicy="memory"
       accessibilityLabel=""
       accessible={false}
       draggable={false}

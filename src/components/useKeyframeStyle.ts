@@ -1,6 +1,29 @@
 import { css, useReducedMotion } from 'react-native-reanimated';
 
+const ALTERNATING_LOOP = {
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+  animationTimingFunction: 'ease-in-out',
+} as const;
+
+// A Reanimated CSS animation runs no JavaScript per frame.
 const ANIMATIONS = css.create({
+  hover: {
+    animationName: css.keyframes({
+      from: { transform: [{ translateY: 3 }] },
+      to: { transform: [{ translateY: -4 }] },
+    }),
+    animationDuration: 1300,
+    ...ALTERNATING_LOOP,
+  },
+  glow: {
+    animationName: css.keyframes({
+      from: { transform: [{ scale: 1 }] },
+      to: { transform: [{ scale: 0.86 }] },
+    }),
+    animationDuration: 900,
+    ...ALTERNATING_LOOP,
+  },
   bounce: {
     animationName: css.keyframes({
       '35%': { transform: [{ scale: 1.1 }] },

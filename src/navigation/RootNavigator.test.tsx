@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { ErrorBoundary } from 'react-error-boundary';
 import { AppState } from 'react-native';
 import { App } from '@/App';
 import { spellNumber } from '@/data/numberWords';
@@ -59,7 +60,9 @@ test('returning to a child screen ends the unlock', async () => {
   render(
     <ServicesContext value={services}>
       <StoresContext value={stores}>
-        <RootNavigator />
+        <ErrorBoundary fallback={null}>
+          <RootNavigator />
+        </ErrorBoundary>
       </StoresContext>
     </ServicesContext>,
   );

@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { useState, type ComponentType } from 'react';
 import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
@@ -9,34 +9,42 @@ import { getNamelessProfiles } from '@/profiles/profileList';
 import { ChildHomeScreen } from '@/screens/child/ChildHomeScreen';
 import { ChildPickerScreen } from '@/screens/child/ChildPickerScreen';
 import { WelcomeScreen } from '@/screens/child/WelcomeScreen';
-import { ChildNameScreen } from '@/screens/parent/ChildNameScreen';
-import { ParentGate } from '@/screens/parent/ParentGate';
-import { ParentLockScreen } from '@/screens/parent/ParentLockScreen';
 import { StorageWarning } from '@/screens/system/StorageWarning';
 import { colors } from '@/theme/tokens';
 import type { ParentRouteParams, RootStackParamList } from '@/types/navigation';
-import { createDeferredScreen, loadDeferredScreens } from './createDeferredScreen';
+import { AmbientAnimationProvider } from './AmbientAnimationProvider';
+import { createDeferredScreen } from './createDeferredScreen';
 import { TimeLimitGate } from './TimeLimitGate';
+import { importDeferredModules } from './useDeferredModules';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-const ActivityScreen = createDeferredScreen((screens) => screens.ActivityScreen);
-const DailySessionScreen = createDeferredScreen((screens) => screens.DailySessionScreen);
-const BookScreen = createDeferredScreen((screens) => screens.BookScreen);
-const BookshelfScreen = createDeferredScreen((screens) => screens.BookshelfScreen);
-const GalleryScreen = createDeferredScreen((screens) => screens.GalleryScreen);
-const GameListScreen = createDeferredScreen((screens) => screens.GameListScreen);
-const HomeActivitiesScreen = createDeferredScreen((screens) => screens.HomeActivitiesScreen);
-const LegalDocumentScreen = createDeferredScreen((screens) => screens.LegalDocumentScreen);
-const MonthlyPacksScreen = createDeferredScreen((screens) => screens.MonthlyPacksScreen);
-const ParentHomeScreen = createDeferredScreen((screens) => screens.ParentHomeScreen);
-const ParentTabNavigator = createDeferredScreen((screens) => screens.ParentTabNavigator);
-const SubjectMapScreen = createDeferredScreen((screens) => screens.SubjectMapScreen);
-const AddChildScreen = createDeferredScreen((screens) => screens.AddChildScreen);
-const LicensesScreen = createDeferredScreen((screens) => screens.LicensesScreen);
-const TimeExtensionScreen = createDeferredScreen((screens) => screens.TimeExtensionScreen);
-const WorksheetListScreen = createDeferredScreen((screens) => screens.WorksheetListScreen);
-const WorksheetPreviewScreen = createDeferredScreen((screens) => screens.WorksheetPreviewScreen);
+const ParentGate = createDeferredScreen('ParentGate');
+
+const SCREENS: Record<keyof RootStackParamList, ComponentType> = {
+  Welcome: WelcomeScreen,
+  ChildPicker: ChildPickerScreen,
+  ChildHome: ChildHomeScreen,
+  Activity: createDeferredScreen('Activity'),
+  AddChild: createDeferredScreen('AddChild'),
+  Book: createDeferredScreen('Book'),
+  Bookshelf: createDeferredScreen('Bookshelf'),
+  ChildName: createDeferredScreen('ChildName'),
+  DailySession: createDeferredScreen('DailySession'),
+  Gallery: createDeferredScreen('Gallery'),
+  GameList: createDeferredScreen('GameList'),
+  HomeActivities: createDeferredScreen('HomeActivities'),
+  LegalDocument: createDeferredScreen('LegalDocument'),
+  Licenses: createDeferredScreen('Licenses'),
+  MonthlyPacks: createDeferredScreen('MonthlyPacks'),
+  ParentHome: createDeferredScreen('ParentHome'),
+  ParentLock: createDeferredScreen('ParentLock'),
+  ParentTabs: createDeferredScreen('ParentTabs'),
+  SubjectMap: createDeferredScreen('SubjectMap'),
+  TimeExtension: createDeferredScreen('TimeExtension'),
+  WorksheetList: createDeferredScreen('WorksheetList'),
+  WorksheetPreview: createDeferredScreen('WorksheetPreview'),
+};
 
 const PARENT_ROUTES: Record<keyof ParentRouteParams, true> = {
   AddChild: true,
@@ -81,11 +89,13 @@ export function RootNavigator() {
     audio.startMusic();
     // After a failure, the next launch deletes the PDFs.
     services.printer.deleteDocuments().catch(() => {});
-    loadDeferredScreens().then(
-      ({ openPurchaseStore }) => openPurchaseStore(stores, services),
-      // A screen that needs the module loads it again and reports the failure.
-      () => {},
-    );
+    importDeferredModules()
+      .then(async ({ preloadScreens, loadPurchaseStore }) => {
+        loadPurchaseStore().openPurchaseStore(stores, services);
+        await preloadScreens();
+      })
+      // A screen that needs a module loads it again and reports the failure.
+      .catch(() => {});
   }
 
   return (
@@ -96,7 +106,9 @@ export function RootNavigator() {
     >
       <Stack.Navigator
         layout={({ state, children }) => (
-          <DoubleTapGuard screenKey={state.routes[state.index]?.key}>{children}</DoubleTapGuard>
+          <DoubleTapGuard screenKey={state.routes[state.index]?.key}>
+            <AmbientAnimationProvider>{children}</AmbientAnimationProvider>
+          </DoubleTapGuard>
         )}
         screenOptions={{
           headerShown: false,
@@ -124,28 +136,9 @@ export function RootNavigator() {
           )
         }
       >
-        <Stack.Screen name="Welcome" component={WelcomeScreen} />
-        <Stack.Screen name="ChildPicker" component={ChildPickerScreen} />
-        <Stack.Screen name="ChildHome" component={ChildHomeScreen} />
-        <Stack.Screen name="ParentLock" component={ParentLockScreen} />
-        <Stack.Screen name="ChildName" component={ChildNameScreen} />
-        <Stack.Screen name="HomeActivities" component={HomeActivitiesScreen} />
-        <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
-        <Stack.Screen name="ParentHome" component={ParentHomeScreen} />
-        <Stack.Screen name="ParentTabs" component={ParentTabNavigator} />
-        <Stack.Screen name="AddChild" component={AddChildScreen} />
-        <Stack.Screen name="Licenses" component={LicensesScreen} />
-        <Stack.Screen name="TimeExtension" component={TimeExtensionScreen} />
-        <Stack.Screen name="MonthlyPacks" component={MonthlyPacksScreen} />
-        <Stack.Screen name="WorksheetList" component={WorksheetListScreen} />
-        <Stack.Screen name="WorksheetPreview" component={WorksheetPreviewScreen} />
-        <Stack.Screen name="DailySession" component={DailySessionScreen} />
-        <Stack.Screen name="Bookshelf" component={BookshelfScreen} />
-        <Stack.Screen name="Book" component={BookScreen} />
-        <Stack.Screen name="Gallery" component={GalleryScreen} />
-        <Stack.Screen name="GameList" component={GameListScreen} />
-        <Stack.Screen name="SubjectMap" component={SubjectMapScreen} />
-        <Stack.Screen name="Activity" component={ActivityScreen} />
+        {Object.entries(SCREENS).map(([name, component]) => (
+          <Stack.Screen key={name} name={name as keyof RootStackParamList} component={component} />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

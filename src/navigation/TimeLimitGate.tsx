@@ -5,7 +5,7 @@ import { useIsTimeLimitReached } from '@/hooks/useIsTimeLimitReached';
 import { sceneColors } from '@/theme/scenery';
 import { createDeferredScreen } from './createDeferredScreen';
 
-const TimeLimitScreen = createDeferredScreen((screens) => screens.TimeLimitScreen);
+const TimeLimitScreen = createDeferredScreen('TimeLimit');
 
 /** Replaces a child screen while the active child's daily time limit is reached. */
 export function TimeLimitGate({ children }: { children: ReactNode }) {

@@ -1,27 +1,20 @@
-import { createElement, useEffect, type ComponentType, type FunctionComponent } from 'react';
+import { createElement, useEffect, type PropsWithChildren } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { createStore, useStore } from 'zustand';
 import { colors } from '@/theme/tokens';
-import type * as deferredScreens from './deferredScreens';
-
-type DeferredScreens = typeof deferredScreens;
-
-const moduleStore = createStore<{ screens?: DeferredScreens }>(() => ({}));
-
-export async function loadDeferredScreens(): Promise<DeferredScreens> {
-  const screens = moduleStore.getState().screens ?? (await import('./deferredScreens'));
-  moduleStore.setState({ screens });
-  return screens;
-}
+import type { DeferredScreenName } from './deferredModules';
+import { importDeferredModules, useDeferredModules } from './useDeferredModules';
 
 /** Unlike React.lazy, it never suspends: a preloaded screen renders in the first commit. */
-export function createDeferredScreen<Props extends object>(
-  selectScreen: (screens: DeferredScreens) => ComponentType<Props>,
-): FunctionComponent<Props> {
-  return function DeferredScreen(props) {
-    const screens = useDeferredScreens();
-    if (screens) return createElement(selectScreen(screens), props);
+export function createDeferredScreen(name: DeferredScreenName) {
+  return function DeferredScreen(props: PropsWithChildren) {
+    const modules = useDeferredModules();
+    const { showBoundary } = useErrorBoundary();
+    useEffect(() => {
+      importDeferredModules().catch(showBoundary);
+    }, [showBoundary]);
+
+    if (modules) return createElement(modules.loadScreen(name), props);
     return (
       <ActivityIndicator
         accessibilityLabel="Memuat"
@@ -31,12 +24,4 @@ export function createDeferredScreen<Props extends object>(
       />
     );
   };
-}
-
-function useDeferredScreens(): DeferredScreens | undefined {
-  const { showBoundary } = useErrorBoundary();
-  useEffect(() => {
-    loadDeferredScreens().catch(showBoundary);
-  }, [showBoundary]);
-  return useStore(moduleStore, (state) => state.screens);
 }
