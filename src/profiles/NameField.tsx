@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { colors, fontFamilies, radii, spacing, typography } from '@/theme/tokens';
+import { colors, radii, spacing, typography } from '@/theme/tokens';
 import type { NameError } from './childName';
 import { getNameErrorMessage } from './nameErrorMessage';
 
@@ -60,8 +60,11 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.text,
     color: colors.text,
-    fontFamily: fontFamilies.reading,
     fontSize: typography.childBody.fontSize,
+    // The value cannot hold AppText's non-joiner, so it uses the system font instead of Lexend.
+    // Android's system font also has "fi" ligatures, which a spacing above 0.03 em disables.
+    fontWeight: '600',
+    letterSpacing: typography.childBody.fontSize * 0.04,
   },
   invalidInput: { borderColor: colors.danger, outlineColor: colors.danger },
   error: { color: colors.danger },

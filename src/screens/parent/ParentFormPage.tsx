@@ -1,5 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
@@ -7,10 +8,10 @@ import {
   View,
   type LayoutChangeEvent,
 } from 'react-native';
-import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { Mascot } from '@/components/Mascot';
 import { RoundButton } from '@/components/RoundButton';
+import { useSafeAreaPadding } from '@/components/useSafeAreaPadding';
 import { colors, spacing } from '@/theme/tokens';
 import type { MascotPose } from '@/types/mascot';
 
@@ -37,8 +38,9 @@ export function ParentFormPage({
   testID,
   children,
 }: ParentFormPageProps) {
-  const { top, bottom } = useSafeAreaInsets();
-  const freeHeight = useWindowDimensions().height - top - bottom - reservedHeight;
+  const safeAreaPadding = useSafeAreaPadding();
+  const { paddingTop, paddingBottom } = safeAreaPadding;
+  const freeHeight = useWindowDimensions().height - paddingTop - paddingBottom - reservedHeight;
   const scrollViewRef = useRef<ScrollView>(null);
   const viewportHeightRef = useRef(0);
 
@@ -48,10 +50,21 @@ export function ParentFormPage({
     viewportHeightRef.current = layout.height;
   }
 
+  /** An error message would otherwise push the button behind the keyboard. */
+  function handleContentSizeChange() {
+    if (Keyboard.isVisible()) scrollViewRef.current?.scrollToEnd();
+  }
+
   return (
     // Android draws edge to edge and does not resize the window, so it needs the padding too.
-    <KeyboardAvoidingView behavior="padding" style={styles.page} testID={testID}>
-      <SafeAreaView style={styles.page}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset.
+      keyboardVerticalOffset={-paddingBottom}
+      style={styles.page}
+      testID={testID}
+    >
+      <View style={[styles.page, safeAreaPadding]}>
         <View style={styles.header}>
           <RoundButton
             icon="back"
@@ -66,6 +79,7 @@ export function ParentFormPage({
         <ScrollView
           ref={scrollViewRef}
           onLayout={handleLayout}
+          onContentSizeChange={handleContentSizeChange}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
@@ -78,7 +92,7 @@ export function ParentFormPage({
           )}
           {children}
         </ScrollView>
-      </SafeAreaView>
+      </View>
     </KeyboardAvoidingView>
   );
 }
