@@ -7,13 +7,14 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     roots: ['<rootDir>/src', '<rootDir>/dev'],
-    testMatch: ['**/*.test.tsx'],
+    testMatch: ['**/*.test.tsx', ...(platform === 'ios' ? ['!**/*.android.test.tsx'] : [])],
     setupFiles: ['<rootDir>/test/setupNativeMocks.js'],
     moduleNameMapper,
   };
 }
 
-// *.test.ts covers pure modules in Node; *.test.tsx runs under both phone presets.
+// *.test.ts covers pure modules in Node; *.test.tsx runs under both phone presets, and
+// *.android.test.tsx under Android's alone.
 module.exports = {
   testTimeout: 120_000,
   projects: [

@@ -1,99 +1,40 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { getDefinition } from '@/activities/definitions';
-import { createRounds } from '@/activityPlayer/createRounds';
-import { layOutPlayer } from '@/activityPlayer/playerLayout';
-import { getActivity, getUnitOfActivity } from '@/curriculum/catalog';
-import { createStores } from '@/stores/createStores';
-import { createRandom } from '@/utils/random';
-import { solveRound } from '../scripts/content/solveRound';
-import { createTestServices } from '../test/createTestServices';
+import { screen } from '@testing-library/react-native';
+import { CHECKPOINT_INTERVAL_MS } from '@/activityPlayer/useAttemptReport';
+import { getBookActivityId } from '@/books/bookUnits';
+import { getAllBooks } from '@/data/books';
+import { getUsedSeconds } from '@/profiles/timeLimit';
+import { getLocalDay } from '@/progress/localDay';
+import {
+  advanceTime,
+  advanceUntil,
+  emitAppState,
+  launchApp,
+  openRoute,
+  pressButton,
+} from '../test/appDriver';
 import { audioMock } from '../test/expoAudioMock';
-import { App } from './App';
+import { START_TIME } from '../test/progressFixtures';
+import { readPages, solveRounds } from '../test/stageDriver';
 
-const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
-const TICK_MS = 500;
-const MAX_TICK_COUNT = 400;
-
-async function advanceUntil(isReady) {
-  for (let tickCount = 0; !isReady(); tickCount++) {
-    if (tickCount === MAX_TICK_COUNT) throw new Error(`Timed out waiting for ${isReady}`);
-    await act(() => jest.advanceTimersByTimeAsync(TICK_MS));
-  }
-}
-
-async function pressWhenVisible(testId) {
-  await advanceUntil(() => screen.queryByTestId(testId));
-  fireEvent.press(screen.getByTestId(testId));
-}
-
-/** Calls the stage's gesture callbacks as the native handler does. */
-async function followPath(path) {
-  const { handlers } = getByGestureTestId('board-gesture');
-  const createEvent = ([x, y], numberOfTouches) => ({
-    changedTouches: [{ id: 0, x, y }],
-    numberOfTouches,
-  });
-  await act(async () => {
-    handlers.onTouchesDown(createEvent(path[0], 1));
-    for (const point of path.slice(1)) handlers.onTouchesMove(createEvent(point, 1));
-    handlers.onTouchesUp(createEvent(path.at(-1), 0), { fail: handlers.onFinalize });
-    await jest.advanceTimersByTimeAsync(20);
-  });
-}
+const ACTIVITY_ID = 'pola.same.animals';
+const [BOOK] = getAllBooks();
 
 async function openActivity(activityId) {
-  const { services, getLastSeed } = createTestServices();
-  const unit = getUnitOfActivity(activityId);
-  const stores = await createStores(services);
-  stores.profiles
-    .getState()
-    .updateProfile(stores.profiles.getState().profileList.activeProfileId, { name: 'Sari' });
-  const result = {
-    startedAt: 0,
-    activeMs: 0,
-    correct: 5,
-    wrong: 0,
-    completed: true,
-    confusions: [],
-  };
-  for (const earlierId of unit.activityIds.slice(0, unit.activityIds.indexOf(activityId))) {
-    stores.progress.getState().recordAttempt({ ...result, activityId: earlierId }, unit);
-  }
-  await stores.storage.flushWrites();
+  const app = await launchApp();
+  await openRoute('Activity', { activityId });
+  return app;
+}
 
-  render(<App services={services} />);
-  await pressWhenVisible(`subject-tile-${unit.subjectId}`);
-  await pressWhenVisible(`unit-${unit.subjectId}-${unit.order}`);
-  await advanceUntil(() => screen.queryByTestId('activity-stage'));
-
-  const activity = getActivity(activityId);
-  const definition = getDefinition(activity.type);
-  const rounds = createRounds(activity, createRandom(getLastSeed()), false);
-  const { stageRect } = layOutPlayer(Dimensions.get('window'), NO_INSETS);
+async function readUsage({ readStoredProgress }) {
+  const progress = await readStoredProgress();
   return {
-    async solveRounds(roundCount = rounds.length) {
-      for (const round of rounds.slice(0, roundCount)) {
-        await advanceUntil(
-          () => screen.queryByTestId('activity-stage')?.props['aria-busy'] === false,
-        );
-        for (const { state, action } of solveRound(definition, round)) {
-          const layout = definition.layOutStage(round.item, state, stageRect);
-          await followPath(definition.getPointerPath(layout, action));
-        }
-      }
-    },
-    async readStoredAttempts() {
-      await act(() => jest.advanceTimersByTimeAsync(TICK_MS));
-      const { attempts } = (await createStores(services)).progress.getState().progress;
-      return attempts.filter((attempt) => attempt.activityId === activityId);
-    },
+    attempts: progress.attempts,
+    usedSeconds: getUsedSeconds(progress, getLocalDay(START_TIME)),
   };
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ now: START_TIME });
   audioMock.reset();
 });
 
@@ -110,13 +51,14 @@ test.each([
   'a %s activity is completed and stored with playbackMode %s',
   async (_type, playbackMode, activityId) => {
     audioMock.playbackMode = playbackMode;
-    const { solveRounds, readStoredAttempts } = await openActivity(activityId);
+    const { getLastSeed, readStoredProgress } = await openActivity(activityId);
+    await advanceUntil(() => screen.queryByTestId('activity-stage'));
     expect(screen.queryByTestId('narration-caption') === null).toBe(playbackMode === 'finish');
 
-    await solveRounds();
+    await solveRounds(activityId, getLastSeed());
     await advanceUntil(() => screen.queryByTestId('activity-result'));
     expect(screen.getByTestId('result-stars')).toHaveAccessibleName('3 bintang');
-    expect(await readStoredAttempts()).toMatchObject([
+    expect((await readStoredProgress()).attempts).toMatchObject([
       { completed: true, correct: 5, wrong: 0, stars: 3 },
     ]);
   },
@@ -126,9 +68,59 @@ test.each([
   [2, { completed: false, stars: 0 }],
   [5, { completed: true, stars: 3 }],
 ])('leaving after %i items stores one attempt: %o', async (roundCount, expectedAttempt) => {
-  const { solveRounds, readStoredAttempts } = await openActivity('pola.same.animals');
-  await solveRounds(roundCount);
-  await pressWhenVisible('activity-exit');
-  await advanceUntil(() => screen.queryByTestId('subject-map'));
-  expect(await readStoredAttempts()).toMatchObject([{ ...expectedAttempt, correct: roundCount }]);
+  const { getLastSeed, readStoredProgress } = await openActivity(ACTIVITY_ID);
+  await solveRounds(ACTIVITY_ID, getLastSeed(), roundCount);
+  await pressButton('activity-exit');
+  expect(screen.getByTestId('child-home')).toBeVisible();
+  expect((await readStoredProgress()).attempts).toMatchObject([
+    { ...expectedAttempt, correct: roundCount },
+  ]);
+});
+
+test('an open attempt is stored on backgrounding, and leaving later replaces it', async () => {
+  const app = await openActivity(ACTIVITY_ID);
+  await advanceTime(4000);
+  await emitAppState('background');
+  await advanceTime(60_000);
+  const attempts = [{ activityId: ACTIVITY_ID, completed: false, stars: 0 }];
+  expect(await readUsage(app)).toMatchObject({ attempts, usedSeconds: 4 });
+
+  await emitAppState('active');
+  await advanceTime(3000);
+  await pressButton('activity-exit');
+  expect(await readUsage(app)).toMatchObject({ attempts, usedSeconds: 7 });
+});
+
+test('an open book is stored periodically, up to the cap on idle time', async () => {
+  const app = await launchApp();
+  await openRoute('Book', { slug: BOOK.slug });
+  await pressButton('book-start-listen');
+  const attempts = [{ activityId: getBookActivityId(BOOK), completed: false }];
+  await advanceTime(CHECKPOINT_INTERVAL_MS);
+  expect(await readUsage(app)).toMatchObject({ attempts, usedSeconds: 15 });
+  await advanceTime(8 * CHECKPOINT_INTERVAL_MS);
+  expect(await readUsage(app)).toMatchObject({ attempts, usedSeconds: 60 });
+});
+
+test('a book that passes the time limit can be finished, but not repeated', async () => {
+  const app = await launchApp({
+    children: [{ name: 'Sari', dailyLimitMinutes: 15 }],
+    usedSeconds: 890,
+  });
+  await openRoute('Bookshelf');
+  await pressButton(`book-${BOOK.slug}`);
+  await pressButton('book-start-listen');
+  await advanceTime(2 * CHECKPOINT_INTERVAL_MS);
+  await readPages(BOOK);
+  await solveRounds(getBookActivityId(BOOK), app.getLastSeed());
+  const elapsedSeconds = (Date.now() - START_TIME) / 1000;
+  await advanceUntil(() => screen.queryByTestId('activity-result'));
+  expect(screen.queryByTestId('result-repeat')).toBeNull();
+  await pressButton('result-continue');
+  expect(screen.getByTestId('time-limit-screen')).toBeVisible();
+  expect(screen.queryByTestId('bookshelf')).toBeNull();
+
+  const { attempts, usedSeconds } = await readUsage(app);
+  expect(attempts.slice(1)).toMatchObject([{ activityId: getBookActivityId(BOOK), stars: 3 }]);
+  expect(Math.abs(usedSeconds - 890 - elapsedSeconds)).toBeLessThan(1);
 });

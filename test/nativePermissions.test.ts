@@ -59,6 +59,12 @@ test('the Android app declares no cloud backup and no background service', () =>
   expect(application.service ?? []).toEqual([]);
 });
 
+test('the Android app handles back in JavaScript and is told the keyboard height', () => {
+  const [application] = manifest.application;
+  expect(application.$['android:enableOnBackInvokedCallback']).toBe('false');
+  expect(application.activity[0].$['android:windowSoftInputMode']).toBe('adjustResize');
+});
+
 test('the iOS app declares no permission, background mode or entitlement', () => {
   const keys = Object.keys(ios.infoPlist);
   expect(keys).toContain('CFBundleDisplayName');

@@ -3,11 +3,16 @@ import type { AttemptResult, AttemptTime } from '@/types/attempt';
 import type { Clock } from '@/types/services';
 import { advanceTimer, type ActiveTimer } from './activeTimer';
 
+/** The most active time that is lost if the process ends in the foreground. */
+export const CHECKPOINT_INTERVAL_MS = 15_000;
+
 export interface AttemptReportOptions {
   clock: Clock;
   isForeground: boolean;
   /** An earlier part of the same attempt, such as reading the book that is asked about. */
   initialTime?: AttemptTime;
+  /** Receives the open attempt so far: periodically, and on entering the background. */
+  onCheckpoint: (result: AttemptResult) => void;
   onAttemptEnd: (result: AttemptResult) => void;
 }
 
@@ -17,16 +22,25 @@ export interface AttemptReportOptions {
  */
 export function useAttemptReport(
   outcome: Omit<AttemptResult, keyof AttemptTime>,
-  { clock, isForeground, initialTime, onAttemptEnd }: AttemptReportOptions,
+  { clock, isForeground, initialTime, onCheckpoint, onAttemptEnd }: AttemptReportOptions,
 ): () => void {
   const [startedAt] = useState(() => initialTime?.startedAt ?? clock.getTime());
   const timerRef = useRef<ActiveTimer>({ activeMs: initialTime?.activeMs ?? 0, lastEventAt: null });
+  const checkpointMsRef = useRef(0);
   const hasReportedRef = useRef(false);
   const { completed } = outcome;
 
   function recordInteraction() {
     timerRef.current = advanceTimer(timerRef.current, clock.getTime(), isForeground);
   }
+
+  const reportCheckpoint = useEffectEvent(() => {
+    // A checkpoint is not an interaction, so it must not restart the idle gap in `timerRef`.
+    const { activeMs } = advanceTimer(timerRef.current, clock.getTime(), isForeground);
+    if (hasReportedRef.current || activeMs === checkpointMsRef.current) return;
+    checkpointMsRef.current = activeMs;
+    onCheckpoint({ ...outcome, startedAt, activeMs, completed: false });
+  });
 
   const reportAttempt = useEffectEvent(() => {
     if (hasReportedRef.current) return;
@@ -36,6 +50,11 @@ export function useAttemptReport(
   });
 
   useEffect(recordInteraction, [clock, isForeground]);
+  useEffect(() => {
+    if (!isForeground) return reportCheckpoint();
+    const intervalId = setInterval(() => reportCheckpoint(), CHECKPOINT_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [isForeground]);
   useEffect(() => {
     if (completed) reportAttempt();
   }, [completed]);

@@ -1,39 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { ErrorBoundary } from 'react-error-boundary';
-import { AppState } from 'react-native';
+import { DeviceEventEmitter, ScrollView } from 'react-native';
 import { App } from '@/App';
-import { spellNumber } from '@/data/numberWords';
-import { ServicesContext } from '@/hooks/useServices';
-import { StoresContext } from '@/hooks/useStores';
-import { createStores } from '@/stores/createStores';
-import { createRange } from '@/utils/array';
+import { emitAppState, launchApp, passParentLock, pressButton } from '../../test/appDriver';
 import { createTestServices } from '../../test/createTestServices';
-import { RootNavigator } from './RootNavigator';
 
 jest.useFakeTimers();
-
-const DIGIT_WORDS = createRange(0, 9).map(spellNumber);
-
-async function pressButton(testID) {
-  const button = await screen.findByTestId(testID);
-  await act(async () => fireEvent.press(button));
-}
-
-async function passParentLock() {
-  const { props } = await screen.findByTestId('parent-lock-prompt');
-  const [multiplier, multiplicand] = props.children
-    .split(' kali ')
-    .map((word) => DIGIT_WORDS.indexOf(word));
-  for (const digit of String(multiplier * multiplicand))
-    await pressButton(`parent-lock-key-${digit}`);
-  await pressButton('parent-lock-submit');
-}
-
-function emitAppState(appState) {
-  return act(async () => {
-    for (const [, listener] of AppState.addEventListener.mock.calls) listener(appState);
-  });
-}
 
 test('a first run that is interrupted by backgrounding locks again, then stores the name', async () => {
   const { services, entries } = createTestServices();
@@ -54,18 +25,28 @@ test('a first run that is interrupted by backgrounding locks again, then stores 
   expect(entries.get('kunang.profiles')).toContain('"name":"Sari"');
 });
 
+test('the name form ends above the keyboard, and scrolls when an error makes it taller', async () => {
+  const { openParentRoute } = await launchApp();
+  await openParentRoute('ChildName');
+  const layout = { x: 0, y: 0, width: 360, height: 640 };
+  const keyboardEvent = { endCoordinates: { screenY: 340, height: 300 } };
+  await act(async () => {
+    screen.getByTestId('name-screen').props.onLayout({ persist() {}, nativeEvent: { layout } });
+    DeviceEventEmitter.emit('keyboardWillShow', keyboardEvent);
+    DeviceEventEmitter.emit('keyboardDidShow', keyboardEvent);
+  });
+  expect(screen.getByTestId('name-screen')).toHaveStyle({ paddingBottom: 300 });
+
+  const { scrollToEnd } = screen.UNSAFE_getByType(ScrollView).instance;
+  fireEvent(screen.UNSAFE_getByType(ScrollView), 'contentSizeChange');
+  expect(scrollToEnd).toHaveBeenCalledTimes(1);
+  await act(async () => DeviceEventEmitter.emit('keyboardDidHide'));
+  fireEvent(screen.UNSAFE_getByType(ScrollView), 'contentSizeChange');
+  expect(scrollToEnd).toHaveBeenCalledTimes(1);
+});
+
 test('returning to a child screen ends the unlock', async () => {
-  const { services } = createTestServices();
-  const stores = await createStores(services);
-  render(
-    <ServicesContext value={services}>
-      <StoresContext value={stores}>
-        <ErrorBoundary fallback={null}>
-          <RootNavigator />
-        </ErrorBoundary>
-      </StoresContext>
-    </ServicesContext>,
-  );
+  const { stores } = await launchApp({ children: [] });
   await pressButton('welcome-start');
   await passParentLock();
   expect(stores.parentLock.getState().isUnlocked).toBe(true);

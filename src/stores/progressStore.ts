@@ -14,6 +14,11 @@ interface ProgressStoreState {
   /** Updates `progress` at once and saves it in the background. */
   recordAttempt(result: AttemptResult, unit: Unit): Attempt;
   saveColoringDraft(coloring: Coloring): void;
+  /**
+   * Stores an open attempt as if it ended now, in case the process ends. `progress` is unchanged, so
+   * nothing renders, and the next checkpoint or `recordAttempt` replaces the stored value.
+   */
+  saveCheckpoint(result: AttemptResult, unit: Unit): void;
   acknowledgeLoss(): void;
   /** Reads and writes `nextDocument` from now on. Only the profile store calls it. */
   attachDocument(nextDocument: PersistedDocument<Progress>): void;
@@ -40,6 +45,10 @@ export function createProgressStore(
       const progress = { ...get().progress, colorings };
       progressDocument.saveValue(progress);
       set({ progress });
+    },
+    saveCheckpoint(result, unit) {
+      const { progress } = applyAttempt(get().progress, result, unit, clock.getTime());
+      progressDocument.saveValue(progress);
     },
     acknowledgeLoss() {
       progressDocument.wasUnrecoverable = false;

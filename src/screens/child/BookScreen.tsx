@@ -10,6 +10,7 @@ import type { AttemptTime } from '@/types/attempt';
 import type { ScreenProps } from '@/types/navigation';
 import { ActivityAttempt } from './activity/ActivityAttempt';
 import { ActivityResult } from './activity/ActivityResult';
+import { SystemBackGuard } from './activity/SystemBackGuard';
 import { BookReader } from './books/BookReader';
 import { TitlePage } from './books/TitlePage';
 
@@ -37,12 +38,15 @@ export function BookScreen({ route }: ScreenProps<'Book'>) {
       );
     case 'pages':
       return (
-        <BookReader
-          book={book}
-          mode={step.mode}
-          onFinish={(readingTime) => setStep({ name: 'questions', readingTime })}
-          onExit={goBack}
-        />
+        <>
+          <BookReader
+            book={book}
+            mode={step.mode}
+            onFinish={(readingTime) => setStep({ name: 'questions', readingTime })}
+            onExit={goBack}
+          />
+          <SystemBackGuard />
+        </>
       );
     case 'questions':
       return (

@@ -13,6 +13,7 @@ import { subjectPalettes } from '@/theme/tokens';
 import type { AttemptTime } from '@/types/attempt';
 import { FallbackCaption } from '../FallbackCaption';
 import { ActivityBackground } from './ActivityBackground';
+import { SystemBackGuard } from './SystemBackGuard';
 
 /** A child who has earned this many stars in an activity no longer needs its demonstration. */
 const STARS_TO_SKIP_DEMONSTRATION = 2;
@@ -57,11 +58,13 @@ export function ActivityAttempt({
         initialTime={initialTime}
         isForeground={useIsForeground()}
         renderCaption={(instruction) => <FallbackCaption instruction={instruction} />}
+        onCheckpoint={(result) => progressStore.getState().saveCheckpoint(result, unit)}
         onAttemptEnd={(result) => setAttempt(progressStore.getState().recordAttempt(result, unit))}
         onColoringDraft={(coloring) => progressStore.getState().saveColoringDraft(coloring)}
         onFinish={() => attempt && onFinish(attempt)}
         onExit={onExit}
       />
+      <SystemBackGuard />
     </ActivityBackground>
   );
 }

@@ -50,14 +50,16 @@ export function BookReader({ book, mode, onFinish, onExit }: BookReaderProps) {
   const { isMuted, isAudioMissing } = useNarrationStatus();
   const spokenWordIndex = useReadAlong(isForeground ? speech : null, useNarrator(), dispatch);
   const activityId = getBookActivityId(book);
+  const unit = getUnitOfActivity(activityId);
   const recordInteraction = useAttemptReport(
     { activityId, correct: 0, wrong: 0, confusions: [], completed: phase === 'finished' },
     {
       clock: useServices().clock,
       isForeground,
+      onCheckpoint: (result) => progressStore.getState().saveCheckpoint(result, unit),
       onAttemptEnd(result) {
         if (result.completed) onFinish(result);
-        else progressStore.getState().recordAttempt(result, getUnitOfActivity(activityId));
+        else progressStore.getState().recordAttempt(result, unit);
       },
     },
   );
