@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
+import { createHttpPackStore } from '@/services/httpPackStore';
 import { nativeFileStorage } from '@/services/nativeFileStorage';
 import { nativePrinter } from '@/services/nativePrinter';
 import { randomSeedSource } from '@/services/randomSeedSource';
@@ -7,6 +8,7 @@ import type { Services } from '@/types/services';
 import { browserFileStorage } from './browserFileStorage';
 import { browserPrinter } from './browserPrinter';
 import { devClock } from './devClock';
+import { devSettings } from './devSettings';
 import { devStore } from './devStore';
 import { fakePackStore } from './packStore.fake';
 import { fakeVolumeMonitor } from './volumeMonitor.fake';
@@ -16,13 +18,21 @@ declare global {
   var kunangLastSeed: number | undefined;
 }
 
+function selectPackStore() {
+  const { packsBaseUrl } = devSettings.getState();
+  return packsBaseUrl ? createHttpPackStore(packsBaseUrl) : fakePackStore;
+}
+
 export const devServices: Services = {
   keyValueStorage: AsyncStorage,
   fileStorage: Platform.OS === 'web' ? browserFileStorage : nativeFileStorage,
   volumeMonitor: fakeVolumeMonitor,
   billing: devStore.billing,
   purchaseVerifier: devStore.purchaseVerifier,
-  packStore: fakePackStore,
+  packStore: {
+    getManifest: (monthId) => selectPackStore().getManifest(monthId),
+    download: (monthId, onProgress) => selectPackStore().download(monthId, onProgress),
+  },
   printer: Platform.OS === 'web' ? browserPrinter : nativePrinter,
   clock: devClock,
   seedSource: { createSeed: () => (globalThis.kunangLastSeed = randomSeedSource.createSeed()) },

@@ -17,6 +17,8 @@ export const devSettings = createStore(
       isOffline: false,
       billingOutcome: 'ok' as BillingOutcome,
       packOutcome: 'ok' as (typeof PACK_OUTCOMES)[number],
+      /** If set, packs come from this HTTPS host through the production client. */
+      packsBaseUrl: '',
       clockOffsetDays: 0,
     }),
     {

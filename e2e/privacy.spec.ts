@@ -1,17 +1,39 @@
 import { getUnit, getUnits } from '@/curriculum/catalog';
+import { buildPackFiles } from '../dev/packs';
 import { getVerifyPurchaseUrl } from '../functions/dev/emulatorUrls';
 import { accelerateNarration } from './support/accelerateNarration';
 import { createActivityDriver } from './support/activityDriver';
 import { completeFirstRun } from './support/firstRun';
-import { expect, test } from './support/fixtures';
+import { expect, test as baseTest } from './support/fixtures';
 import { openUnit } from './support/openActivity';
+import { startPackHost } from './support/packHost';
 import { openParentArea, passParentLock } from './support/parentLock';
 import { sharePdf } from './support/pdf';
+import { writeStorageEntries } from './support/storage';
 
 /** Occurs in no lesson, so the URL of a bundled clip or picture cannot contain it. */
 const CHILD_NAME = 'Zulfa';
 const NAME_PATTERN = new RegExp(CHILD_NAME, 'i');
 const NAME_UNIT = getUnit('tulis.name');
+const PACK_ID = '2026-11';
+const PACK_PATH_PATTERN = /^\/\d{4}-\d{2}\/(manifest|page-\d+-[\da-f]{8})\.json$/;
+/** The headers that the browser itself adds to every request. */
+const BROWSER_HEADER_PATTERN = /^(accept.*|connection|host|origin|referer|sec-.*|user-agent)$/;
+
+const test = baseTest.extend({
+  ignoreHTTPSErrors: true,
+  async packHost({ page, baseURL }, runTest) {
+    const packHost = await startPackHost(new URL(baseURL).origin);
+    await writeStorageEntries(page, {
+      'dev.settings': JSON.stringify({ state: { packsBaseUrl: packHost.url } }),
+    });
+    await runTest(packHost);
+    packHost.stopServer();
+  },
+});
+
+// The host answers 404 for a month that has no pack yet.
+test.use({ expectedErrorPattern: /status of 404 .*manifest\.json/ });
 
 async function tapButtons(page, ...testIds) {
   for (const testId of testIds) await page.getByTestId(testId).filter({ visible: true }).tap();
@@ -22,10 +44,11 @@ async function playActivity(page, activityId) {
   await tapButtons(page, 'result-continue');
 }
 
-test('a full family visit sends only receipts to another origin, and never the name', async ({
+test('a full family visit requests only verifyPurchase and pack files, without the name', async ({
   page,
   context,
   baseURL,
+  packHost,
 }) => {
   const requests = [];
   const webSocketUrls = [];
@@ -75,19 +98,37 @@ test('a full family visit sends only receipts to another origin, and never the n
 
   await test.step('a pack download', async () => {
     await tapButtons(page, 'worksheet-preview-back', 'worksheet-list-back');
-    await tapButtons(page, 'monthly-packs-link', 'pack-download-2026-11');
-    await expect(page.getByTestId('pack-open-2026-11')).toBeVisible();
+    expect(packHost.requests).toEqual([]);
+    await tapButtons(page, 'monthly-packs-link', `pack-download-${PACK_ID}`);
+    await expect(page.getByTestId(`pack-open-${PACK_ID}`)).toBeVisible();
   });
 
-  // The dev entry loads pack files from the app's own origin.
-  expect(getRemoteRequests().map(({ url, body }) => [url, JSON.parse(body)])).toEqual(
+  expect(packHost.requests.map(({ url }) => url.slice(1))).toEqual(
+    expect.arrayContaining([...buildPackFiles(PACK_ID).keys()]),
+  );
+  for (const { headers, ...request } of packHost.requests) {
+    expect(request).toEqual({
+      method: 'GET',
+      url: expect.stringMatching(PACK_PATH_PATTERN),
+      body: '',
+    });
+    expect(Object.keys(headers).filter((name) => !BROWSER_HEADER_PATTERN.test(name))).toEqual([]);
+  }
+  const otherRequests = getRemoteRequests().filter(
+    ({ url }) => new URL(url).origin !== packHost.url,
+  );
+  expect(otherRequests.map(({ url, body }) => [url, JSON.parse(body)])).toEqual(
     ['full', 'worksheets_monthly'].map((productId) => [
       getVerifyPurchaseUrl(),
       { store: 'google', productId, token: expect.any(String) },
     ]),
   );
   expect(webSocketUrls).toEqual([]);
-  expect(requests.filter((request) => NAME_PATTERN.test(JSON.stringify(request)))).toEqual([]);
+  expect(
+    [...requests, ...packHost.requests].filter((request) =>
+      NAME_PATTERN.test(JSON.stringify(request)),
+    ),
+  ).toEqual([]);
   // `request.headers()` omits cookies.
   expect(await context.cookies()).toEqual([]);
 });

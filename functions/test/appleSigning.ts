@@ -19,7 +19,8 @@ export function generateKeyPair() {
   });
 }
 
-function createCertificate(commonName, extensions, issuer) {
+/** Without `issuer`, the certificate is self-signed. */
+export function createCertificate(commonName, extensions, issuer) {
   const { publicKey, privateKey } = generateKeyPair();
   const subject = { str: `/CN=${commonName}` };
   const certificate = new KJUR.asn1.x509.Certificate({
