@@ -77,19 +77,22 @@ test.each([
   ]);
 });
 
-test('an open attempt is stored on backgrounding, and leaving later replaces it', async () => {
-  const app = await openActivity(ACTIVITY_ID);
-  await advanceTime(4000);
-  await emitAppState('background');
-  await advanceTime(60_000);
-  const attempts = [{ activityId: ACTIVITY_ID, completed: false, stars: 0 }];
-  expect(await readUsage(app)).toMatchObject({ attempts, usedSeconds: 4 });
+test.each([ACTIVITY_ID, 'permainan.coloring-1.fish'])(
+  'an open attempt at %s is stored on backgrounding, and leaving replaces it',
+  async (activityId) => {
+    const app = await openActivity(activityId);
+    await advanceTime(4000);
+    await emitAppState('background');
+    await advanceTime(60_000);
+    const attempts = [{ activityId, completed: false, stars: 0 }];
+    expect(await readUsage(app)).toMatchObject({ attempts, usedSeconds: 4 });
 
-  await emitAppState('active');
-  await advanceTime(3000);
-  await pressButton('activity-exit');
-  expect(await readUsage(app)).toMatchObject({ attempts, usedSeconds: 7 });
-});
+    await emitAppState('active');
+    await advanceTime(3000);
+    await pressButton('activity-exit');
+    expect(await readUsage(app)).toMatchObject({ attempts, usedSeconds: 7 });
+  },
+);
 
 test('an open book is stored periodically, up to the cap on idle time', async () => {
   const app = await launchApp();

@@ -42,9 +42,9 @@ export function createProgressStore(
     },
     saveColoringDraft(coloring) {
       const colorings = setColoring(get().progress.colorings, coloring, false);
-      const progress = { ...get().progress, colorings };
-      progressDocument.saveValue(progress);
-      set({ progress });
+      // The document's value can hold a checkpoint, which `progress` does not.
+      progressDocument.saveValue({ ...progressDocument.getValue(), colorings });
+      set({ progress: { ...get().progress, colorings } });
     },
     saveCheckpoint(result, unit) {
       const { progress } = applyAttempt(get().progress, result, unit, clock.getTime());
