@@ -63,7 +63,7 @@ function drawHeader({ title, instruction }: PageDefinition, childName: string): 
     drawDottedLine([15, 6.8], NAME_LINE_LENGTH),
     drawText('Tanggal:', [120, 6], 4),
     drawDottedLine([138, 6.8], 51),
-    drawLettering(fitLettering(layOutGlyphs(title), 8, width - 2), ['solid'], [[x + 0.6, 13]]),
+    drawLettering(fitLettering(layOutGlyphs(title), 8, width - 2), ['solid'], [x + 0.6, 13]),
     drawText(
       instruction,
       [x, 31],

@@ -1,9 +1,10 @@
-import { getGlyphBounds } from '@/data/glyphs/font';
+import { getGlyphBounds, type GlyphId } from '@/data/glyphs/font';
 import { WRITING_LINES } from '@/data/glyphs/glyph';
 import { formatPolyline } from '@/geometry/path';
 import type { Polyline } from '@/geometry/polyline';
-import { layOutGlyphs, type GlyphLayout } from '@/tracing/glyphLayout';
+import { layOutGlyphs, translateStrokes, type GlyphLayout } from '@/tracing/glyphLayout';
 import type { Point } from '@/types/geometry';
+import { createRange, getElement } from '@/utils/array';
 import { getArrowLines, getGuideDots, getStartPoints, isContinuous } from './glyphGuides';
 import { createElement, drawStroke, formatTransform, INKS, roundLength } from './svgMarkup';
 
@@ -54,13 +55,52 @@ export function fitTracingText(
   return fitLettering(layOutGlyphs(text, TRACING_LETTER_SPACING), maxLetterHeight, maxWidth);
 }
 
+/** `copyCount` copies, `pitch` apart, as one lettering. Each SVG element is a native view on a phone. */
+export function repeatLettering(lettering: Lettering, copyCount: number, pitch: number): Lettering {
+  const { layout, scale } = lettering;
+  const width = lettering.width + (copyCount - 1) * pitch;
+  const glyphs = createRange(0, copyCount - 1).flatMap((copyIndex) =>
+    layout.glyphs.map((glyph) =>
+      positionGlyph(glyph.glyphId, glyph.x + (copyIndex * pitch) / scale),
+    ),
+  );
+  return { ...lettering, width, layout: { width: width / scale, glyphs } };
+}
+
+export function positionGlyph(glyphId: GlyphId, x: number) {
+  return { glyphId, x, strokePaths: translateStrokes(glyphId, x) };
+}
+
 function shiftPoints(points: Polyline, offsetX: number): Polyline {
   return points.map(([x, y]) => [x + offsetX, y]);
 }
 
-/** A round line cap turns each short segment into a dot. */
-function formatDots(points: Polyline): string {
-  return points.map(([x, y]) => `M${x.toFixed(1)} ${y.toFixed(1)}h.1`).join('');
+/**
+ * A round line cap turns each short segment into a dot. The result is relative to the first point,
+ * so it follows a move to any position.
+ */
+function formatRelativeDots(points: Polyline): string {
+  const [startX, startY] = getElement(points, 0);
+  let [penX, penY] = [0, 0];
+  return points
+    .map(([x, y], index) => {
+      // Integer tenths of a font unit, so that rounding errors do not accumulate.
+      const [dotX, dotY] = [Math.round((x - startX) * 10), Math.round((y - startY) * 10)];
+      const move = index === 0 ? '' : `m${(dotX - penX) / 10} ${(dotY - penY) / 10}`;
+      [penX, penY] = [dotX + 1, dotY];
+      return `${move}h.1`;
+    })
+    .join('');
+}
+
+const relativeDotCache = new WeakMap<Polyline, string>();
+
+function formatDots(points: Polyline, offsetX: number): string {
+  if (points.length === 0) return '';
+  const [x, y] = getElement(points, 0);
+  const relativeDots = relativeDotCache.get(points) ?? formatRelativeDots(points);
+  relativeDotCache.set(points, relativeDots);
+  return `M${(x + offsetX).toFixed(1)} ${y.toFixed(1)}${relativeDots}`;
 }
 
 function drawLayer(
@@ -77,18 +117,20 @@ function drawLayer(
     }
     case 'dots':
     case 'faintDots': {
-      const dots = glyphs.flatMap(({ glyphId, x }) =>
-        shiftPoints(getGuideDots(glyphId, dotSpacing).flat(), x),
-      );
+      const pathData = glyphs
+        .flatMap(({ glyphId, x }) =>
+          getGuideDots(glyphId, dotSpacing).map((dots) => formatDots(dots, x)),
+        )
+        .join('');
       return layer === 'dots'
-        ? drawStroke(formatDots(dots), dotSpacing * 0.46)
-        : drawStroke(formatDots(dots), dotSpacing * 0.36, INKS.dark);
+        ? drawStroke(pathData, dotSpacing * 0.46)
+        : drawStroke(pathData, dotSpacing * 0.36, INKS.dark);
     }
     case 'startDots': {
       const dots = glyphs
         .filter(({ glyphId }, index) => index === 0 || !isContinuous(glyphId))
-        .flatMap(({ glyphId, x }) => shiftPoints(getStartPoints(glyphId), x));
-      return drawStroke(formatDots(dots), dotSpacing * 1.05);
+        .map(({ glyphId, x }) => formatDots(getStartPoints(glyphId), x));
+      return drawStroke(dots.join(''), dotSpacing * 1.05);
     }
     case 'arrows': {
       const lines = glyphs.flatMap(({ glyphId, x }) =>
@@ -99,21 +141,19 @@ function drawLayer(
   }
 }
 
-/** Draws `layers` back to front, once for each origin: a left end on the ascender line. */
+/** Draws `layers` back to front, one path each. `origin` is the left end of the ascender line. */
 export function drawLettering(
   lettering: Lettering,
   layers: readonly LetteringLayer[],
-  origins: readonly Point[],
+  origin: Point,
   isLeftHanded = false,
 ): string {
-  if (layers.length === 0 || origins.length === 0 || lettering.layout.glyphs.length === 0)
-    return '';
-  const markup = layers.map((layer) => drawLayer(lettering, layer, isLeftHanded)).join('');
-  return origins
-    .map((origin) =>
-      createElement('g', { transform: formatTransform(origin, lettering.scale) }, markup),
-    )
-    .join('');
+  if (layers.length === 0 || lettering.layout.glyphs.length === 0) return '';
+  return createElement(
+    'g',
+    { transform: formatTransform(origin, lettering.scale) },
+    ...layers.map((layer) => drawLayer(lettering, layer, isLeftHanded)),
+  );
 }
 
 /** Text for the child, in the letter shapes that the child writes, centered on a point. */
@@ -127,7 +167,7 @@ export function drawLabel(
   return drawLettering(
     lettering,
     ['solid'],
-    [[x - lettering.width / 2, y - lettering.letterHeight / 2]],
+    [x - lettering.width / 2, y - lettering.letterHeight / 2],
   );
 }
 

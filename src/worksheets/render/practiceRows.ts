@@ -4,6 +4,7 @@ import {
   drawLettering,
   drawWritingLines,
   fitTracingText,
+  repeatLettering,
   type Lettering,
   type LetteringLayer,
 } from './lettering';
@@ -51,14 +52,12 @@ export function drawPracticeRow(
   const copyWidth = Math.max(lettering.width, lettering.letterHeight * 0.4);
   const copyCount = Math.max(1, Math.floor((innerWidth + minGap) / (copyWidth + minGap)));
   const pitch = (innerWidth + minGap) / copyCount;
-  const origins = createRange(0, copyCount - 1).map((index): Point => [
-    origin[0] + ROW_PADDING + index * pitch,
-    origin[1],
-  ]);
+  const otherCopies = repeatLettering(lettering, copyCount - 1, pitch);
+  const [x, y] = origin;
   return (
     drawWritingLines(origin, width, lettering.letterHeight) +
-    drawLettering(lettering, firstLayers, origins.slice(0, 1), isLeftHanded) +
-    drawLettering(lettering, otherLayers, origins.slice(1))
+    drawLettering(lettering, firstLayers, [x + ROW_PADDING, y], isLeftHanded) +
+    drawLettering(otherCopies, otherLayers, [x + ROW_PADDING + pitch, y])
   );
 }
 
@@ -101,7 +100,7 @@ export function drawCaptionRow(text: string, bounds: Rect): string {
     drawLettering(
       lettering,
       ['dots', 'startDots'],
-      [[bounds.x + (bounds.width - lettering.width) / 2, y]],
+      [bounds.x + (bounds.width - lettering.width) / 2, y],
     )
   );
 }

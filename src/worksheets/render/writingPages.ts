@@ -4,7 +4,7 @@ import { spellNumber } from '@/data/numberWords';
 import { layOutCells } from '@/geometry/grid';
 import { isNearVertex } from '@/geometry/polyline';
 import { getCenter, insetRect, splitLeftRight, splitTopBottom } from '@/geometry/rect';
-import { layOutGlyphs, translateStrokes, type GlyphLayout } from '@/tracing/glyphLayout';
+import { layOutGlyphs, type GlyphLayout } from '@/tracing/glyphLayout';
 import type { Point, Rect } from '@/types/geometry';
 import type { BodyOfKind, PageOptions } from '@/types/worksheets';
 import { createRange, getElement } from '@/utils/array';
@@ -16,6 +16,7 @@ import {
   drawWritingLines,
   fitLettering,
   fitTracingText,
+  positionGlyph,
 } from './lettering';
 import { drawFadingRows, drawPracticeRow, ROW_PADDING, ROW_STAGES } from './practiceRows';
 import { drawArt, drawBox, drawDisc, drawDottedLine, drawRing, INKS } from './svgMarkup';
@@ -51,7 +52,7 @@ function drawModelGlyph(character: string, bounds: Rect, isLeftHanded: boolean):
   return [
     drawBox(bounds),
     drawWritingLines([bounds.x + 3, top], bounds.width - 6, lettering.letterHeight),
-    drawLettering(lettering, ['model', 'arrows'], [[left, top]], isLeftHanded),
+    drawLettering(lettering, ['model', 'arrows'], [left, top], isLeftHanded),
     ...numberPoints.flatMap((point, index) => [
       drawDisc(point, STROKE_NUMBER_RADIUS, INKS.white),
       drawRing(point, STROKE_NUMBER_RADIUS),
@@ -158,14 +159,9 @@ function layOutPattern(patternId: PatternId, copyCount: number): GlyphLayout {
   const bounds = getGlyphBounds(patternId);
   return {
     width: (copyCount - 1) * advanceWidth + bounds.width,
-    glyphs: createRange(0, copyCount - 1).map((index) => {
-      const x = index * advanceWidth - bounds.x;
-      return {
-        glyphId: patternId,
-        x,
-        strokePaths: translateStrokes(patternId, x),
-      };
-    }),
+    glyphs: createRange(0, copyCount - 1).map((index) =>
+      positionGlyph(patternId, index * advanceWidth - bounds.x),
+    ),
   };
 }
 
@@ -190,8 +186,9 @@ export function drawLinesBody(
       const [track, goalRect] = splitLeftRight(remainder, remainder.width - 31, 6);
       const lettering = fitLettering(layout, Infinity, track.width);
       const firstCopy = fitLettering(layOutPattern(patternId, 1), lettering.letterHeight);
-      const origins: Point[] = [
-        [track.x, getCenter(track)[1] - getCenter(glyphBounds)[1] * lettering.scale],
+      const origin: Point = [
+        track.x,
+        getCenter(track)[1] - getCenter(glyphBounds)[1] * lettering.scale,
       ];
       // The child continues the last row without a guide.
       const dottedPart = rowIndex === PATTERN_ROW_COUNT - 1 ? firstCopy : lettering;
@@ -199,9 +196,9 @@ export function drawLinesBody(
         drawBox(row, INKS.light),
         drawArt(start, startRect),
         drawArt(goal, goalRect),
-        drawLettering(lettering, rowIndex === 0 ? ['model'] : [], origins),
-        drawLettering(dottedPart, [rowIndex < 3 ? 'dots' : 'faintDots', 'startDots'], origins),
-        drawLettering(firstCopy, rowIndex < 3 ? ['arrows'] : [], origins, isLeftHanded),
+        drawLettering(lettering, rowIndex === 0 ? ['model'] : [], origin),
+        drawLettering(dottedPart, [rowIndex < 3 ? 'dots' : 'faintDots', 'startDots'], origin),
+        drawLettering(firstCopy, rowIndex < 3 ? ['arrows'] : [], origin, isLeftHanded),
       ];
     })
     .join('');
