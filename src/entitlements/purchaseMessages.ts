@@ -1,6 +1,9 @@
 import type { NoticeProps } from '@/components/parent/Notice';
+import { formatDate } from '@/utils/formatDate';
 import { isOwned, type ProductStatus } from './productStatus';
 import type { PurchaseOutcome } from './purchaseClient';
+
+const DATE_PATTERN = 'd MMMM yyyy';
 
 type Message = Pick<NoticeProps, 'variant' | 'message'>;
 
@@ -74,11 +77,11 @@ function getStatusMessage(status: ProductStatus): Message | undefined {
     case 'owned':
       return createMessage('success', 'Sudah dimiliki. Semua materinya terbuka.');
     case 'subscribed':
-      return createMessage('success', `Aktif sampai ${formatDate(status.endsAt)}.`);
+      return createMessage('success', `Aktif sampai ${formatDate(status.endsAt, DATE_PATTERN)}.`);
     case 'grace':
       return createMessage(
         'info',
-        `Perpanjangan belum bisa diperiksa. Lembar kerja tetap terbuka sampai ${formatDate(status.endsAt)}. Sambungkan ke internet sebelum tanggal itu.`,
+        `Perpanjangan belum bisa diperiksa. Lembar kerja tetap terbuka sampai ${formatDate(status.endsAt, DATE_PATTERN)}. Sambungkan ke internet sebelum tanggal itu.`,
       );
     case 'lapsed':
       return createMessage(
@@ -100,12 +103,4 @@ function getStatusMessage(status: ProductStatus): Message | undefined {
     case 'available':
       return undefined;
   }
-}
-
-function formatDate(time: number): string {
-  return new Date(time).toLocaleDateString('id-ID', {
-    day: 'numeric',
-    month: 'long',
-    year: 'numeric',
-  });
 }

@@ -4,6 +4,7 @@ import { subMonths } from 'date-fns/subMonths';
 import { PACK_CALENDAR } from '@/data/packCalendar';
 import type { MonthlyPack } from '@/types/monthlyPacks';
 import { createRange } from '@/utils/array';
+import { formatDate } from '@/utils/formatDate';
 import { getManifestPath } from './manifest';
 import type { PackRecords } from './packDocument';
 
@@ -47,5 +48,5 @@ export function listPacks(
 
 /** "Januari 2027" */
 export function formatMonth(monthId: string): string {
-  return parseISO(`${monthId}-15`).toLocaleDateString('id-ID', { month: 'long', year: 'numeric' });
+  return formatDate(parseISO(monthId), 'MMMM yyyy');
 }

@@ -12,6 +12,11 @@ export function getLocalDay(time: number): number {
   return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / millisecondsInDay;
 }
 
+/** The start of `day`: the inverse of `getLocalDay`. */
+export function getLocalDate(day: number): Date {
+  return new Date(1970, 0, 1 + day);
+}
+
 /** The local day of the Monday on or before `day`. */
 export function getWeekStart(day: number): number {
   return FIRST_MONDAY + Math.floor((day - FIRST_MONDAY) / daysInWeek) * daysInWeek;

@@ -1,21 +1,19 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
+import { DeferredContent } from '@/components/parent/DeferredContent';
 import { SegmentedControl } from '@/components/parent/SegmentedControl';
-import { VisualView } from '@/components/visuals/VisualView';
 import { getAllUnits, getUnits } from '@/curriculum/catalog';
 import { SUBJECTS } from '@/data/subjects';
 import { useProgress } from '@/hooks/useProgress';
 import { getRecentUnits } from '@/progress/recentUnits';
-import { radii, spacing, subjectPalettes } from '@/theme/tokens';
+import { HomeActivityCard } from './HomeActivityCard';
 import { ParentPage } from './ParentPage';
 
 const SUBJECT_OPTIONS = Object.values(SUBJECTS).map(({ id, titleId }) => ({
   value: id,
   label: titleId,
 }));
-const THUMBNAIL_SIZE = 44;
+const INITIAL_CARD_COUNT = 4;
 
 export function HomeActivitiesScreen() {
   const recentUnits = getRecentUnits(useProgress(), getAllUnits());
@@ -24,6 +22,14 @@ export function HomeActivitiesScreen() {
     ...recentUnits.filter((unit) => unit.subjectId === subjectId),
     ...getUnits(subjectId),
   ]);
+  const cards = [...units].map((unit) => (
+    <HomeActivityCard
+      key={unit.id}
+      unit={unit}
+      overline={recentUnits.includes(unit) ? 'Baru dimainkan' : undefined}
+      testID={`home-activity-${unit.id}`}
+    />
+  ));
 
   return (
     <ParentPage title="Main di Rumah" testID="home-activities-screen">
@@ -37,28 +43,8 @@ export function HomeActivitiesScreen() {
         onChange={setSubjectId}
         testID="home-activities-subject"
       />
-      {[...units].map((unit) => (
-        <Card key={unit.id} testID={`home-activity-${unit.id}`}>
-          <View style={styles.heading}>
-            <View style={[styles.thumbnail, { backgroundColor: subjectPalettes[subjectId].tint }]}>
-              <VisualView visual={unit.thumbnail} width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
-            </View>
-            <View style={styles.title}>
-              {recentUnits.includes(unit) && <AppText variant="overline">Baru dimainkan</AppText>}
-              <AppText variant="section" role="heading">
-                {unit.titleId}
-              </AppText>
-            </View>
-          </View>
-          <AppText variant="body">{unit.homeIdea}</AppText>
-        </Card>
-      ))}
+      {cards.slice(0, INITIAL_CARD_COUNT)}
+      <DeferredContent key={subjectId}>{cards.slice(INITIAL_CARD_COUNT)}</DeferredContent>{' '}
     </ParentPage>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.inner },
-  thumbnail: { padding: spacing.tiny, borderRadius: radii.small },
-  title: { flex: 1 },
-});

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { AppText } from '@/components/AppText';
+import { DeferredContent } from '@/components/parent/DeferredContent';
 import { LinkRow } from '@/components/parent/LinkRow';
 import { Section } from '@/components/parent/Section';
 import { ASSET_NOTICES, LIBRARY_NOTICES, LICENSE_PARAGRAPHS } from '@/data/licenses.generated';
@@ -17,11 +18,13 @@ export function LicensesScreen() {
           <NoticeRow key={notice.name} {...notice} />
         ))}
       </Section>
-      <Section title="Pustaka sumber terbuka">
-        {LIBRARY_NOTICES.map((notice) => (
-          <NoticeRow key={notice.name} {...notice} />
-        ))}
-      </Section>
+      <DeferredContent>
+        <Section title="Pustaka sumber terbuka">
+          {LIBRARY_NOTICES.map((notice) => (
+            <NoticeRow key={notice.name} {...notice} />
+          ))}
+        </Section>
+      </DeferredContent>
     </ParentPage>
   );
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { DeferredContent } from '@/components/parent/DeferredContent';
 import { Notice } from '@/components/parent/Notice';
 import { Section } from '@/components/parent/Section';
 import { SegmentedControl } from '@/components/parent/SegmentedControl';
@@ -49,18 +50,20 @@ export function ReportScreen() {
       <Section title={`Menit belajar ${name}`}>
         <ActivityChart days={days} />
       </Section>
-      <FindingsSection findings={getFindings(progress, today)} />
-      <SubjectTotalsSection
-        getTotals={(subjectId) => getPeriodTotals(progress, today, dayCount, subjectId)}
-      />
-      <Section
-        title="Keterampilan"
-        description="Keterampilan dianggap dikuasai setelah dilatih lima kali dengan rata-rata dua bintang atau lebih."
-      >
-        {Object.values(SUBJECTS).map((subject) => (
-          <SubjectSkills key={subject.id} subject={subject} progress={progress} />
-        ))}
-      </Section>
+      <DeferredContent>
+        <FindingsSection findings={getFindings(progress, today)} />
+        <SubjectTotalsSection
+          getTotals={(subjectId) => getPeriodTotals(progress, today, dayCount, subjectId)}
+        />
+        <Section
+          title="Keterampilan"
+          description="Keterampilan dianggap dikuasai setelah dilatih lima kali dengan rata-rata dua bintang atau lebih."
+        >
+          {Object.values(SUBJECTS).map((subject) => (
+            <SubjectSkills key={subject.id} subject={subject} progress={progress} />
+          ))}
+        </Section>
+      </DeferredContent>
     </ParentPage>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { DeferredContent } from '@/components/parent/DeferredContent';
 import { LinkRow } from '@/components/parent/LinkRow';
 import { LegalLinks } from './LegalLinks';
 import { ParentPage } from './ParentPage';
@@ -13,18 +14,20 @@ export function SettingsScreen() {
   return (
     <ParentPage title="Pengaturan" testID="settings-screen">
       <ProfileSection />
-      <SoundSection />
-      <TimeLimitSection />
-      <ChildrenSection />
-      <LegalLinks>
-        <LinkRow
-          icon="ribbon-outline"
-          title="Lisensi"
-          onPress={() => navigation.navigate('Licenses')}
-          testID="settings-licenses"
-        />
-      </LegalLinks>
-      <DeletionSection />
+      <DeferredContent>
+        <SoundSection />
+        <TimeLimitSection />
+        <ChildrenSection />
+        <LegalLinks>
+          <LinkRow
+            icon="ribbon-outline"
+            title="Lisensi"
+            onPress={() => navigation.navigate('Licenses')}
+            testID="settings-licenses"
+          />
+        </LegalLinks>
+        <DeletionSection />
+      </DeferredContent>
     </ParentPage>
   );
 }

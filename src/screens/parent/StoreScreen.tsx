@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { DeferredContent } from '@/components/parent/DeferredContent';
 import { Notice } from '@/components/parent/Notice';
 import { Section } from '@/components/parent/Section';
 import { TextButton } from '@/components/TextButton';
@@ -33,6 +34,27 @@ export function StoreScreen() {
     return clearOutcome;
   }, [isFocused, loadProducts, clearOutcome]);
 
+  const [firstCard, ...otherCards] = productIds.map((productId) => (
+    <ProductCard
+      key={productId}
+      productId={productId}
+      requestedTitle={productId === requestedId ? lockedContent?.title : undefined}
+    >
+      <PurchasePanel productId={productId} />
+      {productId === requestedId && canAccessTier(PRODUCT_TIERS[productId]) && (
+        <TextButton label="Lanjutkan" onPress={() => navigation.goBack()} testID="store-continue" />
+      )}
+      {productId === SUBSCRIPTION_ID && productId !== requestedId && (
+        <TextButton
+          variant="secondary"
+          label="Lihat lembar kerja"
+          onPress={() => navigation.navigate('ParentTabs', { screen: 'Worksheets' })}
+          testID="store-worksheets"
+        />
+      )}
+    </ProductCard>
+  ));
+
   return (
     // The key resets the scroll position when other locked content leads here.
     <ParentPage key={lockedContent?.title} title="Toko" testID="store-screen">
@@ -46,33 +68,16 @@ export function StoreScreen() {
           />
         </Notice>
       )}
-      {productIds.map((productId) => (
-        <ProductCard
-          key={productId}
-          productId={productId}
-          requestedTitle={productId === requestedId ? lockedContent?.title : undefined}
-        >
-          <PurchasePanel productId={productId} />
-          {productId === requestedId && canAccessTier(PRODUCT_TIERS[productId]) && (
-            <TextButton
-              label="Lanjutkan"
-              onPress={() => navigation.goBack()}
-              testID="store-continue"
-            />
-          )}
-          {productId === SUBSCRIPTION_ID && productId !== requestedId && (
-            <TextButton
-              variant="secondary"
-              label="Lihat lembar kerja"
-              onPress={() => navigation.navigate('ParentTabs', { screen: 'Worksheets' })}
-              testID="store-worksheets"
-            />
-          )}
-        </ProductCard>
-      ))}
-      <RestoreSection />
-      <Section title="Materi dasar tetap gratis" description={describeFreeContent(getAllUnits())} />
-      <LegalLinks />
+      {firstCard}
+      <DeferredContent>
+        {otherCards}
+        <RestoreSection />
+        <Section
+          title="Materi dasar tetap gratis"
+          description={describeFreeContent(getAllUnits())}
+        />
+        <LegalLinks />
+      </DeferredContent>
     </ParentPage>
   );
 }

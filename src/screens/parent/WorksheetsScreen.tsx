@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { DeferredContent } from '@/components/parent/DeferredContent';
 import { useTierAccess } from '@/hooks/useTierAccess';
 import { CATEGORY_IDS } from '@/worksheets/catalog';
 import { ParentPage } from './ParentPage';
@@ -7,9 +8,20 @@ import { CategoryTile } from './worksheets/CategoryTile';
 import { PackSummary } from './worksheets/PackSummary';
 import { TILE_GAP, useTileGrid } from './worksheets/useTileGrid';
 
+const INITIAL_ROW_COUNT = 2;
+
 export function WorksheetsScreen() {
   const isSubscribed = useTierAccess()('subscription');
-  const { tileWidth } = useTileGrid();
+  const { tileWidth, columnCount } = useTileGrid();
+  const initialTileCount = INITIAL_ROW_COUNT * columnCount;
+  const tiles = CATEGORY_IDS.map((category) => (
+    <CategoryTile
+      key={category}
+      category={category}
+      width={tileWidth}
+      isSubscribed={isSubscribed}
+    />
+  ));
   return (
     <ParentPage title="Lembar Kerja" testID="worksheets-screen">
       <PackSummary isSubscribed={isSubscribed} />
@@ -17,14 +29,8 @@ export function WorksheetsScreen() {
         Latihan A4 siap cetak
       </AppText>
       <View style={styles.grid}>
-        {CATEGORY_IDS.map((category) => (
-          <CategoryTile
-            key={category}
-            category={category}
-            width={tileWidth}
-            isSubscribed={isSubscribed}
-          />
-        ))}
+        {tiles.slice(0, initialTileCount)}
+        <DeferredContent>{tiles.slice(initialTileCount)}</DeferredContent>{' '}
       </View>
     </ParentPage>
   );

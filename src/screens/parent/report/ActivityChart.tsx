@@ -1,9 +1,10 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 import { AppText } from '@/components/AppText';
+import { getLocalDate } from '@/progress/localDay';
 import type { DayTotals } from '@/progress/report';
 import { colors, palettes, spacing } from '@/theme/tokens';
+import { formatDate } from '@/utils/formatDate';
 
 const CHART_HEIGHT = 132;
 const MIN_BAR_HEIGHT = 6;
@@ -11,14 +12,6 @@ const BAR_WIDTH_FRACTION = 0.62;
 /** The axis ends at a multiple of this, so that its middle label is a multiple of 5. */
 const AXIS_STEP_MINUTES = 10;
 const MAX_LABEL_SCALE = 1.2;
-
-/** `day` counts local dates from the epoch, so it is formatted in UTC. */
-function formatDay(day: number, options: Intl.DateTimeFormatOptions): string {
-  return new Date(day * millisecondsInDay).toLocaleDateString('id-ID', {
-    ...options,
-    timeZone: 'UTC',
-  });
-}
 
 /** Minutes per day, with today's bar last and darkest. */
 export function ActivityChart({ days }: { days: readonly DayTotals[] }) {
@@ -77,7 +70,7 @@ export function ActivityChart({ days }: { days: readonly DayTotals[] }) {
               maxFontSizeMultiplier={MAX_LABEL_SCALE}
               style={isWeek && styles.weekday}
             >
-              {formatDay(day, isWeek ? { weekday: 'short' } : { day: 'numeric', month: 'short' })}
+              {formatDate(getLocalDate(day), isWeek ? 'EEE' : 'd MMM')}
             </AppText>
           ))}
         </View>

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { usePageOptions } from '@/hooks/usePageOptions';
+import { DeferredContent } from '@/components/parent/DeferredContent';
 import { colors, radii, shadows, spacing, subjectPalettes } from '@/theme/tokens';
 import type { SubjectId } from '@/types/catalog';
 import type { WorksheetCategory } from '@/types/worksheets';
 import { getElement } from '@/utils/array';
 import { CATEGORIES, getWorksheets } from '@/worksheets/catalog';
 import { AccessBadge } from './AccessBadge';
-import { PageView } from './PageView';
+import { Thumbnail } from './Thumbnail';
 
 const COVERS: Record<
   WorksheetCategory,
@@ -35,9 +34,6 @@ interface CategoryTileProps {
 
 export function CategoryTile({ category, width, isSubscribed }: CategoryTileProps) {
   const navigation = useNavigation();
-  const options = usePageOptions();
-  // The tab appears first, and its ten pages follow in an interruptible render.
-  const isCoverShown = useDeferredValue(true, false);
   const { title } = CATEGORIES[category];
   const { subjectId, sheetIndex, freeLabel } = COVERS[category];
   const worksheets = getWorksheets(category);
@@ -58,13 +54,9 @@ export function CategoryTile({ category, width, isSubscribed }: CategoryTileProp
           { height: width * 0.8, backgroundColor: subjectPalettes[subjectId].tint },
         ]}
       >
-        {isCoverShown && (
-          <PageView
-            page={getElement(worksheets, sheetIndex).createPage()}
-            options={options}
-            width={width * 0.78}
-          />
-        )}
+        <DeferredContent>
+          <Thumbnail worksheet={getElement(worksheets, sheetIndex)} width={width * 0.78} />
+        </DeferredContent>
         <View style={styles.badge}>{!isSubscribed && <AccessBadge freeLabel={freeLabel} />}</View>
       </View>
       <View style={styles.text}>

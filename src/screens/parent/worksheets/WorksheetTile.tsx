@@ -1,12 +1,11 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { ParentIcon } from '@/components/parent/ParentIcon';
-import { usePageOptions } from '@/hooks/usePageOptions';
 import { colors, palettes, sizes, spacing } from '@/theme/tokens';
 import type { Worksheet } from '@/types/worksheets';
 import { PAPER_SIZE } from '@/worksheets/paper';
 import { AccessBadge } from './AccessBadge';
-import { PageView } from './PageView';
+import { Thumbnail } from './Thumbnail';
 
 interface WorksheetTileProps {
   worksheet: Worksheet;
@@ -15,12 +14,6 @@ interface WorksheetTileProps {
   isSelected: boolean;
   onOpen: () => void;
   onToggle: () => void;
-}
-
-/** A component of its own, so that selecting a tile does not render its page again. */
-function Thumbnail({ worksheet, width }: Pick<WorksheetTileProps, 'worksheet' | 'width'>) {
-  const options = usePageOptions();
-  return <PageView page={worksheet.createPage()} options={options} width={width} />;
 }
 
 export function WorksheetTile({
