@@ -35,5 +35,14 @@ export const OPPOSITE_SETS = {
   ],
 } as const;
 
+/** One word of each pair also has `opposite_<word>_alternate`, a picture of another subject. */
+export const ALTERNATE_PICTURE_WORDS = [
+  ...(['besar', 'panas', 'buka', 'kotor'] as const),
+  ...(['penuh', 'malam', 'atas', 'panjang'] as const),
+  ...(['banyak', 'dalam', 'lambat', 'lurus'] as const),
+  ...(['basah', 'ringan', 'belakang', 'tinggi'] as const),
+  ...(['terang', 'naik', 'tebal', 'jauh'] as const),
+];
+
 export type OppositePair = (typeof OPPOSITE_SETS)[keyof typeof OPPOSITE_SETS][number];
 export type OppositeWord = OppositePair[number];

@@ -1,4 +1,9 @@
-import { OPPOSITE_SETS, type OppositePair, type OppositeWord } from '@/data/opposites';
+import {
+  ALTERNATE_PICTURE_WORDS,
+  OPPOSITE_SETS,
+  type OppositePair,
+  type OppositeWord,
+} from '@/data/opposites';
 import type { ActivityContent } from '@/types/activity';
 import type { ChoiceItem } from '@/types/items/choice';
 import type { Card, Slide } from '@/types/items/item';
@@ -36,8 +41,16 @@ function createOppositePicture(word: OppositeWord): Visual {
   return createPicture(`opposite_${word}`);
 }
 
-function createLabeledPicture(word: OppositeWord): Visual {
-  return addCaption(createOppositePicture(word), createText(word), 26);
+/** The two pictures of a pair have different subjects, so only their meaning connects them. */
+function createMixedPicture(word: OppositeWord): Visual {
+  const alternateWord = ALTERNATE_PICTURE_WORDS.find((candidate) => candidate === word);
+  return alternateWord
+    ? createPicture(`opposite_${alternateWord}_alternate`)
+    : createOppositePicture(word);
+}
+
+function createLabeledPicture(word: OppositeWord, createVisual = createOppositePicture): Visual {
+  return addCaption(createVisual(word), createText(word), 26);
 }
 
 function createOppositeCard(word: OppositeWord): Card {
@@ -49,11 +62,14 @@ function createPairSpeech(word: OppositeWord, opposite: OppositeWord): Utterance
 }
 
 /** Diagonal, so that both pictures are large on a portrait screen. */
-function createPairSlide([word, opposite]: OppositePair): Slide {
+function createPairSlide(
+  [word, opposite]: OppositePair,
+  createVisual: (word: OppositeWord) => Visual,
+): Slide {
   return {
     visual: createComposition(170, 234, [
-      createLayer(createLabeledPicture(word), [0, 0, 100, 112]),
-      createLayer(createLabeledPicture(opposite), [70, 122, 100, 112], {
+      createLayer(createLabeledPicture(word, createVisual), [0, 0, 100, 112]),
+      createLayer(createLabeledPicture(opposite, createVisual), [70, 122, 100, 112], {
         delayMs: OPPOSITE_DELAY_MS,
         durationMs: 250,
         from: { opacity: 0.15 },
@@ -108,25 +124,32 @@ function createWordItem(question: Question): ChoiceItem {
   return {
     ...createThreePictureItem(question),
     stimulus: createLabeledPicture(word),
-    solvedStimulus: createRow(...[word, opposite].map(createLabeledPicture)),
+    solvedStimulus: createRow(createLabeledPicture(word), createLabeledPicture(opposite)),
     answer: createWordCard(opposite),
     distractors: unrelatedWords.map(createWordCard),
   };
 }
 
+function createMixedCard(word: OppositeWord): Card {
+  return createNamedCard(word, createMixedPicture(word));
+}
+
 const buildPairMatch: SetBuilder = (pairs, random) =>
   buildMatch('Tarik garis ke lawan katanya.', pairs, random, (pair, itemIndex) => ({
-    left: createOppositeCard(getElement(pair, itemIndex % 2)),
-    right: createOppositeCard(getElement(pair, 1 - (itemIndex % 2))),
+    left: createMixedCard(getElement(pair, itemIndex % 2)),
+    right: createMixedCard(getElement(pair, 1 - (itemIndex % 2))),
   }));
 
-function createActivities(buildSet: SetBuilder): LevelDefinition['activities'] {
+function createActivities(
+  buildSet: SetBuilder,
+  createVisual = createOppositePicture,
+): LevelDefinition['activities'] {
   return Object.fromEntries(
     Object.entries(OPPOSITE_SETS).map(([slug, pairs]) => [
       slug,
       (random: Random) => ({
         ...buildSet(pairs, random),
-        introduction: pairs.map(createPairSlide),
+        introduction: pairs.map((pair) => createPairSlide(pair, createVisual)),
       }),
     ]),
   );
@@ -158,7 +181,7 @@ export const OPPOSITES_GAME: GameDefinition = {
       homeIdea: 'Cari pasangan benda di rumah: buku tebal dan tipis, tali panjang dan pendek.',
       skillIds: ['opposite-pairing'],
       thumbnail: createOppositePicture('naik'),
-      activities: createActivities(buildPairMatch),
+      activities: createActivities(buildPairMatch, createMixedPicture),
     },
     {
       titleId: 'Jago Lawan Kata',

@@ -29,7 +29,7 @@ const levelItems = levels.map((activities) =>
 const [twoPictureItems, threePictureItems, matchItems, wordItems] = levelItems;
 
 function readWord({ visual }) {
-  return readContents(visual)[0].replace('opposite_', '');
+  return readContents(visual)[0].replace(/^opposite_|_alternate$/g, '');
 }
 
 function getCards({ pairs, answer, distractors }) {
@@ -65,6 +65,16 @@ test('the answer is the spoken word in level 1, and its opposite afterwards', ()
   }
 });
 
+test('no pair of level 3 can be matched by its subject', () => {
+  const alternateCounts = matchItems
+    .flatMap((item) => item.pairs)
+    .map(
+      ({ left, right }) =>
+        [left, right].filter(({ visual }) => visual.pictureKey.endsWith('_alternate')).length,
+    );
+  expect(new Set(alternateCounts)).toEqual(new Set([1]));
+});
+
 test('no item mixes pairs of overlapping meaning', () => {
   const ambiguousOptions = levelItems
     .flat()
@@ -81,7 +91,7 @@ test('every activity introduces the picture of each word that it uses', () => {
   for (const { contentJson } of levels.flat()) {
     const pictureKeys = contentJson.items
       .flatMap(getCards)
-      .map((card) => `opposite_${readWord(card)}`);
+      .map((card) => card.visual.pictureKey ?? `opposite_${readWord(card)}`);
     expect(contentJson.introduction.flatMap((slide) => readContents(slide.visual))).toEqual(
       expect.arrayContaining(pictureKeys),
     );
