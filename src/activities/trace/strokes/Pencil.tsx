@@ -18,6 +18,7 @@ import { getRectStyle } from '@/components/rectStyle';
 import { getAngle, interpolatePoint, type Polyline } from '@/geometry/polyline';
 import { centerRect } from '@/geometry/rect';
 import { colors, radii } from '@/theme/tokens';
+import { DEFAULT_LEAN_RADIANS, getPencilLean } from './pencilPose';
 
 const FADE_MS = 250;
 const PAUSE_MS = 550;
@@ -28,11 +29,12 @@ interface PencilProps {
   /** Evenly spaced stage points. */
   path: Polyline;
   size: number;
+  stageWidth: number;
   isLeftHanded: boolean;
 }
 
 /** Demonstrates a stroke: a pencil leads an arrow along it, again and again. */
-export function Pencil({ path, size, isLeftHanded }: PencilProps) {
+export function Pencil({ path, size, stageWidth, isLeftHanded }: PencilProps) {
   const lastIndex = path.length - 1;
   const arrivalMs = PAUSE_MS + lastIndex * MS_PER_POINT;
   const elapsedMs = useSharedValue(0);
@@ -61,6 +63,16 @@ export function Pencil({ path, size, isLeftHanded }: PencilProps) {
       transform: [{ translateX: pose.get().point[0] }, { translateY: pose.get().point[1] }],
     };
   });
+  const leanStyle = useAnimatedStyle(() => {
+    const tipX = pose.get().point[0];
+    const lean = getPencilLean(isLeftHanded ? stageWidth - tipX : tipX, size);
+    return {
+      transform: [
+        { scaleX: isLeftHanded ? -1 : 1 },
+        { rotate: `${DEFAULT_LEAN_RADIANS - lean}rad` },
+      ],
+    };
+  });
   const arrowStyle = useAnimatedStyle(() => ({
     // Hidden at both ends, where it would cover the start dot or the star.
     opacity: elapsedMs.get() > PAUSE_MS + 3 * MS_PER_POINT && elapsedMs.get() < arrivalMs ? 1 : 0,
@@ -77,11 +89,9 @@ export function Pencil({ path, size, isLeftHanded }: PencilProps) {
         tipStyle,
       ]}
     >
-      <Picture
-        pictureKey="pensil"
-        size={size}
-        style={isLeftHanded ? styles.rightPencil : styles.leftPencil}
-      />
+      <Animated.View style={[StyleSheet.absoluteFill, leanStyle]}>
+        <Picture pictureKey="pensil" size={size} style={styles.pencil} />
+      </Animated.View>
       <Animated.View
         style={[styles.centered, styles.arrow, { width: arrowSize, height: arrowSize }, arrowStyle]}
       >
@@ -95,6 +105,5 @@ export function Pencil({ path, size, isLeftHanded }: PencilProps) {
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
   arrow: { borderRadius: radii.full, backgroundColor: colors.star },
-  leftPencil: { position: 'absolute', top: '-4%', left: '-4%' },
-  rightPencil: { position: 'absolute', top: '-4%', right: '-4%', transform: [{ scaleX: -1 }] },
+  pencil: { position: 'absolute', top: '-4%', left: '-4%' },
 });

@@ -31,7 +31,6 @@ import { useStrokeInput } from './useStrokeInput';
 import { WordBanner } from './WordBanner';
 
 // Lengths in box units.
-const PENCIL_SIZE = 0.24;
 const CHARACTER_SIZE = 0.21;
 /** Keeps the character clear of the start dot and the fingertip. */
 const CHARACTER_OFFSET = 0.16;
@@ -108,7 +107,8 @@ export function StrokeBoard({ state, layout, status, onAction, onTouch }: Stroke
           <Pencil
             key={`pencil-${guideKey}`}
             path={stroke.map((point) => convertToStage(point, boxRect))}
-            size={PENCIL_SIZE * side}
+            size={layout.pencilSize}
+            stageWidth={stageSize.width}
             isLeftHanded={layout.isLeftHanded}
           />
         )}

@@ -19,12 +19,15 @@ const START_DOT_SIZE = 0.125;
 const GLYPH_MARGIN = 0.135;
 const CONTENT_HEIGHT = 1.08;
 
+/** Of the stage's shorter side. */
+const PENCIL_FRACTION = 0.2;
 const BANNER_FRACTION = { portrait: 0.22, landscape: 0.38 };
 
 export interface StrokeLayout extends BoxLayout {
   kind: 'strokes';
   /** Shows the whole word. */
   bannerRect?: Rect;
+  pencilSize: number;
   isLeftHanded: boolean;
 }
 
@@ -66,5 +69,6 @@ export function layOutStrokeStage(
   const targets = start
     ? [createStartTarget(getStageSquare(start, START_DOT_SIZE, panels.boxRect))]
     : [];
-  return { kind: 'strokes', ...panels, stageSize, targets, isLeftHanded };
+  const pencilSize = PENCIL_FRACTION * Math.min(stageSize.width, stageSize.height);
+  return { kind: 'strokes', ...panels, stageSize, targets, pencilSize, isLeftHanded };
 }
