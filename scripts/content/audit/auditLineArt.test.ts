@@ -1,3 +1,4 @@
+import { layOutFreeStage } from '@/activities/colour/free/freeLayout';
 import { layOutDotsStage } from '@/activities/dots/dotsLayout';
 import { layOutPlayer } from '@/activityPlayer/playerLayout';
 import { getActivity, getUnits } from '@/curriculum/catalog';
@@ -5,6 +6,7 @@ import { GAMES } from '@/curriculum/permainan';
 import { getDotPoints } from '@/data/dotPictures/dotGeometry';
 import { getDistanceToRect, insetRect } from '@/geometry/rect';
 import { SCREEN_SIZES } from '../../screenSizes';
+import { INSETS } from './auditLayout';
 import { auditColoringPicture, auditDotPicture } from './auditLineArt';
 
 function getLevels(gameId) {
@@ -44,15 +46,15 @@ describe('dot pictures', () => {
   });
 
   test.each(SCREEN_SIZES)(
-    'at $width×$height, dots are at least 28 px and inside the panel',
+    'at $width×$height, dots are at least 36 px and inside the panel',
     (screenSize) => {
-      const { stageRect } = layOutPlayer(screenSize, { top: 24, right: 0, bottom: 16, left: 0 });
+      const { stageRect } = layOutPlayer(screenSize, INSETS);
       const faultyPictures = pictures.filter((picture) => {
         const state = { dotPoints: getDotPoints(picture), joinedCount: 0 };
         const { panelRect, dotCenters, dotDiameter } = layOutDotsStage(state, stageRect);
         const bounds = insetRect(panelRect, dotDiameter / 2);
         return (
-          dotDiameter < 28 || dotCenters.some((center) => getDistanceToRect(center, bounds) > 0)
+          dotDiameter < 36 || dotCenters.some((center) => getDistanceToRect(center, bounds) > 0)
         );
       });
       expect(faultyPictures.map(({ slug }) => slug)).toEqual([]);
@@ -83,7 +85,10 @@ describe('coloring pictures', () => {
   });
 
   test('a finger reaches every region', () => {
-    expect(pictures.flatMap(auditColoringPicture)).toEqual([]);
+    const { stageRect } = layOutPlayer(SCREEN_SIZES[0], INSETS);
+    const { width } = layOutFreeStage({ picture: pictures[0] }, stageRect).pictureRect;
+    expect(width).toBeGreaterThanOrEqual(230);
+    expect(pictures.flatMap((picture) => auditColoringPicture(picture, width))).toEqual([]);
   });
 
   test('the ids that stored colorings refer to are unchanged', () => {
@@ -103,9 +108,9 @@ describe('coloring pictures', () => {
   test('auditColoringPicture reports a covered region', () => {
     const region = { d: 'M10 10H90V90H10Z', touchPoint: [50, 50] };
     const regions = ['back', 'front'].map((id) => ({ ...region, id }));
-    expect(auditColoringPicture({ slug: 'sample', regions })).toEqual([
+    expect(auditColoringPicture({ slug: 'sample', regions }, 230)).toEqual([
       'sample: region back has a visible radius under 3.5',
-      'sample: region back has a touch radius under 5.9',
+      'sample: region back has a touch radius under 8',
     ]);
   });
 });

@@ -13,7 +13,7 @@ import { getElement } from '@/utils/array';
 
 // In line art units, around a region's touchPoint.
 const MIN_VISIBLE_RADIUS = 3.5;
-const MIN_TOUCH_RADIUS = 5.9;
+const MIN_TOUCH_RADIUS = 8;
 
 /** Labels are inside the discs, which scale with the picture, so the result holds at every size. */
 export function auditDotPicture(picture: DotPicture): string[] {
@@ -30,12 +30,13 @@ export function auditDotPicture(picture: DotPicture): string[] {
   return faults.map((fault) => `${picture.slug}: ${fault}`);
 }
 
-export function auditColoringPicture(picture: ColoringPicture): string[] {
+/** `pictureWidth` is the picture's width in pixels on the smallest screen. */
+export function auditColoringPicture(picture: ColoringPicture, pictureWidth: number): string[] {
   const hitAreas = createHitAreas(picture);
   return picture.regions.flatMap(({ id, d, touchPoint }, index) => {
     const containsCircle = (radius: number, findIndex: typeof findTouchedRegionIndex) =>
       createCirclePolygon(touchPoint, radius).every(
-        (point) => findIndex(hitAreas, point) === index,
+        (point) => findIndex(hitAreas, point, pictureWidth) === index,
       );
     const faults = [];
     if (!/^(M[^MmZz]+Z)+$/.test(d)) faults.push('has a subpath that is not M…Z');

@@ -91,8 +91,17 @@ describe('free coloring', () => {
     ['just outside the outline', [2, 50], 'head'],
     ['far from the picture', [8, 92], undefined],
   ])('a touch %s at %p selects %p', (_description, point, expectedId) => {
-    const regionIndex = findTouchedRegionIndex(createHitAreas(item.picture), point);
+    const regionIndex = findTouchedRegionIndex(createHitAreas(item.picture), point, 340);
     expect(item.picture.regions[regionIndex]?.id).toBe(expectedId);
+  });
+
+  test('the touch radius of a small region stays 22 px on a small picture', () => {
+    const { picture } = getActivity('permainan.coloring-4.rumah-gadang').contentJson.items[0];
+    const regionIds = [230, 340].map(
+      (width) =>
+        picture.regions[findTouchedRegionIndex(createHitAreas(picture), [59, 14], width)].id,
+    );
+    expect(regionIds).toEqual(['sun', 'sky']);
   });
 
   test('the latest finished picture is stored and drawn, and is no evidence of mastery', () => {

@@ -22,6 +22,8 @@ import { useDotsGesture } from './useDotsGesture';
 
 /** In line art units. */
 const LINE_WIDTH = 2.2;
+/** A joined disc shrinks, which uncovers the line and leaves the open discs prominent. */
+const JOINED_DOT_SCALE = 0.7;
 
 type DotsViewProps = ActivityViewProps<DotsModel>;
 
@@ -108,7 +110,7 @@ function DotsBoard({ item, state: { joinedCount }, layout, status, onAction }: D
             number={getElement(item.numbers, index)}
             x={x}
             y={y}
-            diameter={dotDiameter}
+            diameter={dotDiameter * (index < joinedCount ? JOINED_DOT_SCALE : 1)}
             palette={palette}
             appearance={index < joinedCount ? 'joined' : openAppearance}
             animation={feedback?.targetId === getDotId(index) ? feedbackAnimation : undefined}

@@ -14,7 +14,7 @@ import type { StageLayout, Target } from '../activityDefinition';
 
 /** Length of the panel ÷ side of the picture. The remainder holds the caption. */
 const PANEL_RATIOS = { portrait: 1.22, landscape: 1.5 };
-/** In line art units; 33 px on the smallest screen. */
+/** In line art units; 35 px on the smallest screen. */
 const NEXT_DOT_RADIUS = 12;
 
 export interface DotsState {
@@ -50,7 +50,7 @@ export function layOutDotsStage(state: DotsState, stageSize: Size): DotsLayout {
   const [squareRect, remainderRect] = isLandscape
     ? splitLeftRight(panelRect, panelRect.height, 0)
     : splitTopBottom(panelRect, panelRect.width, 0);
-  const margin = squareRect.width * 0.03;
+  const margin = squareRect.width * 0.02;
   const pictureRect = insetRect(squareRect, margin);
   const scale = pictureRect.width / LINE_ART_SIZE;
 

@@ -33,7 +33,7 @@ export const LEVEL_ONE_PICTURES: readonly ColoringPicture[] = [
     name: 'es krim',
     regions: [
       createRegion('cone', 'orange', [50, 73], 'M30 56L50 97L70 56Z'),
-      createRegion('top-scoop', 'brown', [44, 24], 'M30 40C22 6 78 6 70 40Z'),
+      createRegion('top-scoop', 'brown', [44, 25], 'M30 40C22 6 78 6 70 40Z'),
       createRegion(
         'bottom-scoop',
         'pink',

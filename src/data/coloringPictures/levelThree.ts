@@ -11,7 +11,7 @@ export const LEVEL_THREE_PICTURES: readonly ColoringPicture[] = [
       createRegion(
         'lower-left-wing',
         'pink',
-        [35, 65],
+        [36, 64],
         'M48 52C10 44 2 78 20 90C34 98 46 82 48 68Z',
       ),
       createRegion(
@@ -99,7 +99,7 @@ export const LEVEL_THREE_PICTURES: readonly ColoringPicture[] = [
       createRegion(
         'carriage',
         'red',
-        [50, 60],
+        [53, 62],
         'M57 42V60Q57 72 46 72H20V76H9L5 63L9 62L12 70L18 67L20 56H42Q48 54 49 42Z',
       ),
       createRegion('front-wheel', 'white', [38, 77], formatEllipse(38, 77, 13)),
@@ -185,7 +185,7 @@ export const LEVEL_THREE_PICTURES: readonly ColoringPicture[] = [
     regions: [
       createRegion('rear-wing', 'blue', [79, 30], 'M60 48C62 14 92 8 93 26C94 38 78 48 60 48Z'),
       createRegion('front-wing', 'blue', [53, 23], 'M54 48C28 30 40 4 55 5C70 6 72 30 58 48Z'),
-      createRegion('tail', 'brown', [86, 65], 'M78 46Q89 52 90 61L98 65L90 69Q88 78 78 84Z'),
+      createRegion('tail', 'brown', [87, 65], 'M78 46Q89 52 90 61L98 65L90 69Q88 78 78 84Z'),
       createRegion(
         'rear-stripe',
         'yellow',
@@ -195,7 +195,7 @@ export const LEVEL_THREE_PICTURES: readonly ColoringPicture[] = [
       createRegion(
         'middle-stripe',
         'brown',
-        [59, 50],
+        [58, 50],
         'M50 41Q57 40 64 41Q70 65 64 89Q57 90 50 89Z',
       ),
       createRegion('front-stripe', 'yellow', [43, 77], 'M50 41Q57 65 50 89C18 84 18 46 50 41Z'),

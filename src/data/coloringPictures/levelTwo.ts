@@ -155,7 +155,7 @@ export const LEVEL_TWO_PICTURES: readonly ColoringPicture[] = [
       createRegion(
         'tomatoes',
         'red',
-        [18, 66],
+        [19, 63],
         formatEllipse(18, 66, 8) + formatEllipse(82, 66, 8) + formatEllipse(50, 74, 7),
       ),
       createRegion(

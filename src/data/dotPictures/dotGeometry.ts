@@ -16,9 +16,9 @@ export function getDotPoints({ outline }: DotPicture): Point[] {
   return points;
 }
 
-/** The diameter of a numbered disc. It shrinks with `dotCount`, to 29 px on the smallest screen. */
+/** The diameter of a numbered disc. It shrinks with `dotCount`, to 37 px on the smallest screen. */
 export function getDotDiameter(dotCount: number): number {
-  return Math.max(10.4, 17 - 0.4 * dotCount);
+  return Math.max(12.8, 17.5 - 0.28 * dotCount);
 }
 
 /** SVG path data through the first `dotCount` dots; the closed outline by default. */

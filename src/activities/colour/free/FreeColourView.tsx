@@ -20,7 +20,7 @@ import { createCrayonCard } from '../crayonCard';
 import { getRegionId, getSwatchId, isSwatchId } from '../targetIds';
 import { CommandButton } from './CommandButton';
 import { countPaintedRegions, type FreeModel } from './freeDefinition';
-import { FINISH_ID, FREE_PALETTE, PICTURE_ID, UNDO_ID } from './freeLayout';
+import { FINISH_ID, FREE_PALETTE, PANEL_BORDER_WIDTH, PICTURE_ID, UNDO_ID } from './freeLayout';
 
 const RELEASE_TOLERANCE = 24;
 
@@ -47,6 +47,7 @@ export function FreeColourView({
     const regionIndex = findTouchedRegionIndex(
       state.hitAreas,
       convertToLineArt(point, pictureRect),
+      pictureRect.width,
     );
     if (regionIndex >= 0) onAction({ regionIndex });
   }
@@ -142,7 +143,7 @@ const styles = StyleSheet.create({
   center: { alignItems: 'center', justifyContent: 'center' },
   panel: {
     borderRadius: radii.panel,
-    borderWidth: 4,
+    borderWidth: PANEL_BORDER_WIDTH,
     backgroundColor: colors.card,
     boxShadow: shadows.tile,
   },

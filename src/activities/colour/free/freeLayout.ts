@@ -11,6 +11,7 @@ export const FREE_PALETTE = Object.keys(CONTENT_COLORS) as ColorId[];
 export const PICTURE_ID = 'colour-picture';
 export const UNDO_ID = 'colour-undo';
 export const FINISH_ID = 'colour-finish';
+export const PANEL_BORDER_WIDTH = 4;
 
 /** One cell for each color and for undo, and two for the check mark. */
 const CELL_COUNT = FREE_PALETTE.length + 3;
@@ -31,27 +32,33 @@ export interface FreeLayout extends StageLayout {
 
 type Arrangement = Pick<FreeLayout, 'panelRect' | 'swatchRects' | 'undoRect' | 'finishRect'>;
 
+function getMinCellHeight(cellWidth: number): number {
+  return cellWidth < sizes.childTarget ? sizes.childTargetCompact : sizes.childTarget;
+}
+
 /** All controls in one grid, below or beside the picture. Cells touch, so no tap falls between two. */
 function arrangeInGrid({ width, height }: Size, columnCount: number): Arrangement {
   const isLandscape = width > height;
   const rowCount = Math.ceil(CELL_COUNT / columnCount);
-  const cellSize = isLandscape
+  const cellWidth = isLandscape
     ? Math.min(height / rowCount, (width * 0.4) / columnCount)
     : width / columnCount;
-  const gap = cellSize / 8;
-  const gridLength = cellSize * (isLandscape ? columnCount : rowCount) + gap;
+  const isShortPhone = columnCount === PHONE_COLUMN_COUNT && height < width + rowCount * cellWidth;
+  const cellHeight = isShortPhone ? getMinCellHeight(cellWidth) : cellWidth;
+  const gap = isShortPhone ? 0 : cellWidth / 8;
+  const gridLength = (isLandscape ? cellWidth * columnCount : cellHeight * rowCount) + gap;
   const [longSide, shortSide] = isLandscape ? [width, height] : [height, width];
   const panelSize = Math.min(shortSide, longSide - gridLength);
   const panelStart = (longSide - gridLength - panelSize) / 2;
   const gridStart = panelStart + panelSize + gap;
 
   const getCellRect = (index: number, columnSpan = 1): Rect => ({
-    x: (isLandscape ? gridStart : 0) + (index % columnCount) * cellSize,
+    x: (isLandscape ? gridStart : 0) + (index % columnCount) * cellWidth,
     y:
-      (isLandscape ? (height - rowCount * cellSize) / 2 : gridStart) +
-      Math.floor(index / columnCount) * cellSize,
-    width: cellSize * columnSpan,
-    height: cellSize,
+      (isLandscape ? (height - rowCount * cellHeight) / 2 : gridStart) +
+      Math.floor(index / columnCount) * cellHeight,
+    width: cellWidth * columnSpan,
+    height: cellHeight,
   });
   return {
     panelRect: fitRect(
@@ -103,7 +110,7 @@ function arrangeStage(stageSize: Size): Arrangement {
 export function layOutFreeStage({ picture }: FreeColourItem, stageSize: Size): FreeLayout {
   const arrangement = arrangeStage(stageSize);
   const { panelRect, swatchRects, undoRect, finishRect } = arrangement;
-  const pictureRect = insetRect(panelRect, panelRect.width * 0.025);
+  const pictureRect = insetRect(panelRect, Math.max(PANEL_BORDER_WIDTH, panelRect.width * 0.015));
   const targets: Target[] = [
     { id: PICTURE_ID, rect: panelRect, role: 'destination' },
     ...swatchRects.map((rect, index): Target => ({
