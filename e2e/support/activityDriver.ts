@@ -61,17 +61,23 @@ export async function createActivityDriver(page, activityId, childName = 'Sari')
       return driver.getSolutionSteps(roundIndex).map(({ path }) => path);
     },
 
+    async performAction(roundIndex, action, state) {
+      const path = driver.getPagePath(roundIndex, action, state);
+      const { frames, outcome } = definition.gradeAction(rounds[roundIndex].item, state, action);
+      // A drag to a wrong dot is ignored, so that error needs a tap.
+      await touchscreen.followPath(
+        activity.type === 'dots' && outcome === 'wrong' ? path.slice(-1) : path,
+      );
+      if (!frames || outcome === 'solved') return;
+      // Input is ignored while frames play, and the stage is marked busy only after a render.
+      await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+      await driver.waitForRound(roundIndex);
+    },
+
     async solveRound(roundIndex) {
       await driver.waitForRound(roundIndex);
-      const round = rounds[roundIndex];
-      for (const { action, state, path } of driver.getSolutionSteps(roundIndex)) {
-        await touchscreen.followPath(path);
-        const { frames, outcome } = definition.gradeAction(round.item, state, action);
-        if (!frames || outcome === 'solved') continue;
-        // Input is ignored while frames play, and the stage is marked busy only after a render.
-        await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
-        await driver.waitForRound(roundIndex);
-      }
+      for (const { action, state } of solveRound(definition, rounds[roundIndex]))
+        await driver.performAction(roundIndex, action, state);
     },
 
     async finishActivity(firstRoundIndex = 0) {
