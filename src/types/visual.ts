@@ -84,6 +84,8 @@ export interface Layer {
 export interface CompositionVisual extends Size {
   kind: 'composition';
   layers: readonly Layer[];
+  /** It has an opaque background, so a card shows it without padding. */
+  isScene?: boolean;
 }
 
 /** Everything that content can display. `VisualView` is its only renderer. */

@@ -3,7 +3,13 @@ import { VisualView } from '@/components/visuals/VisualView';
 import { getCaption } from '@/data/narration/caption';
 import { colors, DISABLED_OPACITY, palettes } from '@/theme/tokens';
 import type { Card } from '@/types/items/item';
-import { CARD_BORDER_WIDTH, getCardContentSize, getCardDepth, getCardRadius } from './cardMetrics';
+import {
+  CARD_BORDER_WIDTH,
+  getCardContentSize,
+  getCardDepth,
+  getCardRadius,
+  getCardSceneSize,
+} from './cardMetrics';
 import { TargetView, type TargetViewProps } from './TargetView';
 
 /** Pale, so that a red or green subject color is not read as wrong or right. */
@@ -27,7 +33,9 @@ export interface CardViewProps extends Pick<TargetViewProps, 'targetId' | 'rect'
 
 export function CardView({ card, appearance, fontSize, ...targetProps }: CardViewProps) {
   const { rect, status } = targetProps;
-  const { width, height } = getCardContentSize(rect);
+  const { visual } = card;
+  const isScene = visual.kind === 'composition' && visual.isScene;
+  const { width, height } = isScene ? getCardSceneSize(visual, rect) : getCardContentSize(rect);
   return (
     <TargetView
       {...targetProps}
@@ -40,8 +48,16 @@ export function CardView({ card, appearance, fontSize, ...targetProps }: CardVie
         borderBottomWidth: appearance === 'bare' ? CARD_BORDER_WIDTH : getCardDepth(rect),
       }}
     >
-      <View style={{ opacity: appearance === 'rejected' ? DISABLED_OPACITY : 1 }}>
-        <VisualView visual={card.visual} width={width} height={height} maxFontSize={fontSize} />
+      <View
+        style={{
+          opacity: appearance === 'rejected' ? DISABLED_OPACITY : 1,
+          ...(isScene && {
+            overflow: 'hidden',
+            borderRadius: getCardRadius(rect) - CARD_BORDER_WIDTH,
+          }),
+        }}
+      >
+        <VisualView visual={visual} width={width} height={height} maxFontSize={fontSize} />
       </View>
     </TargetView>
   );

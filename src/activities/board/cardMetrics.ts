@@ -1,3 +1,4 @@
+import { createRect, fitRect } from '@/geometry/rect';
 import { getSharedFontSize } from '@/geometry/visualSize';
 import { radii } from '@/theme/tokens';
 import type { Size } from '@/types/geometry';
@@ -20,6 +21,13 @@ export function getCardContentSize(cardSize: Size): Size {
     width: cardSize.width - 2 * padding,
     height: cardSize.height - 2 * padding - getCardDepth(cardSize) + CARD_BORDER_WIDTH,
   };
+}
+
+/** The largest size of `scene` inside the borders of a card of `cardSize`. */
+export function getCardSceneSize(scene: Size, cardSize: Size): Size {
+  const width = cardSize.width - 2 * CARD_BORDER_WIDTH;
+  const height = cardSize.height - CARD_BORDER_WIDTH - getCardDepth(cardSize);
+  return fitRect(scene, createRect({ width, height }));
 }
 
 export function getCardFontSize(cards: readonly Card[], cardSize: Size): number {

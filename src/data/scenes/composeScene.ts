@@ -50,6 +50,7 @@ export function composeScene({ background, elements }: SceneDefinition): Composi
   return {
     kind: 'composition',
     ...size,
+    isScene: true,
     layers: [
       createPictureLayer(`scene_${background}`, { x: 0, y: 0, ...size }),
       ...elements.flatMap(createElementLayers),

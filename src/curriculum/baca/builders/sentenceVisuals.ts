@@ -7,9 +7,8 @@ import { createComposition, createLayer, createText } from '../../common/visuals
 export function createSquareScene(definition: SceneDefinition): Visual {
   const scene = composeScene(definition);
   const { width, height } = scene;
-  return createComposition(height, height, [
-    createLayer(scene, [(height - width) / 2, 0, width, height]),
-  ]);
+  const layer = createLayer(scene, [(height - width) / 2, 0, width, height]);
+  return { ...createComposition(height, height, [layer]), isScene: true };
 }
 
 /** A stimulus with the scene beside its text. */
