@@ -1,66 +1,31 @@
-import { useCallback, useEffect, useReducer, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useCallback, useEffect, useReducer, useRef, useState } from 'react';
+import type { GestureResponderEvent } from 'react-native';
 import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/DoubleTapGuard';
-import { Mascot } from '@/components/Mascot';
-import { getRectStyle } from '@/components/rectStyle';
-import { RoundButton } from '@/components/RoundButton';
-import { getCaption } from '@/data/narration/caption';
-import { createRect, fitRect } from '@/geometry/rect';
-import { getAspectRatio } from '@/geometry/visualSize';
-import { palettes, spacing, type Palette } from '@/theme/tokens';
 import type { Activity } from '@/types/activity';
 import type { Coloring } from '@/types/attempt';
 import type { Narrator } from '@/types/narration';
-import { getElement } from '@/utils/array';
 import { createRandom } from '@/utils/random';
 import { createRounds } from './createRounds';
-import { layOutPlayer } from './playerLayout';
 import { createPlayerState, reducePlayer, type PlayerEvent } from './playerReducer';
-import {
-  getItemCount,
-  getPromptCues,
-  getResultOverrides,
-  getRound,
-  isAcceptingInput,
-  isCompleted,
-  type PlayerState,
-} from './playerState';
-import { ProgressDots } from './ProgressDots';
-import { RoundStage } from './RoundStage';
+import { getResultOverrides, getRound, isAcceptingInput, isCompleted } from './playerState';
+import { PlayerView, type PlayerViewOptions } from './PlayerView';
 import { useAttemptReport, type AttemptReportOptions } from './useAttemptReport';
 import { useColoringDraft } from './useColoringDraft';
 import { useStepPlayback } from './useStepPlayback';
-import { VisualPanel } from './VisualPanel';
+import { VerdictProvider } from './VerdictProvider';
 
-const MAX_SLIDE_ASPECT_RATIO = 1.3;
-
-interface ActivityPlayerProps extends AttemptReportOptions {
+interface ActivityPlayerProps extends AttemptReportOptions, PlayerViewOptions {
   activity: Activity;
   seed: number;
   hasDemonstration: boolean;
-  /** Moves the tracing guides out from under the child's left hand. */
-  isLeftHanded?: boolean;
-  palette: Palette;
   narrator: Narrator;
-  /** Draws the speech bubble beside the mascot. */
-  renderCaption: (instruction: string) => ReactNode;
   onColoringDraft: (coloring: Coloring) => void;
   /** Called after the last item's feedback. */
   onFinish: () => void;
-  onExit: () => void;
-}
-
-function getMascotPose(state: PlayerState) {
-  if (state.feedback?.outcome === 'solved') return 'cheer';
-  if (state.feedback?.outcome === 'wrong') return 'encourage';
-  if (state.isIdlePromptPlaying) return 'think';
-  return state.phase === 'slides' || getRound(state).isExample ? 'point' : 'idle';
 }
 
 export function ActivityPlayer(props: ActivityPlayerProps) {
-  const { activity, seed, hasDemonstration, palette, narrator, isForeground, onFinish } = props;
+  const { activity, seed, hasDemonstration, narrator, isForeground, onFinish } = props;
   const [state, dispatch] = useReducer(reducePlayer, seed, () =>
     createPlayerState(activity.type, createRounds(activity, createRandom(seed), hasDemonstration)),
   );
@@ -82,10 +47,6 @@ export function ActivityPlayer(props: ActivityPlayerProps) {
     dispatch(event.type === 'stepEnded' ? { ...event, isTouching: isTouchingRef.current } : event);
   }, []);
   const namedTargetId = useStepPlayback(isForeground ? state.step : null, narrator, handleStepEnd);
-  const { headerRect, stageRect, footerRect } = layOutPlayer(
-    useWindowDimensions(),
-    useSafeAreaInsets(),
-  );
 
   useEffect(() => {
     if (state.phase === 'finished') onFinish();
@@ -110,94 +71,16 @@ export function ActivityPlayer(props: ActivityPlayerProps) {
     isTouchingRef.current = nativeEvent.touches.length > 0;
   }
 
-  const { roundIndex, slideIndex } = state;
-  const round = getRound(state);
-  const slide = state.phase === 'slides' ? round.slides[slideIndex] : undefined;
-  const instruction = getCaption(getElement(getPromptCues(state), 0).speech);
-
   return (
-    <GestureHandlerRootView testID="activity-player" style={styles.player}>
-      <View style={[styles.bar, getRectStyle(headerRect)]}>
-        <RoundButton
-          testID="activity-exit"
-          icon="back"
-          accessibilityLabel="Kembali"
-          onPress={props.onExit}
-        />
-        <ProgressDots
-          accessibilityLabel="Soal yang sudah selesai"
-          itemCount={getItemCount(state)}
-          solvedCount={state.correctCount}
-          dotSize={headerRect.height * 0.32}
-          palette={palette}
-        />
-        <RoundButton
-          testID="replay-button"
-          icon="speaker"
-          palette={palette}
-          accessibilityLabel="Dengarkan lagi"
-          onPress={() => handleInput({ type: 'replayRequested' })}
-        />
-      </View>
-
-      <View style={[styles.bar, styles.footer, getRectStyle(footerRect)]}>
-        <Mascot pose={getMascotPose(state)} size={footerRect.height} />
-        <View style={styles.caption}>{props.renderCaption(instruction)}</View>
-        {(slide || round.isExample) && (
-          <RoundButton
-            testID="skip-button"
-            icon="next"
-            palette={palettes.highlight}
-            accessibilityLabel="Lanjut"
-            onPress={() => handleInput({ type: 'skipRequested' })}
-          />
-        )}
-      </View>
-
-      <View
-        testID={slide || round.isExample ? 'activity-demonstration' : 'activity-stage'}
-        aria-busy={!isOpened || !isAcceptingInput(state)}
-        style={getRectStyle(stageRect)}
-        onTouchStart={trackTouches}
-        onTouchMove={trackTouches}
-        onTouchEnd={trackTouches}
-        onTouchCancel={trackTouches}
-      >
-        {slide ? (
-          <VisualPanel
-            key={`${roundIndex}-${slideIndex}-${state.replayCount}`}
-            visual={slide.visual}
-            rect={fitRect(
-              { width: Math.min(getAspectRatio(slide.visual), MAX_SLIDE_ASPECT_RATIO), height: 1 },
-              createRect(stageRect),
-            )}
-          />
-        ) : (
-          <RoundStage
-            key={roundIndex}
-            playerState={state}
-            stageSize={stageRect}
-            palette={palette}
-            namedTargetId={namedTargetId}
-            isLeftHanded={props.isLeftHanded}
-            onAction={(action) => handleInput({ type: 'acted', roundIndex, action })}
-            onTouch={(speech) => handleInput({ type: 'touched', speech })}
-          />
-        )}
-      </View>
-    </GestureHandlerRootView>
+    <VerdictProvider feedback={state.feedback} isExample={getRound(state).isExample}>
+      <PlayerView
+        {...props}
+        state={state}
+        isBusy={!isOpened || !isAcceptingInput(state)}
+        namedTargetId={namedTargetId}
+        onInput={handleInput}
+        onStageTouch={trackTouches}
+      />
+    </VerdictProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  player: { flex: 1, overflow: 'hidden' },
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.small,
-  },
-  // A long caption grows upwards over the stage, which must still receive the touches.
-  footer: { zIndex: 1, alignItems: 'flex-end', pointerEvents: 'box-none' },
-  caption: { flex: 1, pointerEvents: 'none' },
-});

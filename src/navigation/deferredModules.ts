@@ -54,6 +54,7 @@ const DEPENDENCY_LOADERS = [
   () => require('@/curriculum/hitung'),
   () => require('@/curriculum/kelas1'),
   loadCatalog,
+  () => require('@/data/words').getAllWords(),
   () => require('react-native-gesture-handler'),
   () => require('@/activities/definitions'),
 ];

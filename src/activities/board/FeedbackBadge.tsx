@@ -1,25 +1,31 @@
+import { createContext, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChildIcon } from '@/components/ChildIcon';
 import { colors, palettes, radii } from '@/theme/tokens';
-import type { StageStatus } from '../activityViewProps';
 
 const BADGE_SIZE = 36;
 
-/** Marks the top right corner of its parent once `targetId` has solved the item or was wrong. */
-export function FeedbackBadge({
-  targetId,
-  status,
-}: {
-  targetId: string;
-  status: Pick<StageStatus, 'feedback' | 'isExample'>;
-}) {
-  const outcome = status.feedback?.targetId === targetId ? status.feedback.outcome : null;
-  if (outcome !== 'solved' && outcome !== 'wrong') return null;
+interface Verdict {
+  targetId?: string;
+  /** Otherwise the answer was wrong. */
+  isSolved: boolean;
+  isExample?: boolean;
+}
 
-  const isSolved = outcome === 'solved';
+export const VerdictContext = createContext<Verdict | null>(null);
+
+/** Shows the player's verdict on `targetId`, or on any target if it is omitted. */
+export function FeedbackBadge({ targetId }: { targetId?: string }) {
+  const verdict = use(VerdictContext);
+  if (!verdict || (targetId && targetId !== verdict.targetId)) return null;
+  return <VerdictBadge {...verdict} />;
+}
+
+/** Marks the top right corner of its parent. */
+export function VerdictBadge({ isSolved, isExample }: Verdict) {
   return (
     <View
-      testID={status.isExample ? undefined : 'answer-feedback'}
+      testID={isExample ? undefined : 'answer-feedback'}
       role="img"
       accessibilityLabel={isSolved ? 'Benar' : 'Coba lagi'}
       style={[

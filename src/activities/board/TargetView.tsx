@@ -42,7 +42,7 @@ export function TargetView(props: TargetViewProps) {
       ]}
     >
       {children}
-      <FeedbackBadge targetId={targetId} status={status} />
+      <FeedbackBadge targetId={targetId} />
     </Animated.View>
   );
 }

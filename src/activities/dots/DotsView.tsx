@@ -34,9 +34,7 @@ export function DotsView(props: DotsViewProps) {
   return (
     <>
       <Panel rect={layout.panelRect}>
-        {status.feedback?.targetId && (
-          <FeedbackBadge targetId={status.feedback.targetId} status={status} />
-        )}
+        <FeedbackBadge />
       </Panel>
       {caption && (
         <PositionedVisual

@@ -6,7 +6,6 @@ import type { PictureKey } from '@/data/pictureKeys.generated';
 import { insetRect } from '@/geometry/rect';
 import { radii, spacing } from '@/theme/tokens';
 import type { Rect } from '@/types/geometry';
-import type { StageStatus } from '../activityViewProps';
 import { FeedbackBadge } from '../board/FeedbackBadge';
 import { Panel } from '../board/Panel';
 import { BOARD_ID } from './traceBox';
@@ -17,13 +16,12 @@ interface TracePanelProps {
   badgeBounds?: Rect;
   backgroundKey?: PictureKey;
   accessibilityLabel: string;
-  status: StageStatus;
   /** Layers in stage coordinates, between the background and the feedback badge. */
   children: ReactNode;
 }
 
 export function TracePanel(props: TracePanelProps) {
-  const { rect, badgeBounds = rect, backgroundKey, accessibilityLabel, status, children } = props;
+  const { rect, badgeBounds = rect, backgroundKey, accessibilityLabel, children } = props;
   return (
     <View style={[StyleSheet.absoluteFill, styles.layers]}>
       <Panel rect={rect}>
@@ -40,7 +38,7 @@ export function TracePanel(props: TracePanelProps) {
       />
       {children}
       <View style={getRectStyle(insetRect(badgeBounds, spacing.gutter))}>
-        <FeedbackBadge targetId={BOARD_ID} status={status} />
+        <FeedbackBadge targetId={BOARD_ID} />
       </View>
     </View>
   );

@@ -23,7 +23,7 @@ import { DIRECTIONS, getEndCell } from './runProgram';
 
 type ProgramViewProps = ActivityViewProps<ProgramModel>;
 
-function GridView({ item: { grid }, state, layout: { gridRect }, status }: ProgramViewProps) {
+function GridView({ item: { grid }, state, layout: { gridRect } }: ProgramViewProps) {
   const scale = gridRect.width / getGridSize(grid).width;
   const goalRect = getCellRect(grid.goalCell, scale);
   const cellSize = goalRect.width;
@@ -45,11 +45,7 @@ function GridView({ item: { grid }, state, layout: { gridRect }, status }: Progr
         >
           {state.phase !== 'solved' && <Picture pictureKey={grid.goalKey} size={cellSize * 0.76} />}
         </View>
-        <Robot
-          state={state}
-          rect={getCellRect(getEndCell(grid, state.moves), scale)}
-          status={status}
-        />
+        <Robot state={state} rect={getCellRect(getEndCell(grid, state.moves), scale)} />
         {state.phase === 'solved' && (
           <Picture
             pictureKey={grid.goalKey}

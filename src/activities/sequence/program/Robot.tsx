@@ -1,7 +1,6 @@
 import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from 'react-native-reanimated';
 import { Picture } from '@/components/Picture';
 import type { Rect } from '@/types/geometry';
-import type { StageStatus } from '../../activityViewProps';
 import { FeedbackBadge } from '../../board/FeedbackBadge';
 import { ROBOT_ID, type ProgramState } from './programState';
 import { DIRECTION_OFFSETS, type Move } from './runProgram';
@@ -27,10 +26,9 @@ interface RobotProps {
   state: ProgramState;
   /** The cell that the robot occupies after `state.moves`. */
   rect: Rect;
-  status: StageStatus;
 }
 
-export function Robot({ state: { moves, phase }, rect, status }: RobotProps) {
+export function Robot({ state: { moves, phase }, rect }: RobotProps) {
   const { x, y, width: size } = rect;
   const isMotionReduced = useReducedMotion();
   const move = phase === 'running' ? moves[moves.length - 1] : undefined;
@@ -68,7 +66,7 @@ export function Robot({ state: { moves, phase }, rect, status }: RobotProps) {
           />
         ))}
       </Animated.View>
-      <FeedbackBadge targetId={ROBOT_ID} status={status} />
+      <FeedbackBadge targetId={ROBOT_ID} />
     </Animated.View>
   );
 }

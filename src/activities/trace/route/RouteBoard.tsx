@@ -88,7 +88,6 @@ export function RouteBoard({ state, layout, status, onAction, onTouch }: RouteBo
         rect={layout.panelRect}
         backgroundKey={item.terrain.backgroundKey}
         accessibilityLabel={item.variant === 'maze' ? 'Labirin' : 'Ikuti jalan'}
-        status={status}
       >
         {item.variant === 'maze' ? (
           <MazeScenery item={item} route={route} walls={walls} layout={layout} />

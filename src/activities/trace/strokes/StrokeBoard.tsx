@@ -46,7 +46,7 @@ function getRestPoint(state: StrokeState, { targets: [target], boxRect }: Stroke
   return convertToStage(getEndPoint(points), boxRect);
 }
 
-export function StrokeBoard({ state, layout, status, onAction, onTouch }: StrokeBoardProps) {
+export function StrokeBoard({ state, layout, onAction, onTouch }: StrokeBoardProps) {
   const { item, glyphIndex, strokeIndex, rejectedInk, rejectionCount } = state;
   const { stageSize, panelRect, boxRect, bannerRect } = layout;
   const { gesture, ink, isDrawing } = useStrokeInput(state, boxRect, () => onTouch([]), onAction);
@@ -71,7 +71,6 @@ export function StrokeBoard({ state, layout, status, onAction, onTouch }: Stroke
         badgeBounds={stroke ? panelRect : rewardRect}
         backgroundKey={item.variant === 'pattern' ? item.sceneKey : undefined}
         accessibilityLabel={item.variant === 'text' ? `Tulis ${getGlyphId(state)}` : 'Ikuti garis'}
-        status={status}
       >
         {item.variant === 'text' && bannerRect && (
           <WordBanner item={item} glyphIndex={glyphIndex} rect={bannerRect} />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { FeedbackBadge } from '@/activities/board/FeedbackBadge';
+import { VerdictBadge } from '@/activities/board/FeedbackBadge';
 import { Picture } from '@/components/Picture';
 import { RaisedButton } from '@/components/RaisedButton';
 import { getRectStyle } from '@/components/rectStyle';
@@ -62,12 +62,7 @@ export function TargetWordButton({
           <Picture pictureKey="ui_hand" size={handSize} />
         </View>
       )}
-      {isConfirmed && (
-        <FeedbackBadge
-          targetId={word}
-          status={{ feedback: { targetId: word, outcome: 'solved' }, isExample: false }}
-        />
-      )}
+      {isConfirmed && <VerdictBadge isSolved />}
     </Animated.View>
   );
 }
