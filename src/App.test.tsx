@@ -14,7 +14,7 @@ import {
 } from '../test/appDriver';
 import { audioMock } from '../test/expoAudioMock';
 import { START_TIME } from '../test/progressFixtures';
-import { readPages, solveRounds } from '../test/stageDriver';
+import { readPages, skipDemonstration, solveRounds } from '../test/stageDriver';
 
 const ACTIVITY_ID = 'pola.same.animals';
 const [BOOK] = getAllBooks();
@@ -69,6 +69,7 @@ test.each([
   [5, { completed: true, stars: 3 }],
 ])('leaving after %i items stores one attempt: %o', async (roundCount, expectedAttempt) => {
   const { getLastSeed, readStoredProgress } = await openActivity(ACTIVITY_ID);
+  await skipDemonstration();
   await solveRounds(ACTIVITY_ID, getLastSeed(), roundCount);
   await pressButton('activity-exit');
   expect(screen.getByTestId('child-home')).toBeVisible();
@@ -126,4 +127,11 @@ test('a book that passes the time limit can be finished, but not repeated', asyn
   const { attempts, usedSeconds } = await readUsage(app);
   expect(attempts.slice(1)).toMatchObject([{ activityId: getBookActivityId(BOOK), stars: 3 }]);
   expect(Math.abs(usedSeconds - 890 - elapsedSeconds)).toBeLessThan(1);
+});
+
+test('unmounting the app releases its audio players', async () => {
+  await launchApp();
+  await advanceUntil(() => audioMock.getLivePlayers().length > 0);
+  screen.unmount();
+  expect(audioMock.getLivePlayers()).toEqual([]);
 });

@@ -31,7 +31,7 @@ export function useStoreHydration(services: Services) {
 
   useEffect(() => {
     if (!stores) return;
-    const { lifecycle } = stores;
+    const { lifecycle, audio } = stores;
     function updateLifecycle(appState: string) {
       // iOS reports 'inactive' under a system sheet, while the app is still on screen.
       const isForeground = appState !== 'background';
@@ -39,7 +39,13 @@ export function useStoreHydration(services: Services) {
     }
     updateLifecycle(AppState.currentState);
     const subscription = AppState.addEventListener('change', updateLifecycle);
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      // Android can recreate its activity, and so the stores, in a process that keeps the players.
+      audio.release();
+      // Fast Refresh runs this cleanup without unmounting, and then needs new stores.
+      setHydration({ isLoading: true });
+    };
   }, [stores]);
 
   return { ...hydration, retryHydration: () => setHydration({ ...hydration, isLoading: true }) };
