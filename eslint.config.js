@@ -43,6 +43,15 @@ const subjectZones = SUBJECT_DIRECTORIES.map((target) => ({
   message: 'A builder that two subjects use belongs in src/curriculum/common.',
 }));
 
+// TypeScript, Node and Chromium all have these, so only a phone would fail.
+const HERMES_MISSING_PROPERTIES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
+
 module.exports = defineConfig([
   { ignores: ['dist', '**/.expo', '.cache', 'functions/lib', 'test-results'] },
   expoConfig,
@@ -76,6 +85,7 @@ module.exports = defineConfig([
         'localStorage',
         'location',
       ],
+      'no-restricted-properties': ['error', ...HERMES_MISSING_PROPERTIES],
       'import/no-restricted-paths': [
         'error',
         {
