@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { CHECKPOINT_INTERVAL_MS } from '@/activityPlayer/useAttemptReport';
 import { getBookActivityId } from '@/books/bookUnits';
 import { getAllBooks } from '@/data/books';
@@ -18,6 +19,8 @@ import { readPages, skipDemonstration, solveRounds } from '../test/stageDriver';
 
 const ACTIVITY_ID = 'pola.same.animals';
 const [BOOK] = getAllBooks();
+/** The audio mock is the same under both presets, so each preset covers one failure. */
+const FAILING_PLAYBACK_MODE = Platform.select({ android: 'error', ios: 'noEvent' });
 
 async function openActivity(activityId) {
   const app = await launchApp();
@@ -40,13 +43,11 @@ beforeEach(() => {
 
 test.each([
   ['choice', 'finish', 'baca.vowels.listen'],
-  ...['error', 'noEvent'].flatMap((playbackMode) => [
-    ['choice', playbackMode, 'pola.same.colors'],
-    ['drag', playbackMode, 'hitung.to-three.carrots'],
-    ['match', playbackMode, 'pola.same.animals'],
-    ['count', playbackMode, 'hitung.to-three.chickens'],
-    ['colour', playbackMode, 'pola.ab.beads'],
-  ]),
+  ['choice', FAILING_PLAYBACK_MODE, 'pola.same.colors'],
+  ['drag', FAILING_PLAYBACK_MODE, 'hitung.to-three.carrots'],
+  ['match', FAILING_PLAYBACK_MODE, 'pola.same.animals'],
+  ['count', FAILING_PLAYBACK_MODE, 'hitung.to-three.chickens'],
+  ['colour', FAILING_PLAYBACK_MODE, 'pola.ab.beads'],
 ])(
   'a %s activity is completed and stored with playbackMode %s',
   async (_type, playbackMode, activityId) => {
