@@ -75,7 +75,7 @@ export const sizes = {
 export const DISABLED_OPACITY = 0.45;
 
 /** Lexend has a single-storey a and g, and a distinct I, l and 1. Parent text uses the system font. */
-export const fontFamilies = { reading: 'Lexend_500Medium', display: 'Lexend_700Bold' } as const;
+const fontFamilies = { reading: 'Lexend_500Medium', display: 'Lexend_700Bold' } as const;
 
 export const typography = {
   display: { fontFamily: fontFamilies.display, fontSize: 32, lineHeight: 40 },
