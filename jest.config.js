@@ -1,6 +1,22 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
-// Expo's Babel preset lowers syntax for Hermes, which makes the content audit slow in Node.
-const nodeTransform = { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] };
+// SWC compiles faster than Expo's Babel preset, and its output runs faster in Node.
+const swcTransformer = [
+  '@swc/jest',
+  {
+    jsc: {
+      target: 'es2022',
+      parser: { syntax: 'typescript', tsx: true },
+      transform: { react: { runtime: 'automatic' } },
+    },
+  },
+];
+const nodeTransform = { '\\.[jt]sx?$': swcTransformer };
+// These modules need no Babel plugin under Jest. The phone presets compile all others.
+const platformTransform = {
+  '/src/(curriculum/.*|data/.*|.*\\.generated)\\.ts$': swcTransformer,
+  '/node_modules/(@react-navigation/.*|react-native-reanimated)/lib/module/.*\\.js$':
+    swcTransformer,
+};
 
 function createPlatformProject(platform) {
   return {
@@ -9,6 +25,7 @@ function createPlatformProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     testMatch: ['**/*.test.tsx', ...(platform === 'ios' ? ['!**/*.android.test.tsx'] : [])],
     setupFiles: ['<rootDir>/test/setupNativeMocks.js'],
+    transform: platformTransform,
     moduleNameMapper,
   };
 }
@@ -17,6 +34,8 @@ function createPlatformProject(platform) {
 // *.android.test.tsx under Android's alone.
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',
