@@ -44,7 +44,7 @@ export function HomeActivitiesScreen() {
         testID="home-activities-subject"
       />
       {cards.slice(0, INITIAL_CARD_COUNT)}
-      <DeferredContent key={subjectId}>{cards.slice(INITIAL_CARD_COUNT)}</DeferredContent>{' '}
+      <DeferredContent key={subjectId}>{cards.slice(INITIAL_CARD_COUNT)}</DeferredContent>
     </ParentPage>
   );
 }

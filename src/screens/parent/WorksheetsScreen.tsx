@@ -30,7 +30,7 @@ export function WorksheetsScreen() {
       </AppText>
       <View style={styles.grid}>
         {tiles.slice(0, initialTileCount)}
-        <DeferredContent>{tiles.slice(initialTileCount)}</DeferredContent>{' '}
+        <DeferredContent>{tiles.slice(initialTileCount)}</DeferredContent>
       </View>
     </ParentPage>
   );
