@@ -1,3 +1,5 @@
+import { clampValue } from '@/utils/clampValue';
+
 const MAX_IDLE_GAP_MS = 60_000;
 
 export interface ActiveTimer {
@@ -10,7 +12,7 @@ export interface ActiveTimer {
 export function advanceTimer(timer: ActiveTimer, now: number, isForeground: boolean): ActiveTimer {
   const gapMs = now - (timer.lastEventAt ?? now);
   return {
-    activeMs: timer.activeMs + Math.min(Math.max(gapMs, 0), MAX_IDLE_GAP_MS),
+    activeMs: timer.activeMs + clampValue(gapMs, 0, MAX_IDLE_GAP_MS),
     lastEventAt: isForeground ? now : null,
   };
 }

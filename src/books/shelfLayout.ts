@@ -3,6 +3,7 @@ import type { BookDefinition, BookLevel } from '@/data/books/types';
 import { getChildTargetSize } from '@/theme/childTargetSize';
 import { sizes } from '@/theme/tokens';
 import type { Size } from '@/types/geometry';
+import { clampValue } from '@/utils/clampValue';
 
 export const COVER_ASPECT_RATIO = 0.92;
 const WIDE_SHELF_WIDTH = 1000;
@@ -60,6 +61,6 @@ export function getShelfScrollTarget(
   rowIndex: number,
   listHeight: number,
 ) {
-  const offset = Math.max(0, Math.min(rows[rowIndex]?.offset ?? 0, contentHeight - listHeight));
+  const offset = clampValue(rows[rowIndex]?.offset ?? 0, 0, contentHeight - listHeight);
   return { offset, firstRowIndex: rows.findLastIndex((row) => row.offset <= offset) };
 }

@@ -1,4 +1,5 @@
 import type { CompositionVisual, PictureVisual } from '@/types/visual';
+import { clampValue } from '@/utils/clampValue';
 import { createFigureLayers, getFigureParts } from './figureLayers';
 import {
   createPictureLayer,
@@ -39,8 +40,8 @@ function createElementLayers(element: SceneElement): PictureLayer[] {
   const groundY =
     NEAR_GROUND_Y + (FAR_GROUND_Y - NEAR_GROUND_Y) * depth - (elevation / 100) * SCENE_HEIGHT;
   return transformLayers(layers, [
-    Math.min(Math.max(groundX, minX), maxX),
-    Math.min(Math.max(groundY, minY), maxY),
+    clampValue(groundX, minX, maxX),
+    clampValue(groundY, minY, maxY),
   ]);
 }
 

@@ -1,3 +1,4 @@
+import { getDistance } from '@/geometry/polyline';
 import { getCenter } from '@/geometry/rect';
 import type { Point } from '@/types/geometry';
 import type { ChoiceItem } from '@/types/items/choice';
@@ -57,7 +58,7 @@ function readHour(visual: Visual): number {
       const [start, tip] = [getElement(getVertices(d), 0), getElement(getVertices(d), 1)];
       return {
         sector: getSector(start, tip),
-        length: Math.hypot(tip[0] - start[0], tip[1] - start[1]),
+        length: getDistance(start, tip),
       };
     })
     .sort((first, second) => first.length - second.length)

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { getRectStyle } from '@/components/rectStyle';
+import { getDistance } from '@/geometry/polyline';
 import { centerRect, getCenter } from '@/geometry/rect';
 import { colors, radii } from '@/theme/tokens';
 import type { Rect } from '@/types/geometry';
@@ -15,7 +16,7 @@ type OrderingViewProps = ActivityViewProps<OrderingModel>;
 function DirectionArrow({ layout: { arrow, trackRect }, status }: OrderingViewProps) {
   const { start, end, thickness } = arrow;
   const { x, y, width, height } = trackRect;
-  const length = Math.hypot(end[0] - start[0], end[1] - start[1]);
+  const length = getDistance(start, end);
   const headSize = thickness * 1.6;
   return (
     <Svg width={width} height={height} viewBox={`${x} ${y} ${width} ${height}`}>

@@ -1,6 +1,7 @@
 import type { GroupsDragItem } from '@/types/items/drag';
 import type { Visual } from '@/types/visual';
 import { createRange } from '@/utils/array';
+import { clampValue } from '@/utils/clampValue';
 import { shuffleElements, type Random } from '@/utils/random';
 import { createNumberCard, getWordPicture } from '../../common/cards';
 import type { Parts } from '../../common/math/builders/bonds';
@@ -133,7 +134,7 @@ export const NUMERAL_COMPARISON: UnitDefinition = {
         ),
       ],
       items: VALUE_PAIRS.flatMap((values) => {
-        const start = Math.max(0, Math.min(4, values[0] - 1));
+        const start = clampValue(values[0] - 1, 0, 4);
         const stimulus = createNumberLine({ start, end: start + 6, highlightedValues: values });
         return [true, false].map((isMaximum) => ({
           ...createPairItem(values, isMaximum, createNumeralCard),

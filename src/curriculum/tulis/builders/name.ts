@@ -7,6 +7,7 @@ import type { ActivityContent } from '@/types/activity';
 import type { RowDragItem } from '@/types/items/drag';
 import type { TextTraceItem } from '@/types/items/trace';
 import { createRange, getCyclicElement, getElement } from '@/utils/array';
+import { clampValue } from '@/utils/clampValue';
 import { createComposition, createLayer, createPicture, createRow } from '../../common/visuals';
 import { createInkedText, createStrokeContent, getStartHint, INK_COLORS } from './traceContent';
 
@@ -61,7 +62,7 @@ export function buildNameTrace(childName: string): ActivityContent {
   const fittingCount = Math.floor(MAX_TRACED_GLYPHS / getGlyphIds(childName).length);
   return createStrokeContent(
     createInkedText(childName),
-    createRange(1, Math.max(1, Math.min(MAX_REPETITIONS, fittingCount))).map(() => ({
+    createRange(1, clampValue(fittingCount, 1, MAX_REPETITIONS)).map(() => ({
       ...createNameItemFields(childName),
       text: childName,
       inkColors: INK_COLORS,

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { getTextSize } from '@/theme/textSize';
 import { colors, radii, shadows, spacing } from '@/theme/tokens';
+import { clampValue } from '@/utils/clampValue';
 
 /** A generous mean advance of a Lexend Bold letter, in em. A still wider word wraps. */
 const LETTER_WIDTH = 0.74;
@@ -20,7 +21,7 @@ export function Greeting({ name, maxWidth, maxFontSize }: GreetingProps) {
   // The text takes two lines at most, and its longest word must fit on one.
   const lineLength = Math.max(text.length * 0.62, ...text.split(' ').map((word) => word.length));
   const fittingFontSize = (maxWidth - 2 * spacing.inner) / (lineLength * LETTER_WIDTH);
-  const fontSize = Math.max(MIN_FONT_SIZE, Math.min(maxFontSize, Math.floor(fittingFontSize)));
+  const fontSize = clampValue(Math.floor(fittingFontSize), MIN_FONT_SIZE, maxFontSize);
   return (
     <View
       style={[

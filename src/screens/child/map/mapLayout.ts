@@ -1,4 +1,5 @@
 import { mapGeometry } from '@/theme/scenery';
+import { clampValue } from '@/utils/clampValue';
 
 /** Beyond this scale a wider window shows more landscape instead. */
 const MAX_ROAD_SCALE = 1.4;
@@ -48,7 +49,7 @@ export function getScrollTarget(
   const maxOffset = getRowOffset(layout, rowCount) + finishHeight - viewportHeight;
   // The horizon stays in view while the row is well inside the first screenful.
   const isNearStart = getRowOffset(layout, rowIndex + 1.5) <= viewportHeight;
-  const offset = isNearStart ? 0 : Math.max(0, Math.min(centeredOffset, maxOffset));
+  const offset = isNearStart ? 0 : clampValue(centeredOffset, 0, maxOffset);
   return {
     offset,
     firstRowIndex: Math.max(0, Math.floor((offset - startHeight) / rowHeight)),

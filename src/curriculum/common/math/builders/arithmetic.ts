@@ -4,6 +4,7 @@ import type { QuantityDragItem, RowDragItem } from '@/types/items/drag';
 import type { Slide } from '@/types/items/item';
 import type { Visual } from '@/types/visual';
 import { getElement } from '@/utils/array';
+import { clampValue } from '@/utils/clampValue';
 import { pickElement, type Random } from '@/utils/random';
 import { getWordPicture } from '../../cards';
 import { buildMatch, MATCH_PROMPTS } from '../../matching';
@@ -141,7 +142,7 @@ export function createEquationItem(
 
 function createJumpLine(operation: Operation, isSolved: boolean): Visual {
   const [from, to] = [operation[0], calculateResult(operation)];
-  const start = Math.max(0, Math.min(getNumberLimit(operation) - 6, Math.min(from, to) - 1));
+  const start = clampValue(Math.min(from, to) - 1, 0, getNumberLimit(operation) - 6);
   const jump = { from, to, delayMs: isSolved ? undefined : SENTENCE_DELAY_MS };
   const line = createNumberLine({ start, end: start + 6, frogValue: isSolved ? to : from, jump });
   return addCaption(line, createEquation([...operation, '=', isSolved ? to : null]), 16);

@@ -2,6 +2,7 @@ import type { ActivityContent } from '@/types/activity';
 import type { CellDiagram, RowDragItem } from '@/types/items/drag';
 import type { OrderingItem } from '@/types/items/sequence';
 import { createRange, getElement } from '@/utils/array';
+import { clampValue } from '@/utils/clampValue';
 import { pickElements, type Random } from '@/utils/random';
 import { createNumberOptions, createNumeralCard, type NumberRange } from './numberCards';
 import { createEquation } from '../equations';
@@ -77,7 +78,7 @@ function createLineStimuli(
   frogValue: number,
   random: Random,
 ) {
-  const start = Math.max(min, Math.min(max - 5, value - random(1, 4)));
+  const start = clampValue(value - random(1, 4), min, max - 5);
   const ticks = { start, end: start + 5 };
   return {
     stimulus: createNumberLine({ ...ticks, unknownValue: value, frogValue }),
