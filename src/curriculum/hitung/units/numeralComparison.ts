@@ -11,6 +11,7 @@ import {
   createExtremeOptions,
   createPairItem,
   createSideLabel,
+  createSideSortItem,
 } from '../../common/math/builders/comparisons';
 import { createBasket } from '../../common/math/builders/containers';
 import { mapWithCountables } from '../../common/math/builders/countables';
@@ -23,7 +24,6 @@ import { createDotPattern } from '../../common/math/dotPatterns';
 import { createEquation } from '../../common/math/equations';
 import { createNumberLine } from '../../common/math/numberLines';
 import { addCaption } from '../../common/math/parts';
-import { createSortItem } from '../../common/sorting';
 import { composeSpeech, createSlide } from '../../common/speech';
 import { createMoveThumbnail, createPicture } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
@@ -50,23 +50,9 @@ function createBarPair(topCount: number, bottomCount: number): Visual {
   return addCaption(createBlockBar(topCount), createBlockBar(bottomCount), 27);
 }
 
-function createSideSortItem(pivot: number, random: Random): GroupsDragItem {
-  const groups = [-1, 1].map((direction) => ({
-    label: createSideLabel(pivot, direction > 0),
-    members: shuffleElements([1, 2, 3], random)
-      .slice(0, 2)
-      .map((distance) => createNumeralCard(pivot + direction * distance)),
-  }));
-  const prompt = composeSpeech(
-    'Pisahkan bilangan yang',
-    'lebih kecil daripada',
-    pivot,
-    'dan yang',
-    'lebih besar daripada',
-    pivot,
-  );
+function createNumberLineSortItem(pivot: number, random: Random): GroupsDragItem {
   return {
-    ...createSortItem(prompt, groups),
+    ...createSideSortItem(pivot, () => shuffleElements([1, 2, 3], random).slice(0, 2)),
     stimulus: createNumberLine({ start: pivot - 3, end: pivot + 3, highlightedValues: [pivot] }),
   };
 }
@@ -145,7 +131,7 @@ export const NUMERAL_COMPARISON: UnitDefinition = {
     sort: (random) => ({
       type: 'drag',
       thumbnail: createSideLabel(5, true).visual,
-      items: createRange(3, 7).map((pivot) => createSideSortItem(pivot, random)),
+      items: createRange(3, 7).map((pivot) => createNumberLineSortItem(pivot, random)),
     }),
     extremes: () => ({
       type: 'choice',

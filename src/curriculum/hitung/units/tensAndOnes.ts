@@ -1,29 +1,22 @@
 import type { ChoiceItem } from '@/types/items/choice';
-import type { Slide } from '@/types/items/item';
 import { createRange, getElement } from '@/utils/array';
 import { createTotalQuestion } from '../../common/math/builders/counting';
 import { addNumeral, createNumeralCard } from '../../common/math/builders/numberCards';
 import { createDigitItem } from '../../common/math/builders/numerals';
 import {
   createBundlingSlide,
+  createPlaceValueSlide,
   createPlaceValueSpeech,
   createStickBuildItem,
   createStickCountItem,
 } from '../../common/math/builders/placeValue';
-import { addCaption, createNumeral } from '../../common/math/parts';
+import { createNumeral } from '../../common/math/parts';
 import { BUNDLE, createSticks, STICK } from '../../common/math/sticks';
 import { composeSpeech, createSlide } from '../../common/speech';
 import { createComposition, createLayer, createMoveThumbnail } from '../../common/visuals';
 import type { UnitDefinition } from '../../unitDefinition';
 
 const MIXED_VALUES = [14, 21, 23, 32, 34, 41, 43];
-
-function createPlaceValueSlide(value: number): Slide {
-  return createSlide(
-    addCaption(createSticks(value, 50), createNumeral(value), 36),
-    createPlaceValueSpeech(value),
-  );
-}
 
 /** The distractors are the usual errors: swapped digits, and each bundle counted as one. */
 function createMixedQuestion(value: number): ChoiceItem {
@@ -52,7 +45,10 @@ export const TENS_AND_ONES: UnitDefinition = {
     tens: (random) => ({
       type: 'count',
       thumbnail: BUNDLE,
-      introduction: [createBundlingSlide(), ...[10, 20, 30, 40, 50].map(createPlaceValueSlide)],
+      introduction: [
+        createBundlingSlide(),
+        ...[10, 20, 30, 40, 50].map((value) => createPlaceValueSlide(value, 50)),
+      ],
       items: createRange(1, 5).map((tens) =>
         createStickCountItem(
           tens * 10,
@@ -69,7 +65,7 @@ export const TENS_AND_ONES: UnitDefinition = {
           createSticks(23, 50),
           'Yang diikat disebut puluhan. Yang lepas disebut satuan.',
         ),
-        createPlaceValueSlide(23),
+        createPlaceValueSlide(23, 50),
       ],
       items: MIXED_VALUES.map((value) =>
         createStickCountItem(value, createMixedQuestion(value), createPlaceValueSpeech(value)),

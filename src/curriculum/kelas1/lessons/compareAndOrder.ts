@@ -7,6 +7,7 @@ import {
   createExtremeOptions,
   createPairItem,
   createSideLabel,
+  createSideSortItem,
 } from '../../common/math/builders/comparisons';
 import { addNumeral, createNumeralCard } from '../../common/math/builders/numberCards';
 import {
@@ -16,7 +17,6 @@ import {
 } from '../../common/math/builders/ordering';
 import { addCaption, createNumeral, createUnknownBox } from '../../common/math/parts';
 import { createSticks } from '../../common/math/sticks';
-import { createSortItem } from '../../common/sorting';
 import { composeSpeech, createSlide } from '../../common/speech';
 import { createMoveThumbnail, createPicture } from '../../common/visuals';
 import { defineLesson } from '../builders/lesson';
@@ -196,22 +196,7 @@ export const COMPARE_AND_ORDER = defineLesson({
       thumbnail: createSideLabel(50, true).visual,
       itemCount: 3,
       items: [30, 45, 50, 64, 75].map((pivot) =>
-        createSortItem(
-          composeSpeech(
-            'Pisahkan bilangan yang',
-            'lebih kecil daripada',
-            pivot,
-            'dan yang',
-            'lebih besar daripada',
-            pivot,
-          ),
-          [-1, 1].map((direction) => ({
-            label: createSideLabel(pivot, direction > 0),
-            members: [random(1, 4), random(11, 19)].map((distance) =>
-              createNumeralCard(pivot + direction * distance),
-            ),
-          })),
-        ),
+        createSideSortItem(pivot, () => [random(1, 4), random(11, 19)]),
       ),
     }),
     ascending: () => ({

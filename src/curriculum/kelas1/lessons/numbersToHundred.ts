@@ -1,5 +1,4 @@
 import type { ChoiceItem } from '@/types/items/choice';
-import type { Slide } from '@/types/items/item';
 import { createRange } from '@/utils/array';
 import { buildMatch, MATCH_PROMPTS } from '../../common/matching';
 import { createEquationStimuli, createSolvedEquation } from '../../common/math/builders/arithmetic';
@@ -13,6 +12,7 @@ import { createDigitItem } from '../../common/math/builders/numerals';
 import { createTrainDiagram } from '../../common/math/builders/ordering';
 import {
   createBundlingSlide,
+  createPlaceValueSlide,
   createPlaceValueSpeech,
   createStickBuildItem,
   createStickCountItem,
@@ -33,13 +33,6 @@ import { defineLesson } from '../builders/lesson';
 const TOTAL_QUESTION = 'Ada berapa semuanya?';
 
 const createStickCard: CardFactory = (value) => createSilentCard(value, createSticks(value, 100));
-
-function createNumberSlide(value: number): Slide {
-  return createSlide(
-    addCaption(createSticks(value, 100), createNumeral(value), 36),
-    createPlaceValueSpeech(value),
-  );
-}
 
 function expandNumber(value: number): Operation {
   return [value - (value % 10), '+', value % 10];
@@ -71,7 +64,10 @@ export const NUMBERS_TO_HUNDRED = defineLesson({
       type: 'count',
       thumbnail: BUNDLE,
       itemCount: 3,
-      introduction: [createBundlingSlide(), ...[50, 60, 70, 80, 90, 100].map(createNumberSlide)],
+      introduction: [
+        createBundlingSlide(),
+        ...[50, 60, 70, 80, 90, 100].map((value) => createPlaceValueSlide(value, 100)),
+      ],
       items: createRange(6, 10).map((tens) =>
         createStickCountItem(
           tens * 10,
@@ -94,7 +90,7 @@ export const NUMBERS_TO_HUNDRED = defineLesson({
           createSticks(54, 100),
           'Yang diikat disebut puluhan. Yang lepas disebut satuan.',
         ),
-        createNumberSlide(54),
+        createPlaceValueSlide(54, 100),
       ],
       items: [52, 63, 71, 74, 82].map((value) =>
         createStickCountItem(
@@ -109,10 +105,10 @@ export const NUMBERS_TO_HUNDRED = defineLesson({
       thumbnail: createMoveThumbnail(createNumeral(67)),
       introduction: [
         createSlide(
-          createNumberSlide(67).visual,
+          createPlaceValueSlide(67, 100).visual,
           'Angka di kiri menunjukkan puluhan. Angka di kanan menunjukkan satuan.',
         ),
-        createNumberSlide(67),
+        createPlaceValueSlide(67, 100),
       ],
       items: [56, 64, 70, 73, 85, 92].map((value) =>
         createDigitItem(value, createSticks(value, 100), 1),

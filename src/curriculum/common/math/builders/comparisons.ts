@@ -1,14 +1,16 @@
 import { CONTENT_COLORS } from '@/data/colors';
 import { palettes } from '@/theme/tokens';
 import type { ChoiceItem } from '@/types/items/choice';
+import type { GroupsDragItem } from '@/types/items/drag';
 import type { Card } from '@/types/items/item';
 import type { Utterance } from '@/types/narration';
 import type { CompositionVisual, Visual } from '@/types/visual';
 import { createRange } from '@/utils/array';
+import { createSortItem } from '../../sorting';
 import { createNumeral } from '../parts';
 import { composeSpeech } from '../../speech';
 import { createCanvas, createComposition, createLayer, createPicture } from '../../visuals';
-import type { CardFactory } from './numberCards';
+import { createNumeralCard, type CardFactory } from './numberCards';
 
 /** Asks for the largest of `values` or, unless `isMaximum`, the smallest. */
 export function createExtremeOptions(
@@ -105,4 +107,21 @@ export function createSideLabel(pivot: number, isLarger: boolean): Card {
       createLayer(createNumeral(pivot), [isLarger ? 0 : 64, 0, 56, 60]),
     ]),
   };
+}
+
+/** Sorts numerals to either side of `pivot`. `pickDistances` is called once for each side. */
+export function createSideSortItem(pivot: number, pickDistances: () => number[]): GroupsDragItem {
+  const prompt = composeSpeech(
+    'Pisahkan bilangan yang',
+    'lebih kecil daripada',
+    pivot,
+    'dan yang',
+    'lebih besar daripada',
+    pivot,
+  );
+  const groups = [-1, 1].map((direction) => ({
+    label: createSideLabel(pivot, direction > 0),
+    members: pickDistances().map((distance) => createNumeralCard(pivot + direction * distance)),
+  }));
+  return createSortItem(prompt, groups);
 }

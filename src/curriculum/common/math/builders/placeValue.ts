@@ -7,7 +7,7 @@ import { createRange } from '@/utils/array';
 import { createFrameNumber } from './numberCards';
 import { createBondSpeech } from '../numberBonds';
 import { addCaption, createNumeral } from '../parts';
-import { BUNDLE, createStickGroups, createStickSupplies, STICK } from '../sticks';
+import { BUNDLE, createStickGroups, createSticks, createStickSupplies, STICK } from '../sticks';
 import { composeSpeech, createSlide } from '../../speech';
 import { createComposition, createLayer } from '../../visuals';
 
@@ -34,6 +34,13 @@ export function createBundlingSlide(): Slide {
 export function createPlaceValueSpeech(value: number): Utterance {
   const ones = value % 10 === 0 ? [] : composeSpeech('dan', value % 10, 'satuan');
   return composeSpeech(Math.floor(value / 10), 'puluhan', ones, 'menjadi', value);
+}
+
+export function createPlaceValueSlide(value: number, maxValue: 50 | 100): Slide {
+  return createSlide(
+    addCaption(createSticks(value, maxValue), createNumeral(value), 36),
+    createPlaceValueSpeech(value),
+  );
 }
 
 export function createTeenSpeech(value: number): Utterance {
