@@ -10,6 +10,7 @@ import { startPackHost } from './support/packHost';
 import { openParentArea, passParentLock } from './support/parentLock';
 import { sharePdf } from './support/pdf';
 import { writeStorageEntries } from './support/storage';
+import { tapControls } from './support/tapControls';
 
 /** Occurs in no lesson, so the URL of a bundled clip or picture cannot contain it. */
 const CHILD_NAME = 'Zulfa';
@@ -35,13 +36,9 @@ const test = baseTest.extend({
 // The host answers 404 for a month that has no pack yet.
 test.use({ expectedErrorPattern: /status of 404 .*manifest\.json/ });
 
-async function tapButtons(page, ...testIds) {
-  for (const testId of testIds) await page.getByTestId(testId).filter({ visible: true }).tap();
-}
-
 async function playActivity(page, activityId) {
   await (await createActivityDriver(page, activityId, CHILD_NAME)).finishActivity();
-  await tapButtons(page, 'result-continue');
+  await tapControls(page, 'result-continue');
 }
 
 test('a full family visit requests only verifyPurchase and pack files, without the name', async ({
@@ -66,19 +63,19 @@ test('a full family visit requests only verifyPurchase and pack files, without t
     await expect(page.getByTestId('greeting')).toContainText(CHILD_NAME);
     await openUnit(page, firstUnit);
     await playActivity(page, firstUnit.activityIds[0]);
-    await tapButtons(page, 'map-back');
+    await tapControls(page, 'map-back');
     expect(getRemoteRequests()).toEqual([]);
   });
 
   await test.step('the full purchase and name tracing', async () => {
     await openUnit(page, NAME_UNIT);
     await passParentLock(page);
-    await tapButtons(page, 'purchase-full', 'store-continue');
+    await tapControls(page, 'purchase-full', 'store-continue');
     for (const activityId of NAME_UNIT.activityIds) {
-      await tapButtons(page, `unit-tulis-${NAME_UNIT.order}`);
+      await tapControls(page, `unit-tulis-${NAME_UNIT.order}`);
       await playActivity(page, activityId);
     }
-    await tapButtons(page, 'map-back');
+    await tapControls(page, 'map-back');
   });
 
   await test.step('Report', async () => {
@@ -87,19 +84,19 @@ test('a full family visit requests only verifyPurchase and pack files, without t
   });
 
   await test.step('the subscription, from the locked name sheet, and sharing', async () => {
-    await tapButtons(page, 'parent-tab-worksheets', 'worksheet-category-name');
-    await tapButtons(page, 'worksheet-item-name-large', 'purchase-worksheets_monthly');
+    await tapControls(page, 'parent-tab-worksheets', 'worksheet-category-name');
+    await tapControls(page, 'worksheet-item-name-large', 'purchase-worksheets_monthly');
     await page.getByRole('button', { name: 'Lanjutkan' }).tap();
-    await tapButtons(page, 'worksheet-item-name-large');
+    await tapControls(page, 'worksheet-item-name-large');
     const { fileName, pages } = await sharePdf(page);
     expect(pages[0].text).toContain(CHILD_NAME);
     expect(fileName).not.toMatch(NAME_PATTERN);
   });
 
   await test.step('a pack download', async () => {
-    await tapButtons(page, 'worksheet-preview-back', 'worksheet-list-back');
+    await tapControls(page, 'worksheet-preview-back', 'worksheet-list-back');
     expect(packHost.requests).toEqual([]);
-    await tapButtons(page, 'monthly-packs-link', `pack-download-${PACK_ID}`);
+    await tapControls(page, 'monthly-packs-link', `pack-download-${PACK_ID}`);
     await expect(page.getByTestId(`pack-open-${PACK_ID}`)).toBeVisible();
   });
 

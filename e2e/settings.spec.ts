@@ -4,6 +4,7 @@ import { expect, test } from './support/fixtures';
 import { createProgress, openUnit } from './support/openActivity';
 import { openParentArea } from './support/parentLock';
 import { clearKeyValueStorage, startWithChildren, startWithProfile } from './support/storage';
+import { tapControls } from './support/tapControls';
 
 const [FIRST_UNIT, , PAID_UNIT] = getUnits('baca');
 /** With 3, 6 and 9 stars. */
@@ -11,10 +12,6 @@ const CHILDREN = ['Sari', 'Budi', 'Dewi'].map((name, index) => ({
   name,
   progress: createProgress(FIRST_UNIT.activityIds.slice(0, index + 1)),
 }));
-
-async function tapControls(page, ...testIds) {
-  for (const testId of testIds) await page.getByTestId(testId).filter({ visible: true }).tap();
-}
 
 async function expectPaidUnitToOpen(page) {
   await openUnit(page, PAID_UNIT);

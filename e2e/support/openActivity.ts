@@ -2,19 +2,13 @@ import { expect } from '@playwright/test';
 import { getUnitOfActivity } from '@/curriculum/catalog';
 import { applyAttempt } from '@/progress/applyAttempt';
 import { EMPTY_PROGRESS } from '@/progress/progressDocument';
+import { createAttemptResult } from '../../test/progressFixtures';
 import { createActivityDriver } from './activityDriver';
 import { startWithProfile } from './storage';
 
 /** Progress in which each of `activityIds` was completed at `time` without an error. */
 export function createProgress(activityIds, time = Date.now()) {
-  const result = {
-    startedAt: time,
-    activeMs: 60_000,
-    correct: 5,
-    wrong: 0,
-    completed: true,
-    confusions: [],
-  };
+  const result = createAttemptResult({ startedAt: time });
   return activityIds.reduce(
     (progress, activityId) =>
       applyAttempt(progress, { ...result, activityId }, getUnitOfActivity(activityId), time)

@@ -1,5 +1,5 @@
 import { getElement } from '@/utils/array';
-import { getRms, type Signal } from './signal';
+import { getBlockLevels, type Signal } from './signal';
 
 const BLOCK_MS = 10;
 /** A block is silent below this fraction of the loudest block's level, which allows for room noise. */
@@ -19,11 +19,8 @@ interface Pause {
 }
 
 /** The leading silence and the inner pauses, and the duration of everything between them. */
-function findPauses({ samples, sampleRate }: Signal) {
-  const blockLength = (BLOCK_MS * sampleRate) / 1000;
-  const levels = Array.from({ length: Math.floor(samples.length / blockLength) }, (_, index) =>
-    getRms(samples.subarray(index * blockLength, (index + 1) * blockLength)),
-  );
+function findPauses(signal: Signal) {
+  const levels = getBlockLevels(signal, BLOCK_MS);
   const threshold = Math.max(...levels) * SILENCE_RATIO;
   const pauses: Pause[] = [];
   let speechMs = 0;
