@@ -56,7 +56,7 @@ export async function decodeAudioFile(
 }
 
 export async function assertFfmpegInstalled(): Promise<void> {
-  await runFfmpeg(['-version']).catch(() => {
-    throw new Error('ffmpeg is not on PATH');
+  await runFfmpeg(['-version']).catch((error: Error) => {
+    throw new Error(`Expected a working ffmpeg on PATH: ${error.message}`);
   });
 }

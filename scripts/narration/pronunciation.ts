@@ -32,7 +32,8 @@ export interface PronouncedClip extends Clip {
 
 function getLetterName(letter: string): string {
   const name = LETTER_NAMES[letter.charCodeAt(0) - 'a'.charCodeAt(0)];
-  if (letter.length !== 1 || !name) throw new Error(`expected a letter from a to z`);
+  if (letter.length !== 1 || !name)
+    throw new Error(`expected a letter from a to z, got "${letter}"`);
   return name;
 }
 

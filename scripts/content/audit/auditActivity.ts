@@ -38,8 +38,11 @@ function auditItem(activity: Activity, item: Item, itemIndex: number): string[] 
 export function auditActivity(activity: Activity): string[] {
   const { items, itemCount = DEFAULT_ITEM_COUNT, isOrdered }: ItemPool = activity.contentJson;
   const faults = items.flatMap((item, index) => auditItem(activity, item, index));
-  if (!isOrdered && findDuplicates(items.map((item) => JSON.stringify(item))).length > 0) {
-    faults.push('the pool holds the same item twice');
+  const serializedItems = isOrdered ? [] : items.map((item) => JSON.stringify(item));
+  for (const item of findDuplicates(serializedItems)) {
+    faults.push(
+      `item ${serializedItems.lastIndexOf(item)} repeats item ${serializedItems.indexOf(item)}`,
+    );
   }
   if (!isOrdered && items.length < itemCount) {
     faults.push(`the pool has ${items.length} items for itemCount ${itemCount}`);

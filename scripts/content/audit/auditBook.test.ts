@@ -91,7 +91,7 @@ describe('auditBook', () => {
       'a repeated scene',
       'ant-boat',
       ({ pages }) => ({ pages: [...pages, pages[0]] }),
-      'shows the same scene twice',
+      'page 5: repeats an earlier scene',
     ],
     ['no question', 'ant-boat', () => ({ questions: [] }), 'has 0 questions; expected 1 to 2'],
     [

@@ -60,7 +60,9 @@ export function auditBook(book: BookDefinition, levelUnitOrder: number): string[
     ...pages.flatMap((page, index) =>
       auditPage(page, isNarrated, unitOrder).map((fault) => `page ${index}: ${fault}`),
     ),
-    ...findDuplicates(scenes).map(() => 'shows the same scene twice'),
+    ...findDuplicates(scenes).map(
+      (scene) => `page ${scenes.lastIndexOf(scene) - 1}: repeats an earlier scene`,
+    ),
     ...auditPageLayout(book),
     ...auditActivity({ id: 'questions', unitId: slug, type, thumbnail, contentJson }),
   ].map((fault) => `${slug}: ${fault}`);

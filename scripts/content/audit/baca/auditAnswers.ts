@@ -17,7 +17,7 @@ function auditKey({ isCorrect }: AnswerRule, question: Question): string[] {
     const texts = getObservations(question).flatMap((observation) => observation.texts);
     return texts.some((text) => / .*[.?!]$/.test(text))
       ? []
-      : ['a question about meaning prints no sentence'];
+      : [`a question about meaning prints no sentence: ${JSON.stringify(texts)}`];
   }
   const faults = question.candidates
     .filter((candidate) => candidate.isAccepted !== isCorrect(candidate, question))
@@ -27,7 +27,7 @@ function auditKey({ isCorrect }: AnswerRule, question: Question): string[] {
     );
   return question.candidates.some(({ isAccepted }) => isAccepted)
     ? faults
-    : ['no response is accepted'];
+    : [`no response is accepted: ${JSON.stringify(question.candidates.map(({ label }) => label))}`];
 }
 
 /** A competing name outside the word list has no phonemes, so it counts as changing the answer. */
@@ -79,7 +79,7 @@ function auditSpeech(rule: AnswerRule, item: BacaItem): string[] {
       speaksOptions ||
       item.prompt.some(({ clipKind, text }) => clipKind === 'line' && printedTexts.includes(text))
     ) {
-      faults.push('the text to read is spoken before the answer');
+      faults.push(`the text to read is spoken before the answer: ${JSON.stringify(printedTexts)}`);
     }
   }
   return faults;

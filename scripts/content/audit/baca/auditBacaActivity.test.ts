@@ -70,7 +70,7 @@ test.each([
     () => ({ prompt: [createLineClip('Pilih satu.')] }),
   ],
   [
-    'a question about meaning prints no sentence',
+    'a question about meaning prints no sentence: ["sapi"]',
     'baca.npr.read',
     () => ({ prompt: [createLineClip('Baca kalimatnya.')] }),
   ],
@@ -186,7 +186,7 @@ test.each([
     () => ({ stimulus: createPictureCard('bola').visual }),
   ],
   [
-    'the text to read is spoken before the answer',
+    'the text to read is spoken before the answer: ["sapi"]',
     'baca.npr.read',
     ({ prompt }) => ({ prompt: [...prompt, createWordClip('sapi')] }),
   ],

@@ -34,7 +34,7 @@ export function auditKelas1({ id, unitId, contentJson }: Activity): string[] {
       : [];
   const itemFaults = items.flatMap((item, index) => {
     const faults = rule(item, transcribeTask(item)) ??
-      checkAnswerKey(item) ?? ['no rule can check the answer key'];
+      checkAnswerKey(item) ?? [`no rule can check the answer key of "${transcribeTask(item)}"`];
     return faults.map((fault) => `item ${index}: ${fault}`);
   });
   return [...slideFaults, ...itemFaults].map((fault) => `${id}: ${fault}`);

@@ -29,7 +29,7 @@ export const checkHundredChart: LessonRule = (item, text) => {
   if ('solutions' in item)
     return fillGaps(item).every((visual) => isValidChart(visual))
       ? []
-      : ['a solution does not fit the hundred chart'];
+      : [`one of the solutions ${JSON.stringify(item.solutions)} does not fit the hundred chart`];
   const { stimulus } = item;
   return stimulus && 'answer' in item
     ? checkChoice(item, (card) => isValidChart(stimulus, readCardNumber(card)))

@@ -71,7 +71,8 @@ function checkMeasurementChoice(
     const [upper, lower] = readObjects(stimulus).sort(
       (first, second) => getBottom(first) - getBottom(second),
     );
-    if (!upper || !lower || readWeight(stimulus) >= 0) return ['the balance is level'];
+    if (!upper || !lower || readWeight(stimulus) >= 0)
+      return [`the balance is level, but the prompt asks for "lebih ${adjective}"`];
     return checkChoice(
       item,
       (card) => readNoun(card) === getPictureKey(adjective === 'berat' ? lower : upper),

@@ -107,7 +107,7 @@ test.each([
   ],
   [
     'more-fewer.more',
-    'the options draw their members at different sizes',
+    'the options draw their members at different widths: 225,1000',
     () => ({ distractors: [createNumberCard(1, createPicture('ikan'))] }),
   ],
   [
@@ -127,7 +127,7 @@ test.each([
   ],
   [
     'zero.plates',
-    'no rule can check the answer key',
+    'no rule can check the answer key of "mana yang kamu suka?"',
     () => ({ prompt: createSpeech('Mana yang kamu suka?') }),
   ],
 ])('hitung.%s with an injected fault reports: %s', (slugs, expectedFault, injectFault) => {

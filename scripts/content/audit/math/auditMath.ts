@@ -126,7 +126,7 @@ function checkWording(item: Item): string[] {
 function checkHitungItem(item: AnyItem): string[] {
   const { slides = [], solvedStimulus } = item;
   return [
-    ...(checkAnswerKey(item) ?? ['no rule can check the answer key']),
+    ...(checkAnswerKey(item) ?? [`no rule can check the answer key of "${transcribeTask(item)}"`]),
     ...slides.flatMap((slide, index) => checkSlide(slide, slides.slice(0, index))),
     ...(solvedStimulus ? checkConsistency(solvedStimulus) : []),
     ...checkWording(item),

@@ -82,7 +82,10 @@ function checkMemberSizes(cards: readonly Card[]): string[] {
     .flatMap(({ visual }) => findObjects(flattenVisual(visual)))
     .filter((leaf) => !/^(fingers_|math_bundle)/.test(getPictureKey(leaf)))
     .map(({ rect }) => Math.round(rect.width));
-  return new Set(widths).size > 1 ? ['the options draw their members at different sizes'] : [];
+  const distinctWidths = [...new Set(widths)];
+  return distinctWidths.length > 1
+    ? [`the options draw their members at different widths: ${distinctWidths}`]
+    : [];
 }
 
 export const checkNumberChoice: ItemRule<ChoiceItem> = (item, text) => {

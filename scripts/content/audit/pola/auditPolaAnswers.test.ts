@@ -59,7 +59,7 @@ describe('auditPolaAnswers', () => {
   test.each([
     [
       'pola.abc.kite',
-      'the cells show no pattern with two full repeats before a gap',
+      'the 3 cells before the first gap show no pattern with two full repeats',
       ({ cells }) => ({ cells: cells.slice(3) }),
     ],
     [

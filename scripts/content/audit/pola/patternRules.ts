@@ -19,7 +19,10 @@ function findPeriod<T>(cells: readonly (T | null)[]): number | undefined {
 
 function completePattern<T>(cells: readonly (T | null)[]): T[] {
   const period = findPeriod(cells);
-  if (!period) throw new Error('the cells show no pattern with two full repeats before a gap');
+  if (!period)
+    throw new Error(
+      `the ${[...cells, null].indexOf(null)} cells before the first gap show no pattern with two full repeats`,
+    );
   return cells.map((_, index) => cells[index % period] as T);
 }
 

@@ -57,7 +57,8 @@ function findRepairIndexes(grid: Grid, arrows: Arrows): number[] {
 }
 
 export function auditProgram({ grid, initialProgram }: ProgramItem, prompt: string): string[] {
-  if (isSolution(grid, initialProgram)) return ['initialProgram is already a solution'];
+  if (isSolution(grid, initialProgram))
+    return [`initialProgram [${initialProgram}] is already a solution`];
   if (/Satu panah keliru|kelebihan satu/.test(prompt)) {
     const repairIndexes = findRepairIndexes(grid, initialProgram);
     // The slot that a run marks must be one whose repair is enough.
