@@ -4,6 +4,8 @@ import type { Rect, Size } from '@/types/geometry';
 import type { Card, Item } from '@/types/items/item';
 
 const REFERENCE_STAGE_WIDTH = 336;
+/** In landscape, a wide stimulus takes a column of this fraction if a row would draw it smaller. */
+const WIDE_COLUMN_FRACTION = 0.44;
 /** In design pixels. */
 export const STIMULUS_GAP = 16;
 
@@ -31,8 +33,10 @@ export function splitStage(item: Item, stageSize: Size, maxFraction: number): St
   const gap = STIMULUS_GAP * scale;
   const aspectRatio = getAspectRatio(item.stimulus);
   const isText = item.stimulus.kind === 'text';
-  if (width > height && (aspectRatio < 2 || isText)) {
-    const [column, boardRect] = splitLeftRight(stageRect, width * maxFraction, gap);
+  const isWide = aspectRatio >= 2 && !isText;
+  const columnWidth = width * (isWide ? WIDE_COLUMN_FRACTION : maxFraction);
+  if (width > height && (!isWide || height * maxFraction * aspectRatio < columnWidth * 0.9)) {
+    const [column, boardRect] = splitLeftRight(stageRect, columnWidth, gap);
     const size = { width: column.width, height: Math.min(height, column.width) };
     return { stimulusRect: centerRect(getCenter(column), size), boardRect };
   }

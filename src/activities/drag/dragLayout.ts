@@ -4,6 +4,7 @@ import type { Rect, Size } from '@/types/geometry';
 import type { SlotDragItem } from '@/types/items/drag';
 import { getElement } from '@/utils/array';
 import type { StageLayout, Target } from '../activityDefinition';
+import { splitPictureAndTray } from '../board/splitPictureAndTray';
 import { getMaxAspectRatio, getStageScale, splitStage } from '../board/stageRegions';
 import { getSlotId, getTileId, isTilePlaced, type DragState } from './dragState';
 import {
@@ -36,11 +37,11 @@ export function layOutDragStage(item: SlotDragItem, state: DragState, stageSize:
 
   const isLine = item.variant === 'row' && !item.diagram;
   const slotFraction = (isLine ? 0.5 : 0.64) - (hasOneTrayRow ? 0 : 0.08);
-  const [slotsRect, trayRect] = splitTopBottom(
-    boardRect,
-    boardRect.height * slotFraction,
-    14 * scale,
-  );
+  const gap = 14 * scale;
+  const [slotsRect, trayRect] =
+    item.variant === 'row' && item.diagram
+      ? splitPictureAndTray(item.diagram.backdrop, boardRect, slotFraction, gap)
+      : splitTopBottom(boardRect, boardRect.height * slotFraction, gap);
   const arrangement =
     item.variant === 'row'
       ? layOutRowSlots(item, slotsRect, scale)

@@ -1,6 +1,6 @@
 import { fitGrid, layOutCells, layOutGrid } from '@/geometry/grid';
 import { fitRect, insetRect, splitTopBottom } from '@/geometry/rect';
-import { getAspectRatio } from '@/geometry/visualSize';
+import { getAspectRatio, SKEWER_OVERHANG } from '@/geometry/visualSize';
 import type { Rect } from '@/types/geometry';
 import type { CellDiagram, GroupsDragItem, RowDragItem } from '@/types/items/drag';
 import type { Visual } from '@/types/visual';
@@ -25,7 +25,9 @@ function layOutLineCells(item: RowDragItem, innerRect: Rect, scale: number): Rec
   const gap = (item.hasSkewer ? 2 : 6) * scale;
   const maxCellHeight = Math.min(innerRect.height, 110 * scale);
 
-  const oneLineHeight = (innerRect.width - gap * (cellCount - 1)) / cellCount / aspectRatio;
+  // The panel's padding holds the other half of the skewer's overhang.
+  const lineLength = cellCount + (item.hasSkewer ? SKEWER_OVERHANG / 2 : 0);
+  const oneLineHeight = (innerRect.width - gap * (cellCount - 1)) / lineLength / aspectRatio;
   const height = Math.min(oneLineHeight, maxCellHeight);
   const grid =
     oneLineHeight >= MIN_CELL_HEIGHT

@@ -1,8 +1,9 @@
 import { layOutGrid } from '@/geometry/grid';
-import { fitRect, getBoundingRect, insetRect, splitTopBottom } from '@/geometry/rect';
+import { fitRect, getBoundingRect, insetRect } from '@/geometry/rect';
 import type { Point, Rect, Size } from '@/types/geometry';
 import type { ColourItem } from '@/types/items/colour';
 import type { StageLayout, Target } from '../../activityDefinition';
+import { splitPictureAndTray } from '../../board/splitPictureAndTray';
 import { getStageScale, splitStage } from '../../board/stageRegions';
 import { getRegionId, getSwatchId } from '../targetIds';
 
@@ -18,7 +19,7 @@ export interface DirectedLayout extends StageLayout {
 export function layOutDirectedStage(item: ColourItem, stageSize: Size): DirectedLayout {
   const scale = getStageScale(stageSize);
   const { stimulusRect, boardRect } = splitStage(item, stageSize, 0.24);
-  const [panelRect, paletteRect] = splitTopBottom(boardRect, boardRect.height * 0.7, 14 * scale);
+  const [panelRect, paletteRect] = splitPictureAndTray(item.backdrop, boardRect, 0.7, 14 * scale);
   const pictureRect = fitRect(item.backdrop, insetRect(panelRect, 8 * scale));
   const pictureScale = pictureRect.width / item.backdrop.width;
 
