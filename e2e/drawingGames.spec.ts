@@ -118,6 +118,16 @@ test('an unfinished picture returns after leaving, and after the app ends in the
   for (const region of [cone, cherry]) await expect(region).toHaveAccessibleName(/merah$/);
 });
 
+test('the caption of a muted narrator stays below the crayons', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openActivity(page, 'permainan.coloring-1.fish', { volume: 0 });
+  const caption = page.getByTestId('activity-player').getByTestId('narration-caption');
+  await expect(caption).toContainText('Pilih warna, lalu sentuh gambarnya.');
+  await expect(caption).toBeInViewport({ ratio: 0.99 });
+  const stageBox = await page.getByTestId('activity-stage').boundingBox();
+  expect((await caption.boundingBox()).y).toBeGreaterThanOrEqual(stageBox.y + stageBox.height);
+});
+
 test('a game shows its own four levels and their home ideas, and its third level is locked', async ({
   page,
 }) => {

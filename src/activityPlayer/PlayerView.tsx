@@ -5,12 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Mascot } from '@/components/Mascot';
 import { getRectStyle } from '@/components/rectStyle';
 import { RoundButton } from '@/components/RoundButton';
+import { useChildTargetSize } from '@/components/useChildTargetSize';
 import { getCaption } from '@/data/narration/caption';
 import { createRect, fitRect } from '@/geometry/rect';
 import { getAspectRatio } from '@/geometry/visualSize';
 import { palettes, spacing, type Palette } from '@/theme/tokens';
+import type { Size } from '@/types/geometry';
 import { getElement } from '@/utils/array';
-import { layOutPlayer } from './playerLayout';
+import { getCaptionSize, layOutPlayer } from './playerLayout';
 import type { PlayerEvent } from './playerReducer';
 import { getItemCount, getPromptCues, getRound, type PlayerState } from './playerState';
 import { ProgressDots } from './ProgressDots';
@@ -23,8 +25,8 @@ export interface PlayerViewOptions {
   /** Moves the tracing guides out from under the child's left hand. */
   isLeftHanded?: boolean;
   palette: Palette;
-  /** Draws the speech bubble beside the mascot. */
-  renderCaption: (instruction: string) => ReactNode;
+  /** Draws the speech bubble in the footer. */
+  renderCaption: (instruction: string, size: Size) => ReactNode;
   onExit: () => void;
 }
 
@@ -54,6 +56,9 @@ export function PlayerView(props: PlayerViewProps) {
   const round = getRound(state);
   const slide = state.phase === 'slides' ? round.slides[slideIndex] : undefined;
   const instruction = getCaption(getElement(getPromptCues(state), 0).speech);
+  const canSkip = Boolean(slide) || round.isExample;
+  const buttonSize = useChildTargetSize();
+  const captionSize = getCaptionSize(footerRect, canSkip ? buttonSize : 0);
 
   return (
     <GestureHandlerRootView testID="activity-player" style={styles.player}>
@@ -82,8 +87,8 @@ export function PlayerView(props: PlayerViewProps) {
 
       <View style={[styles.bar, styles.footer, getRectStyle(footerRect)]}>
         <Mascot pose={getMascotPose(state)} size={footerRect.height} />
-        <View style={styles.caption}>{renderCaption(instruction)}</View>
-        {(slide || round.isExample) && (
+        <View style={styles.caption}>{renderCaption(instruction, captionSize)}</View>
+        {canSkip && (
           <RoundButton
             testID="skip-button"
             icon="next"
@@ -95,7 +100,7 @@ export function PlayerView(props: PlayerViewProps) {
       </View>
 
       <View
-        testID={slide || round.isExample ? 'activity-demonstration' : 'activity-stage'}
+        testID={canSkip ? 'activity-demonstration' : 'activity-stage'}
         aria-busy={props.isBusy}
         style={getRectStyle(stageRect)}
         onTouchStart={onStageTouch}
@@ -137,7 +142,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.small,
   },
-  // A long caption grows upwards over the stage, which must still receive the touches.
-  footer: { zIndex: 1, alignItems: 'flex-end', pointerEvents: 'box-none' },
-  caption: { flex: 1, pointerEvents: 'none' },
+  footer: { alignItems: 'flex-end' },
+  caption: { flex: 1, alignItems: 'flex-end', pointerEvents: 'none' },
 });

@@ -1,7 +1,9 @@
 import { getChildTargetSize } from '@/theme/childTargetSize';
+import { spacing } from '@/theme/tokens';
 import type { Rect, Size } from '@/types/geometry';
 
 const MAX_STAGE_ASPECT_RATIO = 1.9;
+const MIN_CAPTION_WIDTH = 280;
 
 interface Insets {
   top: number;
@@ -40,4 +42,12 @@ export function layOutPlayer(windowSize: Size, insets: Insets): PlayerLayout {
     },
     footerRect: { x, y: bottom - footerHeight, width, height: footerHeight },
   };
+}
+
+/** The footer's room for the caption. A caption that would be too narrow also covers the mascot. */
+export function getCaptionSize(footerRect: Rect, skipButtonWidth: number): Size {
+  const { height } = footerRect;
+  const fullWidth = footerRect.width - (skipButtonWidth && skipButtonWidth + spacing.small);
+  const widthBesideMascot = fullWidth - height - spacing.small;
+  return { width: widthBesideMascot < MIN_CAPTION_WIDTH ? fullWidth : widthBesideMascot, height };
 }

@@ -3,13 +3,12 @@ import { NarrationCaption } from '@/components/NarrationCaption';
 import { useNarrationStatus } from '@/hooks/useNarrationStatus';
 
 interface FallbackCaptionProps {
-  instruction?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-/** The narrator's words, or `instruction` between utterances, while they cannot be heard. */
-export function FallbackCaption({ instruction = '', style }: FallbackCaptionProps) {
+/** The narrator's words, while they cannot be heard. */
+export function FallbackCaption({ style }: FallbackCaptionProps) {
   const { caption, isMuted, isAudioMissing } = useNarrationStatus();
   if (!isMuted && !isAudioMissing) return null;
-  return <NarrationCaption text={caption || instruction} isMuted={isMuted} style={style} />;
+  return <NarrationCaption text={caption} isMuted={isMuted} style={style} />;
 }

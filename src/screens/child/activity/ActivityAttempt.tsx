@@ -11,8 +11,8 @@ import type { Attempt } from '@/progress/progressDocument';
 import { getActivityStars } from '@/progress/stars';
 import { subjectPalettes } from '@/theme/tokens';
 import type { AttemptTime } from '@/types/attempt';
-import { FallbackCaption } from '../FallbackCaption';
 import { ActivityBackground } from './ActivityBackground';
+import { PlayerCaption } from './PlayerCaption';
 import { SystemBackGuard } from './SystemBackGuard';
 
 /** A child who has earned this many stars in an activity no longer needs its demonstration. */
@@ -57,7 +57,9 @@ export function ActivityAttempt({
         clock={clock}
         initialTime={initialTime}
         isForeground={useIsForeground()}
-        renderCaption={(instruction) => <FallbackCaption instruction={instruction} />}
+        renderCaption={(instruction, size) => (
+          <PlayerCaption instruction={instruction} size={size} />
+        )}
         onCheckpoint={(result) => progressStore.getState().saveCheckpoint(result, unit)}
         onAttemptEnd={(result) => setAttempt(progressStore.getState().recordAttempt(result, unit))}
         onColoringDraft={(coloring) => progressStore.getState().saveColoringDraft(coloring)}
