@@ -1,8 +1,10 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { VisualView } from '@/components/visuals/VisualView';
 import { getCaption } from '@/data/narration/caption';
 import { colors, DISABLED_OPACITY, palettes } from '@/theme/tokens';
 import type { Card } from '@/types/items/item';
+import { areTargetPropsEqual } from './areTargetPropsEqual';
 import {
   CARD_BORDER_WIDTH,
   getCardContentSize,
@@ -31,7 +33,12 @@ export interface CardViewProps extends Pick<TargetViewProps, 'targetId' | 'rect'
   fontSize?: number;
 }
 
-export function CardView({ card, appearance, fontSize, ...targetProps }: CardViewProps) {
+export const CardView = memo(function CardView({
+  card,
+  appearance,
+  fontSize,
+  ...targetProps
+}: CardViewProps) {
   const { rect, status } = targetProps;
   const { visual } = card;
   const isScene = visual.kind === 'composition' && visual.isScene;
@@ -61,4 +68,4 @@ export function CardView({ card, appearance, fontSize, ...targetProps }: CardVie
       </View>
     </TargetView>
   );
-}
+}, areTargetPropsEqual);

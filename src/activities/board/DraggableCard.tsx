@@ -1,5 +1,7 @@
+import { memo } from 'react';
 import Animated, { useAnimatedStyle, withTiming, type DerivedValue } from 'react-native-reanimated';
 import { createRect, getCenter } from '@/geometry/rect';
+import { areTargetPropsEqual } from './areTargetPropsEqual';
 import { CardView, type CardViewProps } from './CardView';
 import type { Drag } from './useBoardGesture';
 
@@ -10,7 +12,11 @@ interface DraggableCardProps extends CardViewProps {
 }
 
 /** A card that follows the drag on the UI thread, then glides to `rect`. */
-export function DraggableCard({ drag, rect, ...cardProps }: DraggableCardProps) {
+export const DraggableCard = memo(function DraggableCard({
+  drag,
+  rect,
+  ...cardProps
+}: DraggableCardProps) {
   const { targetId } = cardProps;
   const { width, height } = rect;
   const [centerX, centerY] = getCenter(rect);
@@ -46,4 +52,4 @@ export function DraggableCard({ drag, rect, ...cardProps }: DraggableCardProps) 
       <CardView rect={createRect(rect)} {...cardProps} />
     </Animated.View>
   );
-}
+}, areTargetPropsEqual);

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { getRectStyle } from '@/components/rectStyle';
 import { useKeyframeStyle } from '@/components/useKeyframeStyle';
 import type { Rect } from '@/types/geometry';
 import type { StageStatus } from '../activityViewProps';
+import { areTargetPropsEqual } from './areTargetPropsEqual';
 import { FeedbackBadge } from './FeedbackBadge';
 
 const OUTCOME_ANIMATIONS = {
@@ -24,7 +25,7 @@ export interface TargetViewProps {
 }
 
 /** Positions and labels a target, and animates its feedback. The board's gesture handles touch. */
-export function TargetView(props: TargetViewProps) {
+export const TargetView = memo(function TargetView(props: TargetViewProps) {
   const { targetId, rect, status, accessibilityLabel, style, children } = props;
   const { feedback, isExample } = status;
   const animationStyle = useKeyframeStyle(
@@ -45,4 +46,4 @@ export function TargetView(props: TargetViewProps) {
       <FeedbackBadge targetId={targetId} />
     </Animated.View>
   );
-}
+}, areTargetPropsEqual);

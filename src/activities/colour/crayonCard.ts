@@ -7,7 +7,7 @@ export function createColorClip(colorId: ColorId): Clip {
   return createWordClip(CONTENT_COLORS[colorId].name);
 }
 
-export function createCrayonCard(colorId: ColorId): Card {
+function createCrayonCard(colorId: ColorId): Card {
   const { fill, edge } = CONTENT_COLORS[colorId];
   return {
     value: colorId,
@@ -24,4 +24,11 @@ export function createCrayonCard(colorId: ColorId): Card {
       ],
     },
   };
+}
+
+const crayonCards: Partial<Record<ColorId, Card>> = {};
+
+/** Returns the same object for each call, so that a crayon is drawn only once. */
+export function getCrayonCard(colorId: ColorId): Card {
+  return (crayonCards[colorId] ??= createCrayonCard(colorId));
 }

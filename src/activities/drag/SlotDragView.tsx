@@ -4,6 +4,8 @@ import { Gap } from '@/components/visuals/Gap';
 import { Skewer } from '@/components/visuals/Skewer';
 import { PositionedVisual } from '@/components/visuals/VisualView';
 import { getCaption } from '@/data/narration/caption';
+import type { Size } from '@/types/geometry';
+import type { Card } from '@/types/items/item';
 import { getElement } from '@/utils/array';
 import type { ActivityViewProps } from '../activityViewProps';
 import { Board } from '../board/Board';
@@ -18,6 +20,14 @@ import { getSlotId, getTileId, isTilePlaced } from './dragState';
 
 function isTileId(targetId: string): boolean {
   return targetId === getTileId(getTargetIndex(targetId));
+}
+
+/** Lays out the texts of `tiles` once for each distinct card size. */
+function getFontSizes(tiles: readonly Card[], cardSizes: readonly Size[]): number[] {
+  const fontSizesByKey: Record<string, number> = {};
+  return cardSizes.map(
+    (size) => (fontSizesByKey[`${size.width}x${size.height}`] ??= getCardFontSize(tiles, size)),
+  );
 }
 
 export function SlotDragView(props: ActivityViewProps<SlotModel>) {
@@ -42,6 +52,12 @@ export function SlotDragView(props: ActivityViewProps<SlotModel>) {
     tileRects.length > 1 || state.slots[slotIndex]?.length === 0 ? [outlineRect] : [],
   );
 
+  const tileFontSizes = getFontSizes(state.tiles, layout.tileRects);
+  const fixedFontSizes = getFontSizes(
+    state.tiles,
+    layout.fixedVisuals.map(({ rect }) => rect),
+  );
+
   return (
     <Board gesture={gesture}>
       {layout.panelRects.map((rect, index) => (
@@ -55,7 +71,7 @@ export function SlotDragView(props: ActivityViewProps<SlotModel>) {
           key={index}
           visual={visual}
           rect={rect}
-          maxFontSize={getCardFontSize(state.tiles, rect)}
+          maxFontSize={fixedFontSizes[index]}
         />
       ))}
       {gapRects.map((rect, index) => (
@@ -88,7 +104,7 @@ export function SlotDragView(props: ActivityViewProps<SlotModel>) {
             drag={drag}
             card={tile}
             appearance={isTilePlaced(state, tileIndex) ? 'accepted' : openAppearance}
-            fontSize={getCardFontSize(state.tiles, rect)}
+            fontSize={tileFontSizes[tileIndex]}
           />
         );
       })}

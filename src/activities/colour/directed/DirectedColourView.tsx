@@ -13,7 +13,7 @@ import { getTargetIndex } from '../../board/findTarget';
 import { Panel } from '../../board/Panel';
 import { TargetView } from '../../board/TargetView';
 import { useBoardGesture } from '../../board/useBoardGesture';
-import { createCrayonCard } from '../crayonCard';
+import { getCrayonCard } from '../crayonCard';
 import { isSwatchId } from '../targetIds';
 import type { DirectedModel } from './directedDefinition';
 
@@ -74,7 +74,7 @@ export function DirectedColourView(props: ActivityViewProps<DirectedModel>) {
             rect={rect}
             status={status}
             drag={drag}
-            card={createCrayonCard(colorId)}
+            card={getCrayonCard(colorId)}
             appearance={colorId === state.selectedColorId ? 'selected' : 'idle'}
           />
         );

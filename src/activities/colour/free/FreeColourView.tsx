@@ -16,7 +16,7 @@ import { DraggableCard } from '../../board/DraggableCard';
 import { getTargetIndex } from '../../board/findTarget';
 import { TargetView } from '../../board/TargetView';
 import { useBoardGesture } from '../../board/useBoardGesture';
-import { createCrayonCard } from '../crayonCard';
+import { getCrayonCard } from '../crayonCard';
 import { getRegionId, getSwatchId, isSwatchId } from '../targetIds';
 import { CommandButton } from './CommandButton';
 import { countPaintedRegions, type FreeModel } from './freeDefinition';
@@ -130,7 +130,7 @@ export function FreeColourView({
             rect={isSelected ? cellRect : insetCell(cellRect)}
             status={status}
             drag={drag}
-            card={createCrayonCard(colorId)}
+            card={getCrayonCard(colorId)}
             appearance={isSelected ? 'selected' : 'idle'}
           />
         );

@@ -21,6 +21,8 @@ import { createArrowCard, createGridVisual, getCellRect, getGridSize } from './p
 import { Robot } from './Robot';
 import { DIRECTIONS, getEndCell } from './runProgram';
 
+const ARROW_CARDS = DIRECTIONS.map(createArrowCard);
+
 type ProgramViewProps = ActivityViewProps<ProgramModel>;
 
 function GridView({ item: { grid }, state, layout: { gridRect } }: ProgramViewProps) {
@@ -115,7 +117,7 @@ export function ProgramView(props: ProgramViewProps) {
           rect={rect}
           status={status}
           drag={drag}
-          card={createArrowCard(getElement(DIRECTIONS, index))}
+          card={getElement(ARROW_CARDS, index)}
           appearance="idle"
         />
       ))}
