@@ -25,7 +25,14 @@ function createPlatformProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     testMatch: ['**/*.test.tsx', ...(platform === 'ios' ? ['!**/*.android.test.tsx'] : [])],
     setupFiles: ['<rootDir>/test/setupNativeMocks.js'],
-    transform: platformTransform,
+    transform: {
+      ...platformTransform,
+      // The preset's entry names no engine, so Babel would lower syntax that Hermes supports.
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' } },
+      ],
+    },
     moduleNameMapper,
   };
 }
