@@ -70,14 +70,19 @@ function readLibraryNotices(): Notice[] {
     // A dependency may consist of native code only.
     ...Object.keys(readManifest('.').dependencies).map((name) => `node_modules/${name}`),
   ]);
-  const directoriesByName = new Map<string, string>(
-    [...directories].map((directory) => [readManifest(directory).name, directory]),
-  );
-  return [...directoriesByName]
-    .sort(([first], [second]) => first.localeCompare(second, 'en'))
-    .map(([name, directory]) =>
-      createNotice(name, readManifest(directory).license, readLicenseText(name, directory)),
-    );
+  const packages = [...directories].sort().map((directory) => {
+    const { name, license }: { name: string; license: string } = readManifest(directory);
+    return { name, license, text: readLicenseText(name, directory) };
+  });
+  return [...new Set(packages.map(({ name }) => name))]
+    .sort((first, second) => first.localeCompare(second, 'en'))
+    .map((name) => {
+      // A bundle may hold several versions of a package, with different copyright holders.
+      const versions = packages.filter((candidate) => candidate.name === name);
+      const licenses = new Set(versions.map(({ license }) => license));
+      const texts = new Set(versions.map(({ text }) => text));
+      return createNotice(name, [...licenses].join(' AND '), [...texts].join('\n\n'));
+    });
 }
 
 function formatArray(elements: readonly unknown[]): string {
