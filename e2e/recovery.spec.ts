@@ -32,7 +32,7 @@ test('a corrupt document is quarantined and restored from its backup', async ({ 
 
 test('the parent is told when the backup is corrupt too', async ({ page }) => {
   await writeStorageEntries(page, { [PROGRESS_KEY]: '{', [BACKUP_KEY]: '{' });
-  await page.goto('/');
+  await Promise.all([page.waitForRequest(/tolong_panggil.*\.mp3/), page.goto('/')]);
   await expect(page.getByTestId('storage-warning')).toContainText('rusak');
   await page.getByTestId('storage-warning-close').tap();
   await expect(page.getByTestId('storage-warning')).toBeHidden();
@@ -60,8 +60,9 @@ test('data of a newer release is left untouched, and an update is requested', as
 
 test('a failed read offers a retry instead of a first run', async ({ page }) => {
   await injectStorageFault(page, 'getItem');
-  await page.goto('/');
+  await Promise.all([page.waitForRequest(/tolong_panggil.*\.mp3/), page.goto('/')]);
   await page.getByTestId('storage-notice-retry').tap();
+  await expect(page.getByRole('alert')).toHaveText('Masih belum berhasil.');
   await expect(page.getByTestId('storage-notice-retry')).toBeEnabled();
   await removeFault(page);
   await page.getByTestId('storage-notice-retry').tap();
@@ -89,7 +90,7 @@ test.describe('a render error', () => {
 
   test('shows the recovery screen, which leads home with every star', async ({ page }) => {
     await injectRenderFault(page);
-    await page.goto('/');
+    await Promise.all([page.waitForRequest(/ayo_mulai_lagi.*\.mp3/), page.goto('/')]);
     await expect(page.getByTestId('recovery-screen')).toBeVisible();
     await removeFault(page);
     await page.getByTestId('recovery-home').tap();

@@ -30,7 +30,12 @@ export function App({ services }: { services: Services }) {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="dark" />
       {isReady && failure && (
-        <StorageNoticeScreen failure={failure} isRetrying={isLoading} onRetry={retryHydration} />
+        <StorageNoticeScreen
+          failure={failure}
+          volumeMonitor={services.volumeMonitor}
+          isRetrying={isLoading}
+          onRetry={retryHydration}
+        />
       )}
       {isReady && stores && (
         <ServicesContext value={services}>

@@ -1,35 +1,42 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { Mascot } from '@/components/Mascot';
+import { useSafeAreaPadding } from '@/components/useSafeAreaPadding';
+import { getTextSize } from '@/theme/textSize';
 import { colors, spacing } from '@/theme/tokens';
 
+const MAX_CONTENT_WIDTH = 520;
+
 interface NoticePageProps {
-  title: string;
-  parentMessage: string;
+  childTitle: string;
+  /** Shows a child who cannot read what to do. */
+  renderPicture: (width: number) => ReactNode;
   testID: string;
-  /** The page's only action, which a child who cannot read must recognize. */
+  /** The content of the parent's card. */
   children: ReactNode;
 }
 
-export function NoticePage({ title, parentMessage, testID, children }: NoticePageProps) {
-  const { height } = useWindowDimensions();
+export function NoticePage({ childTitle, renderPicture, testID, children }: NoticePageProps) {
+  const safeAreaPadding = useSafeAreaPadding();
+  const width = Math.min(useWindowDimensions().width - 2 * spacing.gutter, MAX_CONTENT_WIDTH);
   return (
-    <SafeAreaView style={styles.page} testID={testID}>
+    <View style={[styles.page, safeAreaPadding]} testID={testID}>
       <ScrollView contentContainerStyle={styles.content}>
-        <Mascot pose="encourage" size={height / 4} />
-        <AppText variant="childTitle" accessibilityRole="header" style={styles.title}>
-          {title}
+        {renderPicture(width)}
+        <AppText
+          variant="childTitle"
+          accessibilityRole="header"
+          style={[styles.title, getTextSize(width / 14)]}
+        >
+          {childTitle}
         </AppText>
-        {children}
-        <Card style={styles.card}>
+        <Card style={{ width }}>
           <AppText variant="overline">Untuk orang tua</AppText>
-          <AppText variant="body">{parentMessage}</AppText>
+          {children}
         </Card>
       </ScrollView>
-    </SafeAreaView>
+    </View>
   );
 }
 
@@ -43,5 +50,4 @@ const styles = StyleSheet.create({
     padding: spacing.gutter,
   },
   title: { textAlign: 'center' },
-  card: { width: '100%', maxWidth: 440, gap: spacing.tiny },
 });

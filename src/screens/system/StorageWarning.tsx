@@ -1,12 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '@/components/AppText';
 import { Dialog } from '@/components/Dialog';
-import { RoundButton } from '@/components/RoundButton';
+import { TextButton } from '@/components/TextButton';
+import { CALL_PARENT_UTTERANCE } from '@/data/narration/lines/system';
+import { useIsParentUnlocked } from '@/hooks/useIsParentUnlocked';
 import { useStores } from '@/hooks/useStores';
-import { palettes } from '@/theme/tokens';
+import { CallParentPicture } from './CallParentPicture';
+import { useNoticeNarration } from './useNoticeNarration';
+
+/** Fits the dialog at 320 px. */
+const PICTURE_WIDTH = 236;
 
 const WRITE_WARNING = {
   title: 'Ayah, Bunda: data belum tersimpan',
@@ -35,6 +40,11 @@ function WriteWarning() {
   return !isDismissed && <WarningDialog {...WRITE_WARNING} onClose={() => setIsDismissed(true)} />;
 }
 
+function ChildInstruction() {
+  const repeatNarration = useNoticeNarration(CALL_PARENT_UTTERANCE);
+  return <CallParentPicture width={PICTURE_WIDTH} onPress={repeatNarration} />;
+}
+
 interface WarningDialogProps {
   title: string;
   message: string;
@@ -42,19 +52,12 @@ interface WarningDialogProps {
 }
 
 function WarningDialog({ title, message, onClose }: WarningDialogProps) {
+  const isChildScreen = !useIsParentUnlocked();
   return (
     <Dialog title={title} onClose={onClose} testID="storage-warning">
+      {isChildScreen && <ChildInstruction />}
       <AppText variant="body">{message}</AppText>
-      <RoundButton
-        icon="check"
-        palette={palettes.highlight}
-        accessibilityLabel="Mengerti"
-        onPress={onClose}
-        style={styles.button}
-        testID="storage-warning-close"
-      />
+      <TextButton label="Mengerti" onPress={onClose} testID="storage-warning-close" />
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({ button: { alignSelf: 'center' } });
