@@ -7,14 +7,14 @@ export const WIDEST_NAME = 'Muhammadwawanmamduwa';
 
 /** Runs in the page. The texts that extend beyond their parent, or beyond their own box. */
 function findOverflowingTexts() {
-  return [...document.querySelectorAll('[dir="auto"]')]
+  return [...document.querySelectorAll('[dir="auto"]:not(input)')]
     .filter((element) => {
       const { left, right, width } = element.getBoundingClientRect();
       const parentRect = element.parentElement.getBoundingClientRect();
       const hasEllipsis = getComputedStyle(element).textOverflow === 'ellipsis';
       const isCut = !hasEllipsis && element.scrollWidth > element.clientWidth + 1;
       const isOutside = left < parentRect.left - 1 || right > parentRect.right + 1;
-      return width > 0 && element.textContent !== '' && (isCut || isOutside);
+      return width > 0 && !element.closest('[aria-hidden="true"]') && (isCut || isOutside);
     })
     .map((element) => element.textContent);
 }

@@ -2,6 +2,9 @@ import { Children, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, typography } from '@/theme/tokens';
 
+/** At 200%, this keeps a title larger than a section heading, with more than one word to a line. */
+const MAX_TITLE_SCALE = 1.3;
+
 interface AppTextProps extends TextProps {
   variant: keyof typeof typography;
 }
@@ -20,6 +23,7 @@ export function AppText({ variant, style, children, ...textProps }: AppTextProps
   return (
     <Text
       allowFontScaling={!isChildText}
+      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_SCALE : undefined}
       style={[styles.text, typography[variant], style]}
       {...textProps}
     >

@@ -1,7 +1,11 @@
+import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
 import { AppText } from '../AppText';
 import { ParentIcon, type ParentIconName } from './ParentIcon';
+
+/** "Penggunaan" must fit between the icon and the chevron at 320 px. */
+const MAX_TITLE_SCALE = 1.8;
 
 interface LinkRowProps {
   title: string;
@@ -9,12 +13,17 @@ interface LinkRowProps {
   icon?: ParentIconName;
   /** Set it if the row expands content below itself instead of opening a screen. */
   isExpanded?: boolean;
+  isDestructive?: boolean;
   onPress: () => void;
   testID?: string;
+  /** Shown below the description. */
+  children?: ReactNode;
 }
 
 /** A row inside a `Section` or a `Card`. */
-export function LinkRow({ title, description, icon, isExpanded, onPress, testID }: LinkRowProps) {
+export function LinkRow(props: LinkRowProps) {
+  const { title, description, icon, isExpanded, isDestructive, onPress, testID } = props;
+  const color = isDestructive ? colors.danger : colors.text;
   const expansionIcon = isExpanded ? 'chevron-up' : 'chevron-down';
   return (
     <Pressable
@@ -27,12 +36,15 @@ export function LinkRow({ title, description, icon, isExpanded, onPress, testID 
     >
       {icon && (
         <View style={styles.iconTile}>
-          <ParentIcon name={icon} />
+          <ParentIcon name={icon} color={color} />
         </View>
       )}
       <View style={styles.text}>
-        <AppText variant="button">{title}</AppText>
+        <AppText variant="button" maxFontSizeMultiplier={MAX_TITLE_SCALE} style={{ color }}>
+          {title}
+        </AppText>
         {description ? <AppText variant="caption">{description}</AppText> : null}
+        {props.children ? <View style={styles.accessory}>{props.children}</View> : null}
       </View>
       <ParentIcon
         name={isExpanded === undefined ? 'chevron-forward' : expansionIcon}
@@ -63,4 +75,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   text: { flex: 1 },
+  accessory: { paddingTop: spacing.small },
 });

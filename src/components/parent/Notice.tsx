@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, palettes, radii, spacing } from '@/theme/tokens';
+import { StyleSheet, Text, View } from 'react-native';
+import { colors, palettes, radii, spacing, typography } from '@/theme/tokens';
 import { AppText } from '../AppText';
 import { ParentIcon } from './ParentIcon';
 
@@ -13,12 +13,17 @@ const VARIANTS = {
 export interface NoticeProps {
   variant: keyof typeof VARIANTS;
   message: string;
+  /** A second, emphasized line. */
+  detail?: string;
+  /** Set it where the notice cannot scroll. */
+  maxFontSizeMultiplier?: number;
   testID?: string;
   /** Actions, shown below the message. */
   children?: ReactNode;
 }
 
-export function Notice({ variant, message, testID, children }: NoticeProps) {
+export function Notice(props: NoticeProps) {
+  const { variant, message, detail, maxFontSizeMultiplier, testID, children } = props;
   const { icon, color, tint } = VARIANTS[variant];
   return (
     <View style={[styles.notice, { backgroundColor: tint }]} testID={testID}>
@@ -28,9 +33,11 @@ export function Notice({ variant, message, testID, children }: NoticeProps) {
           variant="body"
           role={variant === 'error' ? 'alert' : undefined}
           aria-live="polite"
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={[styles.message, { color }]}
         >
           {message}
+          {detail ? <Text style={styles.detail}>{`\n${detail}`}</Text> : null}
         </AppText>
       </View>
       {children}
@@ -41,5 +48,6 @@ export function Notice({ variant, message, testID, children }: NoticeProps) {
 const styles = StyleSheet.create({
   notice: { gap: spacing.inner, padding: spacing.inner, borderRadius: radii.button },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.small },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
+  detail: { fontWeight: typography.button.fontWeight },
 });

@@ -2,6 +2,9 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, palettes, radii, sizes, spacing } from '@/theme/tokens';
 import { AppText } from '../AppText';
 
+/** More options than this are laid out three to a row. */
+const MAX_ROW_LENGTH = 4;
+
 interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
   options: readonly { value: Value; label: string }[];
@@ -27,6 +30,7 @@ export function SegmentedControl<Value extends string | number | null>(
           onPress={() => onChange(value)}
           style={({ pressed }) => [
             styles.option,
+            options.length > MAX_ROW_LENGTH && styles.gridOption,
             pressed && styles.pressed,
             value === props.value && styles.selected,
           ]}
@@ -53,6 +57,7 @@ const styles = StyleSheet.create({
     borderColor: colors.borderStrong,
     backgroundColor: colors.card,
   },
+  gridOption: { minWidth: '25%', paddingHorizontal: spacing.tiny },
   pressed: { backgroundColor: colors.track },
   selected: { borderColor: palettes.action.edge, backgroundColor: palettes.action.base },
   selectedLabel: { color: palettes.action.text },

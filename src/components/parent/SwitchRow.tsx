@@ -16,6 +16,7 @@ export function SwitchRow({ title, description, value, onChange, testID }: Switc
       {/* The label enlarges the touch target. Screen readers operate the switch itself. */}
       <Pressable
         accessible={false}
+        role="none"
         tabIndex={-1}
         onPress={() => onChange(!value)}
         style={styles.label}

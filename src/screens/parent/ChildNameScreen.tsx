@@ -12,7 +12,7 @@ import { getStarCount } from '@/progress/stars';
 import { LevelControl } from './profiles/LevelControl';
 import { NameForm } from './profiles/NameForm';
 
-const RECOVERY_REQUEST = 'Demi privasi, nama tidak ikut dicadangkan, jadi ketik sekali lagi.';
+const RECOVERY_REQUEST = 'Demi privasi, nama tidak ikut dicadangkan, jadi mohon ketik lagi.';
 
 /** Asks for each missing name in turn. If none is missing, it renames the active child. */
 export function ChildNameScreen() {
@@ -35,8 +35,8 @@ export function ChildNameScreen() {
       return `Profil anak bergambar ${AVATAR_LABELS[profile.avatarId].toLowerCase()} berhasil dipulihkan. ${RECOVERY_REQUEST}`;
     }
     return isNameless && starCount > 0
-      ? `Kemajuan belajar dan ${starCount} bintang berhasil dipulihkan. ${RECOVERY_REQUEST}`
-      : 'Kunang memakainya untuk menyapa anak. Nama hanya disimpan di perangkat ini.';
+      ? `Kemajuan belajar dan ${starCount} bintang berhasil dipulihkan dari cadangan. ${RECOVERY_REQUEST}`
+      : 'Nama dipakai untuk menyapa anak dan hanya disimpan di perangkat ini.';
   }
 
   async function saveName(name: string) {

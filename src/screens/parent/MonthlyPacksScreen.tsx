@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AppText } from '@/components/AppText';
-import { Notice } from '@/components/parent/Notice';
+import { MascotCard } from '@/components/parent/MascotCard';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useIsParentUnlocked } from '@/hooks/useIsParentUnlocked';
 import { usePackLibrary } from '@/hooks/usePackLibrary';
@@ -23,14 +23,16 @@ export function MonthlyPacksScreen() {
 
   return (
     <ParentPage title="Paket Bulanan" testID="monthly-packs">
-      <AppText variant="body">
-        Setiap bulan ada lembar kerja baru tentang hari istimewa pada bulan itu.
-      </AppText>
-      {packs.length === 0 && (
-        <Notice
-          variant="info"
-          message="Belum ada paket yang terbit. Periksa apakah tanggal di perangkat ini sudah benar."
+      {packs.length === 0 ? (
+        <MascotCard
+          pose="think"
+          title="Belum ada paket"
+          message="Periksa apakah tanggal di perangkat ini sudah benar."
         />
+      ) : (
+        <AppText variant="body">
+          Setiap bulan ada lembar kerja baru tentang hari istimewa pada bulan itu.
+        </AppText>
       )}
       {packs.map((pack) => (
         <PackCard key={pack.id} pack={pack} isSubscribed={isSubscribed} />

@@ -1,37 +1,44 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { DeferredContent } from '@/components/parent/DeferredContent';
 import { LinkRow } from '@/components/parent/LinkRow';
-import { Picture } from '@/components/Picture';
+import { MascotCard } from '@/components/parent/MascotCard';
+import { getAllUnits } from '@/curriculum/catalog';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useProgress } from '@/hooks/useProgress';
+import { describeUsage } from '@/profiles/profileMessages';
+import { getUsedSeconds } from '@/profiles/timeLimit';
+import { getLocalDay } from '@/progress/localDay';
+import { getRecentUnits } from '@/progress/recentUnits';
 import { getStarCount } from '@/progress/stars';
-import { spacing } from '@/theme/tokens';
+import { getElement } from '@/utils/array';
+import { HomeActivityCard } from './HomeActivityCard';
 import { ParentPage } from './ParentPage';
 import { PARENT_TABS } from './parentTabs';
 
 export function ParentHomeScreen() {
   const navigation = useNavigation();
   const childName = useActiveProfile().name;
-  const starCount = getStarCount(useProgress());
+  const progress = useProgress();
+  const starCount = getStarCount(progress);
+  const today = getLocalDay(useCurrentTime());
+  const usageText = describeUsage(childName, getUsedSeconds(progress, today));
+  const units = getAllUnits();
+  const suggestedUnit = getRecentUnits(progress, units)[0] ?? getElement(units, 0);
 
   return (
     <ParentPage title="Orang Tua" testID="parent-home">
-      <Card>
-        <View style={styles.greeting}>
-          <View style={styles.greetingText}>
-            <AppText variant="overline">Kunang</AppText>
-            <AppText variant="cardTitle">Halo, Ayah dan Bunda</AppText>
-          </View>
-          <Picture pictureKey="mascot_wave" size={72} />
-        </View>
-        <AppText variant="body">
-          {starCount > 0
-            ? `${childName} sudah mengumpulkan ${starCount} bintang.`
-            : `Temani ${childName} meraih bintang pertamanya.`}
-        </AppText>
-      </Card>
+      <MascotCard
+        pose="wave"
+        overline="Kunang"
+        title="Halo, Ayah dan Bunda"
+        message={
+          starCount > 0
+            ? `${usageText} Seluruhnya sudah terkumpul ${starCount} bintang.`
+            : `Temani ${childName} meraih bintang pertamanya.`
+        }
+      />
       <Card>
         {PARENT_TABS.map(({ name, outlineIcon, title, description }) => (
           <LinkRow
@@ -51,11 +58,13 @@ export function ParentHomeScreen() {
           testID="parent-link-home-activities"
         />
       </Card>
+      <DeferredContent>
+        <HomeActivityCard
+          unit={suggestedUnit}
+          overline="Ide main di rumah"
+          testID="parent-home-idea"
+        />
+      </DeferredContent>
     </ParentPage>
   );
 }
-
-const styles = StyleSheet.create({
-  greeting: { flexDirection: 'row', alignItems: 'center' },
-  greetingText: { flex: 1, gap: spacing.tiny },
-});

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -9,8 +9,14 @@ import { useStores } from '@/hooks/useStores';
 import { MAX_FAILURE_COUNT } from '@/parentLock/cooldown';
 import { MAX_ANSWER_LENGTH } from '@/parentLock/lockPrompt';
 import { NumberPad } from '@/parentLock/NumberPad';
-import { colors, radii, spacing } from '@/theme/tokens';
+import { getTextSize } from '@/theme/textSize';
+import { colors, radii, spacing, typography } from '@/theme/tokens';
 import { ParentFormPage } from './ParentFormPage';
+
+/** Of the window width. The longest prompt fits one line, so a new prompt does not move the keys. */
+const PROMPT_FONT_FRACTION = 0.068;
+/** Keeps the prompt, the answer and the keys in view together. */
+const MAX_FONT_SCALE = 1.4;
 
 interface ParentLockFormProps {
   onBack: () => void;
@@ -20,6 +26,10 @@ interface ParentLockFormProps {
 export function ParentLockForm({ onBack, onUnlock }: ParentLockFormProps) {
   const { prompt, failureCount, cooldownSeconds, submitAnswer } = useStore(useStores().parentLock);
   const [digits, setDigits] = useState('');
+  const promptFontSize = Math.min(
+    typography.title.fontSize,
+    useWindowDimensions().width * PROMPT_FONT_FRACTION,
+  );
   const hasCooldown = cooldownSeconds > 0;
 
   function submitDigits() {
@@ -41,25 +51,34 @@ export function ParentLockForm({ onBack, onUnlock }: ParentLockFormProps) {
           <AppText
             variant="body"
             aria-live="polite"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={[styles.instruction, failureCount > 0 && styles.error]}
             testID="parent-lock-message"
           >
             {getInstruction(failureCount)}
           </AppText>
         </View>
-        <AppText variant="title" style={styles.centered} testID="parent-lock-prompt">
+        <AppText
+          variant="title"
+          style={[styles.centered, getTextSize(promptFontSize)]}
+          testID="parent-lock-prompt"
+        >
           {prompt.map((factor) => spellNumber(factor)).join(' kali ')}
         </AppText>
         <View style={styles.answerField}>
           {hasCooldown ? (
-            <AppText
-              variant="section"
-              accessibilityRole="timer"
-              style={styles.centered}
-              testID="parent-lock-cooldown"
-            >
-              Coba lagi dalam {cooldownSeconds} detik
-            </AppText>
+            // Every key is disabled, so the timer is what a keyboard can focus to scroll the page.
+            <View accessible role="timer" tabIndex={0}>
+              <AppText
+                variant="section"
+
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                style={styles.centered}
+                testID="parent-lock-cooldown"
+              >
+                Coba lagi dalam {cooldownSeconds} detik
+              </AppText>
+            </View>
           ) : (
             <AppText
               variant={digits ? 'title' : 'body'}

@@ -2,14 +2,14 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { ParentIcon } from '@/components/parent/ParentIcon';
 import { RaisedButton } from '@/components/RaisedButton';
+import { useSafeAreaPadding } from '@/components/useSafeAreaPadding';
 import { colors, palettes, radii, sizes, spacing } from '@/theme/tokens';
 import { ChildSwitcher } from './profiles/ChildSwitcher';
 
-/** The header does not scroll, so its already large title scales less than the content. */
+/** The header does not scroll, so its title scales less than the content. */
 const MAX_TITLE_SCALE = 1.3;
 
 /** The routes whose content belongs to the active child. */
@@ -29,36 +29,36 @@ interface ParentPageProps {
 /** The frame of a parent screen, in a tab or in the stack: a header above a scrolling column. */
 export function ParentPage({ title, footer, isList, testID, children }: ParentPageProps) {
   const navigation = useNavigation();
-  const isPerChild = PER_CHILD_ROUTE_NAMES.includes(useRoute().name);
+  const routeName = useRoute().name;
+  const safeAreaPadding = useSafeAreaPadding();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const isOverview = hasTabBar || routeName === 'ParentHome';
   return (
-    <SafeAreaView
-      edges={hasTabBar ? ['top', 'left', 'right'] : undefined}
-      style={styles.page}
-      testID={testID}
-    >
-      <View style={[styles.column, styles.header]}>
-        <RaisedButton
-          accessibilityLabel="Kembali"
-          palette={palettes.neutral}
-          radius={radii.small}
-          depth={3}
-          contentStyle={styles.backButton}
-          onPress={() => navigation.goBack()}
-          testID={`${testID}-back`}
-        >
-          <ParentIcon name="arrow-back" />
-        </RaisedButton>
-        <AppText
-          variant="title"
-          accessibilityRole="header"
-          maxFontSizeMultiplier={MAX_TITLE_SCALE}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
+    <View style={[styles.page, safeAreaPadding, hasTabBar && styles.aboveTabBar]} testID={testID}>
+      <View style={styles.topBar}>
+        <View style={[styles.column, styles.header]}>
+          <RaisedButton
+            accessibilityLabel="Kembali"
+            palette={palettes.neutral}
+            radius={radii.small}
+            depth={3}
+            contentStyle={styles.backButton}
+            onPress={() => navigation.goBack()}
+            testID={`${testID}-back`}
+          >
+            <ParentIcon name="arrow-back" />
+          </RaisedButton>
+          <AppText
+            variant={isOverview ? 'title' : 'cardTitle'}
+            accessibilityRole="header"
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+        </View>
+        {PER_CHILD_ROUTE_NAMES.includes(routeName) && <ChildSwitcher />}
       </View>
-      {isPerChild && <ChildSwitcher />}
       {isList ? (
         children
       ) : (
@@ -70,13 +70,20 @@ export function ParentPage({ title, footer, isList, testID, children }: ParentPa
           {children}
         </ScrollView>
       )}
-      {footer && <View style={styles.column}>{footer}</View>}
-    </SafeAreaView>
+      {footer && (
+        <View style={styles.bottomBar}>
+          <View style={styles.column}>{footer}</View>
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
+  aboveTabBar: { paddingBottom: 0 },
+  topBar: { borderBottomWidth: 1, borderColor: colors.border },
+  bottomBar: { borderTopWidth: 1, borderColor: colors.border },
   column: {
     alignSelf: 'center',
     width: '100%',
@@ -88,5 +95,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   backButton: { width: sizes.parentTarget, height: sizes.parentTarget },
   title: { flex: 1 },
-  content: { gap: spacing.gutter, paddingBottom: spacing.bottom },
+  content: { gap: spacing.gutter, paddingTop: spacing.inner, paddingBottom: spacing.bottom },
 });

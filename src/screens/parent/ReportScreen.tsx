@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { DeferredContent } from '@/components/parent/DeferredContent';
-import { Notice } from '@/components/parent/Notice';
+import { MascotCard } from '@/components/parent/MascotCard';
 import { Section } from '@/components/parent/Section';
 import { SegmentedControl } from '@/components/parent/SegmentedControl';
 import { SUBJECTS } from '@/data/subjects';
@@ -37,8 +37,9 @@ export function ReportScreen() {
         testID="report-period"
       />
       {activeDayCount === 0 && (
-        <Notice
-          variant="info"
+        <MascotCard
+          pose="encourage"
+          title="Belum ada kegiatan"
           message={`${name} belum belajar dalam ${dayCount} hari terakhir. Ajak anak menyentuh tombol “Ayo Belajar” di beranda, lalu lihat hasilnya di sini.`}
           testID="report-empty"
         />

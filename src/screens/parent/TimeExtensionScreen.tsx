@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card } from '@/components/Card';
 import { LinkRow } from '@/components/parent/LinkRow';
+import { MascotCard } from '@/components/parent/MascotCard';
 import { Section } from '@/components/parent/Section';
 import { TextButton } from '@/components/TextButton';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
@@ -37,9 +38,10 @@ export function TimeExtensionScreen() {
   return (
     <ParentPage title="Batas Waktu" testID="time-extension-screen">
       {isTimeLimitReached(profile, progress, today) ? (
-        <Section
-          title="Waktu hari ini habis"
-          description={`${usageText} Tambahan waktu hanya berlaku hari ini.`}
+        <MascotCard
+          pose="sleep"
+          title="Waktu belajar hari ini habis"
+          message={`${usageText} Tambahan waktu hanya berlaku hari ini.`}
         >
           {EXTENSION_MINUTES.map((minutes) => (
             <TextButton
@@ -50,11 +52,11 @@ export function TimeExtensionScreen() {
               testID={`time-extension-${minutes}`}
             />
           ))}
-        </Section>
+        </MascotCard>
       ) : (
-        <Section title="Masih ada waktu" description={usageText}>
+        <MascotCard pose="cheer" title="Masih ada waktu" message={usageText}>
           <TextButton label="Lanjut belajar" onPress={openChildHome} />
-        </Section>
+        </MascotCard>
       )}
       {hasSiblings && (
         <Section title="Ganti anak">

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.parentContentWidth,
     paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.tiny,
+    paddingBottom: spacing.small,
   },
   bar: {
     flexDirection: 'row',

@@ -95,6 +95,7 @@ export function NameForm(props: NameFormProps) {
       </Card>
       {blockedAction && isUnlocked && (
         <Dialog title="Nama belum disimpan" onClose={closeDialog}>
+          <AppText variant="body">Jika keluar sekarang, nama yang diketik akan hilang.</AppText>
           <TextButton label="Lanjut mengetik" onPress={closeDialog} testID="name-discard-cancel" />
           <TextButton
             variant="secondary"

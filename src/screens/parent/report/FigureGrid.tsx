@@ -5,6 +5,9 @@ import { ParentIcon } from '@/components/parent/ParentIcon';
 import type { Totals } from '@/progress/report';
 import { colors, radii, spacing } from '@/theme/tokens';
 
+/** Gives two columns on a phone and four on a tablet. */
+const MIN_FIGURE_WIDTH = 132;
+
 export function FigureGrid({ totals, activeDayCount }: { totals: Totals; activeDayCount: number }) {
   const figures = [
     ['minutes', 'time-outline', totals.minutes, 'menit belajar'],
@@ -23,7 +26,7 @@ export function FigureGrid({ totals, activeDayCount }: { totals: Totals; activeD
           style={styles.figure}
         >
           <View style={styles.valueRow}>
-            <AppText variant="title" maxFontSizeMultiplier={1.3} testID={`report-${id}`}>
+            <AppText variant="title" testID={`report-${id}`}>
               {value}
             </AppText>
             <ParentIcon name={icon} color={colors.textSecondary} />
@@ -37,6 +40,6 @@ export function FigureGrid({ totals, activeDayCount }: { totals: Totals; activeD
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.inner },
-  figure: { flexGrow: 1, flexBasis: '40%', gap: 0, borderRadius: radii.answer },
+  figure: { flexGrow: 1, flexBasis: MIN_FIGURE_WIDTH, gap: 0, borderRadius: radii.answer },
   valueRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -3,14 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { LinkRow } from '@/components/parent/LinkRow';
 import { ParentIcon } from '@/components/parent/ParentIcon';
+import { ProgressBar } from '@/components/parent/ProgressBar';
 import { getAllSkills } from '@/curriculum/catalog';
 import type { Progress } from '@/progress/progressDocument';
 import { getSkillStatus } from '@/progress/report';
-import { colors, palettes, spacing } from '@/theme/tokens';
+import { colors, palettes, spacing, subjectPalettes } from '@/theme/tokens';
 import type { Subject } from '@/types/catalog';
 
 const STATUS_STYLES = {
-  unpracticed: { label: 'Belum dilatih', icon: 'ellipse-outline', color: colors.textSecondary },
+  unpracticed: { label: 'Belum dilatih', icon: 'remove-outline', color: colors.textSecondary },
   practiced: { label: 'Sudah dilatih', icon: 'checkmark-circle-outline', color: colors.text },
   mastered: { label: 'Dikuasai', icon: 'ribbon', color: palettes.success.edge },
 } as const;
@@ -34,7 +35,12 @@ export function SubjectSkills({ subject, progress }: { subject: Subject; progres
         isExpanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
         testID={`report-skills-${subject.id}`}
-      />
+      >
+        <ProgressBar
+          fraction={practicedCount / skills.length}
+          color={subjectPalettes[subject.id].base}
+        />
+      </LinkRow>
       {isExpanded &&
         skills.map(({ id, labelId, status }) => {
           const { label, icon, color } = STATUS_STYLES[status];

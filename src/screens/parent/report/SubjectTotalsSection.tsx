@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { ProgressBar } from '@/components/parent/ProgressBar';
 import { Section } from '@/components/parent/Section';
 import { SUBJECTS } from '@/data/subjects';
 import type { Totals } from '@/progress/report';
-import { colors, radii, spacing, subjectPalettes } from '@/theme/tokens';
+import { spacing, subjectPalettes } from '@/theme/tokens';
 import type { SubjectId } from '@/types/catalog';
 
 export function SubjectTotalsSection({ getTotals }: { getTotals: (id: SubjectId) => Totals }) {
@@ -19,17 +20,7 @@ export function SubjectTotalsSection({ getTotals }: { getTotals: (id: SubjectId)
               {minutes} menit · {stars} bintang
             </AppText>
           </View>
-          <View style={[styles.bar, styles.track]}>
-            <View
-              style={[
-                styles.bar,
-                {
-                  width: `${(100 * minutes) / maxMinutes}%`,
-                  backgroundColor: subjectPalettes[id].base,
-                },
-              ]}
-            />
-          </View>
+          <ProgressBar fraction={minutes / maxMinutes} color={subjectPalettes[id].base} />
         </View>
       ))}
     </Section>
@@ -45,6 +36,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.small,
   },
-  bar: { height: 7, borderRadius: radii.full },
-  track: { backgroundColor: colors.track },
 });

@@ -29,6 +29,7 @@ export function SoundSection() {
           // The slider ignores a change of `value` to 0, so each child gets a new instance.
           key={profile.id}
           accessibilityLabel="Volume narator"
+          aria-valuenow={volumePercent}
           maximumValue={100}
           step={10}
           tapToSeek

@@ -8,13 +8,14 @@ import { getAllUnits } from '@/curriculum/catalog';
 import { getProductDetails, PRODUCT_TITLES } from '@/entitlements/productDetails';
 import { colors, palettes, radii, spacing } from '@/theme/tokens';
 import { SUBSCRIPTION_ID, type ProductId } from '@/types/purchases';
+import { ProductPrice } from './ProductPrice';
 import { UnitList } from './UnitList';
 
 interface ProductCardProps {
   productId: ProductId;
   /** The title of the locked content that led to this product, if any. */
   requestedTitle?: string;
-  /** The price and purchase button, or the owned state. */
+  /** The purchase button, or the owned state. */
   children: ReactNode;
 }
 
@@ -30,6 +31,7 @@ export function ProductCard({ productId, requestedTitle, children }: ProductCard
         <AppText variant="cardTitle" accessibilityRole="header">
           {PRODUCT_TITLES[productId]}
         </AppText>
+        <ProductPrice productId={productId} />
       </View>
       {requestedTitle !== undefined && (
         <AppText variant="button" testID="store-requested-content">
@@ -63,5 +65,5 @@ const styles = StyleSheet.create({
   requested: { borderWidth: 2, borderColor: palettes.action.base },
   banner: { width: '100%', aspectRatio: 3.4, borderRadius: radii.small },
   benefit: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.small },
-  benefitText: { flex: 1, color: colors.text },
+  benefitText: { flex: 1, minWidth: 0, color: colors.text },
 });

@@ -2,24 +2,41 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { Notice } from '@/components/parent/Notice';
+import { Notice, type NoticeProps } from '@/components/parent/Notice';
 import { ParentIcon } from '@/components/parent/ParentIcon';
+import { ProgressBar } from '@/components/parent/ProgressBar';
 import { TextButton } from '@/components/TextButton';
 import { usePackLibrary } from '@/hooks/usePackLibrary';
 import type { PackFailure } from '@/stores/packLibraryStore';
-import { colors, palettes, radii, sizes, spacing } from '@/theme/tokens';
+import { sizes, spacing } from '@/theme/tokens';
 import type { MonthlyPack } from '@/types/monthlyPacks';
 import { PackHeading } from './PackHeading';
 import { useSubscriptionOffer } from './useSubscriptionOffer';
 
 const OFFLINE_MESSAGE = 'Butuh internet untuk mengunduh';
 
-const FAILURE_MESSAGES: Record<PackFailure, string> = {
-  network: OFFLINE_MESSAGE,
-  corrupt: `${OFFLINE_MESSAGE}\nBerkas paket rusak. Coba unduh lagi.`,
-  storage: `${OFFLINE_MESSAGE}\nPenyimpanan penuh. Kosongkan sebagian, lalu coba lagi.`,
-  read: 'Paket belum bisa dibuka. Coba lagi.',
-  newerSchema: 'Paket disimpan oleh versi yang lebih baru. Perbarui Kunang untuk membukanya.',
+const FAILURE_NOTICES: Record<PackFailure, NoticeProps> = {
+  network: { variant: 'info', message: OFFLINE_MESSAGE },
+  corrupt: {
+    variant: 'error',
+    message: OFFLINE_MESSAGE,
+    detail: 'Berkas paket rusak. Coba unduh lagi.',
+  },
+  storage: {
+    variant: 'error',
+    message: OFFLINE_MESSAGE,
+    detail: 'Penyimpanan penuh. Kosongkan sebagian, lalu coba lagi.',
+  },
+  read: {
+    variant: 'error',
+    message:
+      'Data paket di perangkat ini gagal dibaca. Coba lagi; jika masih gagal, mulai ulang perangkat.',
+  },
+  newerSchema: {
+    variant: 'error',
+    message:
+      'Data paket disimpan oleh Kunang versi yang lebih baru. Perbarui Kunang di toko aplikasi.',
+  },
 };
 
 export function PackCard({ pack, isSubscribed }: { pack: MonthlyPack; isSubscribed: boolean }) {
@@ -81,9 +98,7 @@ export function PackCard({ pack, isSubscribed }: { pack: MonthlyPack; isSubscrib
         style={styles.progress}
       >
         <AppText variant="button">Mengunduh… {percentage}%</AppText>
-        <View style={styles.track}>
-          <View style={[styles.bar, { width: `${percentage}%` }]} />
-        </View>
+        <ProgressBar fraction={progress} />
       </View>
     );
   }
@@ -91,12 +106,7 @@ export function PackCard({ pack, isSubscribed }: { pack: MonthlyPack; isSubscrib
   return (
     <Card testID={`pack-card-${id}`}>
       <PackHeading pack={pack} isLocked={!isSubscribed} />
-      {failure && progress === undefined && (
-        <Notice
-          variant={failure === 'network' ? 'info' : 'error'}
-          message={FAILURE_MESSAGES[failure]}
-        />
-      )}
+      {failure && progress === undefined && <Notice {...FAILURE_NOTICES[failure]} />}
       {renderAction()}
     </Card>
   );
@@ -104,6 +114,4 @@ export function PackCard({ pack, isSubscribed }: { pack: MonthlyPack; isSubscrib
 
 const styles = StyleSheet.create({
   progress: { justifyContent: 'center', gap: spacing.small, minHeight: sizes.parentTarget },
-  track: { height: 7, overflow: 'hidden', borderRadius: radii.full, backgroundColor: colors.track },
-  bar: { flex: 1, backgroundColor: palettes.action.base },
 });

@@ -51,7 +51,12 @@ export function PrintActions({ createDocument, disabled }: PrintActionsProps) {
   return (
     <>
       {failedAction && (
-        <Notice variant="error" message={FAILURE_MESSAGES[failedAction]} testID="worksheet-error" />
+        <Notice
+          variant="error"
+          message={FAILURE_MESSAGES[failedAction]}
+          maxFontSizeMultiplier={1.3}
+          testID="worksheet-error"
+        />
       )}
       <View style={styles.row}>
         <TextButton

@@ -7,6 +7,9 @@ import { PAPER_SIZE } from '@/worksheets/paper';
 import { AccessBadge } from './AccessBadge';
 import { Thumbnail } from './Thumbnail';
 
+/** The "J" of "Huruf Kapital J", which must not wrap alone. */
+const LAST_SHORT_WORD_PATTERN = / (\S{1,2})$/;
+
 interface WorksheetTileProps {
   worksheet: Worksheet;
   width: number;
@@ -27,7 +30,7 @@ export function WorksheetTile({
   const { id, title } = worksheet;
   const titleText = (
     <AppText variant="button" maxFontSizeMultiplier={1.3} style={styles.title}>
-      {title}
+      {title.replace(LAST_SHORT_WORD_PATTERN, '\u00A0$1')}
     </AppText>
   );
   return (
