@@ -2,7 +2,6 @@ import { useCallback, useEffect, useReducer, useRef, useState } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/DoubleTapGuard';
 import type { Activity } from '@/types/activity';
-import type { Coloring } from '@/types/attempt';
 import type { Narrator } from '@/types/narration';
 import { createRandom } from '@/utils/random';
 import { createRounds } from './createRounds';
@@ -10,7 +9,6 @@ import { createPlayerState, reducePlayer, type PlayerEvent } from './playerReduc
 import { getResultOverrides, getRound, isAcceptingInput, isCompleted } from './playerState';
 import { PlayerView, type PlayerViewOptions } from './PlayerView';
 import { useAttemptReport, type AttemptReportOptions } from './useAttemptReport';
-import { useColoringDraft } from './useColoringDraft';
 import { useStepPlayback } from './useStepPlayback';
 import { VerdictProvider } from './VerdictProvider';
 
@@ -19,7 +17,6 @@ interface ActivityPlayerProps extends AttemptReportOptions, PlayerViewOptions {
   seed: number;
   hasDemonstration: boolean;
   narrator: Narrator;
-  onColoringDraft: (coloring: Coloring) => void;
   /** Called after the last item's feedback. */
   onFinish: () => void;
 }
@@ -40,7 +37,6 @@ export function ActivityPlayer(props: ActivityPlayerProps) {
     },
     props,
   );
-  useColoringDraft(state, isForeground, props.onColoringDraft);
   const isTouchingRef = useRef(false);
   // Memoized, because a new function would restart the step.
   const handleStepEnd = useCallback((event: PlayerEvent) => {

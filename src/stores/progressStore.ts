@@ -1,9 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { applyAttempt } from '@/progress/applyAttempt';
-import { setColoring } from '@/progress/colorings';
 import type { Attempt, Progress } from '@/progress/progressDocument';
 import type { PersistedDocument } from '@/storage/persistedDocument';
-import type { AttemptResult, Coloring } from '@/types/attempt';
+import type { AttemptResult } from '@/types/attempt';
 import type { Unit } from '@/types/catalog';
 import type { Clock } from '@/types/services';
 
@@ -13,7 +12,6 @@ interface ProgressStoreState {
   hasUnreportedLoss: boolean;
   /** Updates `progress` at once and saves it in the background. */
   recordAttempt(result: AttemptResult, unit: Unit): Attempt;
-  saveColoringDraft(coloring: Coloring): void;
   /**
    * Stores an open attempt as if it ended now, in case the process ends. `progress` is unchanged, so
    * nothing renders, and the next checkpoint or `recordAttempt` replaces the stored value.
@@ -39,12 +37,6 @@ export function createProgressStore(
       progressDocument.saveValue(progress);
       set({ progress });
       return attempt;
-    },
-    saveColoringDraft(coloring) {
-      const colorings = setColoring(get().progress.colorings, coloring, false);
-      // The document's value can hold a checkpoint, which `progress` does not.
-      progressDocument.saveValue({ ...progressDocument.getValue(), colorings });
-      set({ progress: { ...get().progress, colorings } });
     },
     saveCheckpoint(result, unit) {
       const { progress } = applyAttempt(get().progress, result, unit, clock.getTime());

@@ -62,7 +62,6 @@ export function ActivityAttempt({
         )}
         onCheckpoint={(result) => progressStore.getState().saveCheckpoint(result, unit)}
         onAttemptEnd={(result) => setAttempt(progressStore.getState().recordAttempt(result, unit))}
-        onColoringDraft={(coloring) => progressStore.getState().saveColoringDraft(coloring)}
         onFinish={() => attempt && onFinish(attempt)}
         onExit={onExit}
       />
