@@ -1,14 +1,17 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Picture } from '@/components/Picture';
 import { VisualView } from '@/components/visuals/VisualView';
 import { colors, palettes, radii } from '@/theme/tokens';
+import type { Visual } from '@/types/visual';
 import { getElement } from '@/utils/array';
 import type { ActivityViewProps } from '../activityViewProps';
+import { areTargetPropsEqual } from '../board/areTargetPropsEqual';
 import { Board } from '../board/Board';
 import { getTargetIndex } from '../board/findTarget';
 import { Panel } from '../board/Panel';
-import { TargetView } from '../board/TargetView';
+import { TargetView, type TargetViewProps } from '../board/TargetView';
 import { useBoardGesture } from '../board/useBoardGesture';
 import { ChoiceOptions } from '../choice/ChoiceOptions';
 import { getObjectGroups, getRunningTotals, type CountModel } from './countDefinition';
@@ -34,32 +37,46 @@ export function CountView(props: ActivityViewProps<CountModel>) {
           <Picture pictureKey={item.backgroundKey} contentFit="cover" style={styles.background} />
         )}
       </Panel>
-      {layout.objectRects.map((rect, index) => {
-        const total = totals[state.countedIndexes.indexOf(index)];
-        return (
-          <TargetView
-            key={index}
-            targetId={getObjectId(index)}
-            rect={rect}
-            status={status}
-            accessibilityLabel={total ? `Sudah dihitung: ${total}` : 'Hitung benda ini'}
-          >
-            {total !== undefined && <View style={styles.halo} />}
-            <VisualView
-              visual={getElement(objectGroups, index).member}
-              width={rect.width * VISUAL_FRACTION}
-              height={rect.height * VISUAL_FRACTION}
-            />
-            {total !== undefined && <TotalMarker total={total} objectSize={rect.width} />}
-          </TargetView>
-        );
-      })}
+      {layout.objectRects.map((rect, index) => (
+        <CountObject
+          key={index}
+          targetId={getObjectId(index)}
+          rect={rect}
+          status={status}
+          visual={getElement(objectGroups, index).member}
+          total={totals[state.countedIndexes.indexOf(index)]}
+        />
+      ))}
       {state.questionState && isAllCounted(state) && (
         <ChoiceOptions state={state.questionState} targets={layout.targets} status={status} />
       )}
     </Board>
   );
 }
+
+interface CountObjectProps extends Pick<TargetViewProps, 'targetId' | 'rect' | 'status'> {
+  visual: Visual;
+  /** The running total, once the object is counted. */
+  total?: number;
+}
+
+const CountObject = memo(function CountObject({ visual, total, ...targetProps }: CountObjectProps) {
+  const { width, height } = targetProps.rect;
+  return (
+    <TargetView
+      {...targetProps}
+      accessibilityLabel={total ? `Sudah dihitung: ${total}` : 'Hitung benda ini'}
+    >
+      {total !== undefined && <View style={styles.halo} />}
+      <VisualView
+        visual={visual}
+        width={width * VISUAL_FRACTION}
+        height={height * VISUAL_FRACTION}
+      />
+      {total !== undefined && <TotalMarker total={total} objectSize={width} />}
+    </TargetView>
+  );
+}, areTargetPropsEqual);
 
 function TotalMarker({ total, objectSize }: { total: number; objectSize: number }) {
   const size = Math.max(26, objectSize * 0.34);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Picture } from '@/components/Picture';
@@ -5,9 +6,11 @@ import { getRectStyle } from '@/components/rectStyle';
 import { DIRECTION_CLIPS } from '@/data/narration/lines/program';
 import { insetRect } from '@/geometry/rect';
 import { colors, palettes, radii } from '@/theme/tokens';
+import type { Direction } from '@/types/items/sequence';
 import type { ActivityViewProps } from '../../activityViewProps';
+import { areTargetPropsEqual } from '../../board/areTargetPropsEqual';
 import { getCardRadius } from '../../board/cardMetrics';
-import { TargetView } from '../../board/TargetView';
+import { TargetView, type TargetViewProps } from '../../board/TargetView';
 import type { ProgramModel } from './programDefinition';
 import { getDefaultSlotIndex, type ProgramState } from './programState';
 
@@ -20,47 +23,59 @@ function getSlotAppearance(state: ProgramState, slotIndex: number) {
   return isEditable && getDefaultSlotIndex(state) === slotIndex ? 'next' : 'empty';
 }
 
+interface ProgramSlotProps extends Pick<TargetViewProps, 'targetId' | 'rect' | 'status'> {
+  slotIndex: number;
+  direction?: Direction | null;
+  appearance: ReturnType<typeof getSlotAppearance>;
+}
+
+const ProgramSlot = memo(function ProgramSlot(props: ProgramSlotProps) {
+  const { targetId, rect, status, slotIndex, direction, appearance } = props;
+  const isFaulty = appearance === 'faulty';
+  const content = direction ? DIRECTION_CLIPS[direction].text : 'kosong';
+  return (
+    <TargetView
+      targetId={targetId}
+      rect={insetRect(rect, rect.width * (appearance === 'active' ? 0.02 : 0.08))}
+      status={status}
+      accessibilityLabel={`Langkah ${slotIndex + 1}: ${content}${isFaulty ? ', perlu diperbaiki' : ''}`}
+      style={{ borderRadius: getCardRadius(rect), ...styles[appearance] }}
+    >
+      {direction ? (
+        <Picture pictureKey={`arrow_${direction}`} size={rect.width * 0.68} />
+      ) : (
+        <AppText
+          variant="childTitle"
+          style={[
+            { fontSize: rect.width * 0.36, lineHeight: rect.width * 0.48 },
+            appearance === 'empty' && styles.emptyNumber,
+          ]}
+        >
+          {slotIndex + 1}
+        </AppText>
+      )}
+      {isFaulty && (
+        <Picture pictureKey="program_fault" size={rect.width * 0.42} style={styles.faultMark} />
+      )}
+    </TargetView>
+  );
+}, areTargetPropsEqual);
+
 export function ProgramStrip({ state, layout, status }: ActivityViewProps<ProgramModel>) {
   return (
     <>
       <View style={[styles.strip, getRectStyle(layout.stripRect)]} />
-      {layout.slotTargets.map(({ id, rect }, slotIndex) => {
-        const direction = state.program[slotIndex];
-        const appearance = getSlotAppearance(state, slotIndex);
-        const isFaulty = appearance === 'faulty';
-        const content = direction ? DIRECTION_CLIPS[direction].text : 'kosong';
-        return (
-          <TargetView
-            key={id}
-            targetId={id}
-            rect={insetRect(rect, rect.width * (appearance === 'active' ? 0.02 : 0.08))}
-            status={status}
-            accessibilityLabel={`Langkah ${slotIndex + 1}: ${content}${isFaulty ? ', perlu diperbaiki' : ''}`}
-            style={{ borderRadius: getCardRadius(rect), ...styles[appearance] }}
-          >
-            {direction ? (
-              <Picture pictureKey={`arrow_${direction}`} size={rect.width * 0.68} />
-            ) : (
-              <AppText
-                variant="childTitle"
-                style={[
-                  { fontSize: rect.width * 0.36, lineHeight: rect.width * 0.48 },
-                  appearance === 'empty' && styles.emptyNumber,
-                ]}
-              >
-                {slotIndex + 1}
-              </AppText>
-            )}
-            {isFaulty && (
-              <Picture
-                pictureKey="program_fault"
-                size={rect.width * 0.42}
-                style={styles.faultMark}
-              />
-            )}
-          </TargetView>
-        );
-      })}
+      {layout.slotTargets.map(({ id, rect }, slotIndex) => (
+        <ProgramSlot
+          key={id}
+          targetId={id}
+          rect={rect}
+          status={status}
+          slotIndex={slotIndex}
+          direction={state.program[slotIndex]}
+          appearance={getSlotAppearance(state, slotIndex)}
+        />
+      ))}
     </>
   );
 }

@@ -21,7 +21,7 @@ import { convertToBox, convertToStage, getStageSquare } from '../traceBox';
 import type { TraceModel } from '../traceDefinition';
 import { TracePanel } from '../TracePanel';
 import { useDrawingGesture } from '../useDrawingGesture';
-import { MazeScenery, RoadScenery } from './RouteScenery';
+import { RouteScenery } from './RouteScenery';
 import { ENDPOINT_SIZE, type RouteLayout, type RouteState } from './routeRules';
 
 const TRAIL_WIDTH = 0.05;
@@ -29,7 +29,7 @@ const TRAIL_WIDTH = 0.05;
 type RouteBoardProps = ActivityViewProps<TraceModel & { state: RouteState; layout: RouteLayout }>;
 
 export function RouteBoard({ state, layout, status, onAction, onTouch }: RouteBoardProps) {
-  const { item, route, walls, nodeIndex: gradedNodeIndex } = state;
+  const { item, route, nodeIndex: gradedNodeIndex } = state;
   const { boxRect } = layout;
   const { handDrag } = status;
   const isSolved = status.feedback?.outcome === 'solved';
@@ -89,11 +89,7 @@ export function RouteBoard({ state, layout, status, onAction, onTouch }: RouteBo
         backgroundKey={item.terrain.backgroundKey}
         accessibilityLabel={item.variant === 'maze' ? 'Labirin' : 'Ikuti jalan'}
       >
-        {item.variant === 'maze' ? (
-          <MazeScenery item={item} route={route} walls={walls} layout={layout} />
-        ) : (
-          <RoadScenery item={item} layout={layout} />
-        )}
+        <RouteScenery state={state} layout={layout} />
         <StageCanvas size={layout.stageSize}>
           <LivePath
             testID="trace-trail"

@@ -1,5 +1,6 @@
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { Path } from 'react-native-svg';
+import { shallow } from 'zustand/vanilla/shallow';
 import { formatPolyline } from '@/geometry/path';
 import { getEndPoint, type Polyline } from '@/geometry/polyline';
 import { PositionedVisual } from '@/components/visuals/VisualView';
@@ -24,7 +25,7 @@ interface MazeSceneryProps extends Pick<RouteState, 'route' | 'walls'> {
   layout: RouteLayout;
 }
 
-export function MazeScenery({ item, route, walls, layout }: MazeSceneryProps) {
+function MazeScenery({ item, route, walls, layout }: MazeSceneryProps) {
   const { boxRect } = layout;
   const { x, y, width: side } = boxRect;
   const start = getElement(route.points, 0);
@@ -49,7 +50,7 @@ export function MazeScenery({ item, route, walls, layout }: MazeSceneryProps) {
   );
 }
 
-export function RoadScenery({ item, layout }: { item: RoadTraceItem; layout: RouteLayout }) {
+function RoadScenery({ item, layout }: { item: RoadTraceItem; layout: RouteLayout }) {
   const { boxRect } = layout;
   const { terrain, roadWidth, distractors } = item;
   // The child's own road passes under the others, so it has to be followed by eye.
@@ -87,3 +88,22 @@ export function RoadScenery({ item, layout }: { item: RoadTraceItem; layout: Rou
     </>
   );
 }
+
+interface RouteSceneryProps {
+  state: RouteState;
+  layout: RouteLayout;
+}
+
+/** Memoized, because a move changes the state and the layout but not the scenery. */
+export const RouteScenery = memo(
+  function RouteScenery({ state: { item, route, walls }, layout }: RouteSceneryProps) {
+    return item.variant === 'maze' ? (
+      <MazeScenery item={item} route={route} walls={walls} layout={layout} />
+    ) : (
+      <RoadScenery item={item} layout={layout} />
+    );
+  },
+  (previous, next) =>
+    previous.state.route === next.state.route &&
+    shallow(previous.layout.stageSize, next.layout.stageSize),
+);
