@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { AttemptResult, AttemptTime } from '@/types/attempt';
 import type { Clock } from '@/types/services';
 import { advanceTimer, type ActiveTimer } from './activeTimer';
@@ -28,7 +28,8 @@ export function useAttemptReport(
   const timerRef = useRef<ActiveTimer>({ activeMs: initialTime?.activeMs ?? 0, lastEventAt: null });
   const checkpointMsRef = useRef(0);
   const hasReportedRef = useRef(false);
-  const { completed } = outcome;
+  // Saving renders the covered screens again, so the last answer's feedback goes first.
+  const isReportDue = useDeferredValue(outcome.completed);
 
   function recordInteraction() {
     timerRef.current = advanceTimer(timerRef.current, clock.getTime(), isForeground);
@@ -56,8 +57,8 @@ export function useAttemptReport(
     return () => clearInterval(intervalId);
   }, [isForeground]);
   useEffect(() => {
-    if (completed) reportAttempt();
-  }, [completed]);
+    if (isReportDue) reportAttempt();
+  }, [isReportDue]);
   useEffect(() => () => reportAttempt(), []);
 
   return recordInteraction;
