@@ -35,7 +35,7 @@ export async function createActivityDriver(page, activityId, childName = 'Sari')
       await page.waitForFunction(
         (index) =>
           document.querySelector(`[data-testid="progress-dots"][aria-valuenow="${index}"]`) &&
-          document.querySelector('[data-testid="activity-stage"][aria-busy="false"]'),
+          document.querySelector('[data-testid="activity-stage"][aria-busy="false"]') !== null,
         roundIndex,
       );
       stageBox = await page.getByTestId('activity-stage').boundingBox();
