@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { AppText } from '@/components/AppText';
 import { DeferredContent } from '@/components/parent/DeferredContent';
 import { MascotCard } from '@/components/parent/MascotCard';
 import { Section } from '@/components/parent/Section';
@@ -50,6 +51,7 @@ export function ReportScreen() {
       />
       <Section title={`Menit belajar ${name}`}>
         <ActivityChart days={days} />
+        <AppText variant="caption">Menit tiap hari dibulatkan.</AppText>
       </Section>
       <DeferredContent>
         <FindingsSection findings={getFindings(progress, today)} />

@@ -1,14 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { ParentIcon } from '@/components/parent/ParentIcon';
 import type { Totals } from '@/progress/report';
-import { colors, radii, spacing } from '@/theme/tokens';
-
-/** Gives two columns on a phone and four on a tablet. */
-const MIN_FIGURE_WIDTH = 132;
+import { colors, radii, sizes, spacing } from '@/theme/tokens';
 
 export function FigureGrid({ totals, activeDayCount }: { totals: Totals; activeDayCount: number }) {
+  // Two columns on a phone and four on a tablet.
+  const flexBasis = useWindowDimensions().width < sizes.tabletWidth ? '40%' : '20%';
   const figures = [
     ['minutes', 'time-outline', totals.minutes, 'menit belajar'],
     ['stars', 'star-outline', totals.stars, 'bintang'],
@@ -23,7 +22,7 @@ export function FigureGrid({ totals, activeDayCount }: { totals: Totals; activeD
           accessible
           accessibilityLabel={`${value} ${label}`}
           role="group"
-          style={styles.figure}
+          style={[styles.figure, { flexBasis }]}
         >
           <View style={styles.valueRow}>
             <AppText variant="title" testID={`report-${id}`}>
@@ -40,6 +39,6 @@ export function FigureGrid({ totals, activeDayCount }: { totals: Totals; activeD
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.inner },
-  figure: { flexGrow: 1, flexBasis: MIN_FIGURE_WIDTH, gap: 0, borderRadius: radii.answer },
+  figure: { flexGrow: 1, gap: 0, borderRadius: radii.answer },
   valueRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });
