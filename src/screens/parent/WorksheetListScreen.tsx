@@ -88,8 +88,8 @@ export function WorksheetListScreen({ route }: ScreenProps<'WorksheetList'>) {
         data={worksheets}
         renderItem={renderTile}
         numColumns={columnCount}
-        // Each mounted page is a bitmap on Android. Both counts are rows.
-        initialNumToRender={2}
+        // Each page is about 100 native views, and a bitmap on Android. Both counts are rows.
+        initialNumToRender={1}
         maxToRenderPerBatch={1}
         windowSize={7}
         columnWrapperStyle={styles.row}
