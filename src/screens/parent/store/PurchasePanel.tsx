@@ -11,7 +11,7 @@ import { useProduct } from './useProduct';
 /** A product's state and actions. */
 export function PurchasePanel({ productId }: { productId: ProductId }) {
   const { operation, isBusy, purchaseProduct, restorePurchases } = usePurchases();
-  const { product, status, receipt } = useProduct(productId);
+  const { product, isLoading, status, receipt } = useProduct(productId);
   const isTarget = operation?.target === productId;
   const isRunning = isTarget && isBusy;
   const isSubscription = productId === SUBSCRIPTION_ID;
@@ -27,6 +27,7 @@ export function PurchasePanel({ productId }: { productId: ProductId }) {
   }
 
   const purchaseLabel = isSubscription ? 'Berlangganan' : `Beli ${PRODUCT_TITLES[productId]}`;
+  const idleLabel = isLoading ? 'Menghubungi toko…' : purchaseLabel;
 
   return (
     <>
@@ -42,7 +43,7 @@ export function PurchasePanel({ productId }: { productId: ProductId }) {
       {(status.kind !== 'unverified' || isRunning) && (
         <TextButton
           variant={canRecheck(status) && !isRunning ? 'secondary' : 'primary'}
-          label={isRunning ? 'Memproses…' : purchaseLabel}
+          label={isRunning ? 'Memproses…' : idleLabel}
           disabled={isBusy || !product}
           onPress={() => void purchaseProduct(productId)}
           testID={`purchase-${productId}`}
