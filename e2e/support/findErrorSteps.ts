@@ -1,5 +1,6 @@
 import { DIRECTIONS } from '@/activities/sequence/program/runProgram';
 import { solveRound } from '../../scripts/content/solveRound';
+import { SCREEN_SIZES } from '../../scripts/screenSizes';
 
 /** Actions of the same shape as `action`, with one field changed. */
 function varyAction(action) {
@@ -18,6 +19,7 @@ function gradeActions(definition, item, initialState, actions) {
   for (const action of actions) {
     steps.push({ state: grade.state, action });
     try {
+      definition.getPointerPath(definition.layOutStage(item, grade.state, SCREEN_SIZES[0]), action);
       grade = definition.gradeAction(item, grade.state, action);
     } catch {
       return null;

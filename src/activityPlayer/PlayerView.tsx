@@ -142,6 +142,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.small,
   },
-  footer: { alignItems: 'flex-end' },
+  // The hand passes under the caption.
+  footer: { zIndex: 1, alignItems: 'flex-end' },
   caption: { flex: 1, alignItems: 'flex-end', pointerEvents: 'none' },
 });

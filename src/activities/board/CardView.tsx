@@ -11,6 +11,7 @@ import {
   getCardDepth,
   getCardRadius,
   getCardSceneSize,
+  isSceneCard,
 } from './cardMetrics';
 import { TargetView, type TargetViewProps } from './TargetView';
 
@@ -40,9 +41,8 @@ export const CardView = memo(function CardView({
   ...targetProps
 }: CardViewProps) {
   const { rect, status } = targetProps;
-  const { visual } = card;
-  const isScene = visual.kind === 'composition' && visual.isScene;
-  const { width, height } = isScene ? getCardSceneSize(visual, rect) : getCardContentSize(rect);
+  const isScene = isSceneCard(card);
+  const { width, height } = isScene ? getCardSceneSize(card, rect) : getCardContentSize(rect);
   return (
     <TargetView
       {...targetProps}
@@ -61,10 +61,12 @@ export const CardView = memo(function CardView({
           ...(isScene && {
             overflow: 'hidden',
             borderRadius: getCardRadius(rect) - CARD_BORDER_WIDTH,
+            // Uncovers the card's color.
+            transform: [{ scale: appearance === 'idle' ? 1 : 0.9 }],
           }),
         }}
       >
-        <VisualView visual={visual} width={width} height={height} maxFontSize={fontSize} />
+        <VisualView visual={card.visual} width={width} height={height} maxFontSize={fontSize} />
       </View>
     </TargetView>
   );

@@ -1,5 +1,5 @@
 import { createRect, fitRect } from '@/geometry/rect';
-import { getSharedFontSize } from '@/geometry/visualSize';
+import { getAspectRatio, getSharedFontSize } from '@/geometry/visualSize';
 import { radii } from '@/theme/tokens';
 import type { Size } from '@/types/geometry';
 import type { Card } from '@/types/items/item';
@@ -23,11 +23,20 @@ export function getCardContentSize(cardSize: Size): Size {
   };
 }
 
-/** The largest size of `scene` inside the borders of a card of `cardSize`. */
-export function getCardSceneSize(scene: Size, cardSize: Size): Size {
+export function isSceneCard({ visual }: Card): boolean {
+  return visual.kind === 'composition' && Boolean(visual.isScene);
+}
+
+/** A scene fills its card, so that card stretches only by its raised edge. */
+export function getMaxStretch(cards: readonly Card[], defaultStretch: number): number {
+  return cards.every(isSceneCard) ? 1.04 : defaultStretch;
+}
+
+/** The largest size of the scene of `card` inside the borders of a card of `cardSize`. */
+export function getCardSceneSize({ visual }: Card, cardSize: Size): Size {
   const width = cardSize.width - 2 * CARD_BORDER_WIDTH;
   const height = cardSize.height - CARD_BORDER_WIDTH - getCardDepth(cardSize);
-  return fitRect(scene, createRect({ width, height }));
+  return fitRect({ width: getAspectRatio(visual), height: 1 }, createRect({ width, height }));
 }
 
 export function getCardFontSize(cards: readonly Card[], cardSize: Size): number {

@@ -2,6 +2,7 @@ import { layOutGrid } from '@/geometry/grid';
 import type { Rect, Size } from '@/types/geometry';
 import type { Card } from '@/types/items/item';
 import type { Target } from '../activityDefinition';
+import { getMaxStretch } from '../board/cardMetrics';
 import { getMaxAspectRatio, getStageScale } from '../board/stageRegions';
 
 export function getOptionId(optionIndex: number): string {
@@ -14,6 +15,6 @@ export function layOutOptions(options: readonly Card[], bounds: Rect, stageSize:
     gap: 14 * scale,
     aspectRatio: getMaxAspectRatio(options),
     maxCellHeight: 210 * scale,
-    maxStretch: 1.3,
+    maxStretch: getMaxStretch(options, 1.3),
   }).map((rect, index) => ({ id: getOptionId(index), rect, role: 'button' }));
 }

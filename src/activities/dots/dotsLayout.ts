@@ -16,6 +16,8 @@ import type { StageLayout, Target } from '../activityDefinition';
 const PANEL_RATIOS = { portrait: 1.22, landscape: 1.5 };
 /** In line art units; 35 px on the smallest screen. */
 const NEXT_DOT_RADIUS = 12;
+/** Discs above this many pixels give up to a fifth of their diameter back to the picture. */
+const LARGE_DOT_DIAMETER = 48;
 
 export interface DotsState {
   /** In line art units. Kept here so that no tap parses the outline again. */
@@ -54,7 +56,8 @@ export function layOutDotsStage(state: DotsState, stageSize: Size): DotsLayout {
   const pictureRect = insetRect(squareRect, margin);
   const scale = pictureRect.width / LINE_ART_SIZE;
 
-  const dotDiameter = getDotDiameter(state.dotPoints.length) * scale;
+  const maxDiameter = getDotDiameter(state.dotPoints.length) * scale;
+  const dotDiameter = Math.min(maxDiameter, Math.max(maxDiameter * 0.8, LARGE_DOT_DIAMETER));
   const dotCenters = state.dotPoints.map((point) => convertFromLineArt(point, pictureRect));
   const targets = dotCenters
     .slice(state.joinedCount, state.joinedCount + 1)

@@ -3,6 +3,7 @@ import { getCenter, splitLeftRight, splitTopBottom } from '@/geometry/rect';
 import type { Point, Rect, Size } from '@/types/geometry';
 import type { OrderingItem } from '@/types/items/sequence';
 import { getElement } from '@/utils/array';
+import { getMaxStretch } from '../../board/cardMetrics';
 import { getMaxAspectRatio, getStageScale, splitStage } from '../../board/stageRegions';
 import { layOutTiles, type DragLayout } from '../../drag/dragLayout';
 import type { DragState } from '../../drag/dragState';
@@ -40,7 +41,7 @@ function layOutTray(item: OrderingItem, bounds: Rect, scale: number): Rect[] {
     gap: 8 * scale,
     aspectRatio: getMaxAspectRatio(item.cards),
     maxCellHeight: MAX_CARD_SIDE * scale,
-    maxStretch: getMaxAspectRatio(item.cards) > 1.5 ? 1.8 : 1.1,
+    maxStretch: getMaxStretch(item.cards, getMaxAspectRatio(item.cards) > 1.5 ? 1.8 : 1.1),
   });
 }
 
