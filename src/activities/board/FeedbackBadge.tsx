@@ -1,7 +1,8 @@
 import { createContext, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChildIcon } from '@/components/ChildIcon';
-import { colors, palettes, radii } from '@/theme/tokens';
+import { useChildTargetSize } from '@/components/useChildTargetSize';
+import { colors, palettes, radii, sizes } from '@/theme/tokens';
 
 const BADGE_SIZE = 36;
 
@@ -23,6 +24,7 @@ export function FeedbackBadge({ targetId }: { targetId?: string }) {
 
 /** Marks the top right corner of its parent. */
 export function VerdictBadge({ isSolved, isExample }: Verdict) {
+  const isTablet = useChildTargetSize() > sizes.childTarget;
   return (
     <View
       testID={isExample ? undefined : 'answer-feedback'}
@@ -30,6 +32,7 @@ export function VerdictBadge({ isSolved, isExample }: Verdict) {
       accessibilityLabel={isSolved ? 'Benar' : 'Coba lagi'}
       style={[
         styles.badge,
+        isTablet && styles.tabletBadge,
         { backgroundColor: isSolved ? palettes.success.base : colors.textSecondary },
       ]}
     >
@@ -56,4 +59,5 @@ const styles = StyleSheet.create({
     borderColor: colors.card,
     pointerEvents: 'none',
   },
+  tabletBadge: { transform: [{ scale: 1.7 }] },
 });
