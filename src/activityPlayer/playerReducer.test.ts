@@ -169,3 +169,12 @@ test('a wrong choice records the expected and the selected value', () => {
     { expected: answer.value, selected: distractors[0].value },
   ]);
 });
+
+test.each(['baca.msb.build', 'baca.case.order'])(
+  '%s reads a solved row from its start',
+  (activityId) => {
+    const state = solveItem(startPlayer(activityId));
+    const { item, praise } = getRound(state);
+    expect(state.step.cues[0].speech).toEqual([...item.explanation, praise]);
+  },
+);

@@ -36,7 +36,10 @@ export const slotDefinition: ActivityDefinition<SlotModel> = {
     const [openSolution] = getOpenSolutions(item, { ...state, slots });
     if (openSolution) {
       const outcome = openSolution.flat().length === 0 ? 'solved' : 'correct';
-      return { ...grade, outcome, state: { ...state, slots } };
+      // A row's explanation reads it from the start, so the last tile would be heard out of order.
+      const isExplained = outcome === 'solved' && item.variant === 'row' && item.explanation;
+      const speech = isExplained ? [] : tile.speech;
+      return { ...grade, outcome, speech, state: { ...state, slots } };
     }
     // A group expects many tiles, so only a gap shows which two the child confused.
     const expected = item.variant === 'row' && getOpenSolutions(item, state)[0]?.[slotIndex]?.[0];

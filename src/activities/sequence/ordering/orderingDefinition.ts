@@ -26,8 +26,8 @@ export const orderingDefinition: ActivityDefinition<OrderingModel> = {
     return { ...state, tiles, slots };
   },
 
-  gradeAction: (item, state, action) =>
-    slotDefinition.gradeAction(createRowItem(item.cards), state, action),
+  gradeAction: ({ cards, explanation }, state, action) =>
+    slotDefinition.gradeAction({ ...createRowItem(cards), explanation }, state, action),
 
   getNextAction: (item, state) => slotDefinition.getNextAction(createRowItem(item.cards), state),
 
