@@ -189,6 +189,8 @@ test.each([
     testServices.services.keyValueStorage.getItem = async (key) =>
       key === 'kunang.packs' ? readDocument() : null;
     const app = await launchApp(createHostedFiles(), { testServices });
+    await app.refreshPacks();
+    expect(app.library.getState().isOffline).toBe(false);
     for (const runOperation of [app.downloadPack, app.openPack]) {
       await runOperation(MONTH_ID);
       expect(app.files.get(STORED_PATH)).toBe('unknown format');

@@ -114,7 +114,8 @@ function createPackLibrary(
         const results = await Promise.allSettled(
           [...monthIds].map(async (monthId) => {
             const manifest = await packStore.getManifest(monthId);
-            if (manifest) await saveRecord(manifest);
+            // A storage fault does not mean offline. A download of the pack reports it.
+            if (manifest) await saveRecord(manifest).catch(() => undefined);
             else unpublishedIds.push(monthId);
           }),
         );
