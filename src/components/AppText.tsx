@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, typography } from '@/theme/tokens';
 
 /** At 200%, this keeps a title larger than a section heading, with more than one word to a line. */
-const MAX_TITLE_SCALE = 1.3;
+export const MAX_TITLE_SCALE = 1.3;
 
 interface AppTextProps extends TextProps {
   variant: keyof typeof typography;

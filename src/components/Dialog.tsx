@@ -35,6 +35,7 @@ export function Dialog({ title, onClose, testID, children }: DialogProps) {
   if (!useIsFirstInQueue()) return null;
   return (
     <Modal
+      accessibilityLabel={title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

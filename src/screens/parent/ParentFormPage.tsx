@@ -8,7 +8,7 @@ import {
   View,
   type LayoutChangeEvent,
 } from 'react-native';
-import { AppText } from '@/components/AppText';
+import { AppText, MAX_TITLE_SCALE } from '@/components/AppText';
 import { Mascot } from '@/components/Mascot';
 import { RoundButton } from '@/components/RoundButton';
 import { useSafeAreaPadding } from '@/components/useSafeAreaPadding';
@@ -72,7 +72,12 @@ export function ParentFormPage({
             onPress={onBack}
             testID={`${testID}-back`}
           />
-          <AppText variant="section" accessibilityRole="header" style={styles.title}>
+          <AppText
+            variant="section"
+            accessibilityRole="header"
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            style={styles.title}
+          >
             {title}
           </AppText>
         </View>

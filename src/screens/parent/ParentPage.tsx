@@ -2,15 +2,12 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/AppText';
+import { AppText, MAX_TITLE_SCALE } from '@/components/AppText';
 import { ParentIcon } from '@/components/parent/ParentIcon';
 import { RaisedButton } from '@/components/RaisedButton';
 import { useSafeAreaPadding } from '@/components/useSafeAreaPadding';
 import { colors, palettes, radii, sizes, spacing } from '@/theme/tokens';
 import { ChildSwitcher } from './profiles/ChildSwitcher';
-
-/** The header does not scroll, so its title scales less than the content. */
-const MAX_TITLE_SCALE = 1.3;
 
 /** The routes whose content belongs to the active child. */
 const PER_CHILD_ROUTE_NAMES = ['ParentHome', 'Report', 'HomeActivities', 'Worksheets', 'Settings'];
