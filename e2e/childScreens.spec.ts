@@ -6,6 +6,7 @@ import { HOME_SUBJECT_IDS, SUBJECTS } from '@/data/subjects';
 import { SCREEN_SIZES } from '../scripts/screenSizes';
 import { accelerateNarration } from './support/accelerateNarration';
 import { createActivityDriver } from './support/activityDriver';
+import { muteDevice } from './support/devControls';
 import { expect, test } from './support/fixtures';
 import { createProgress, openActivity } from './support/openActivity';
 import { startWithProfile } from './support/storage';
@@ -122,8 +123,7 @@ test('captions and a 20-letter name cover no control at any size', async ({ page
   }
 
   await page.emulateMedia({ reducedMotion: 'reduce' });
-  await page.goto('/?controls');
-  await page.getByTestId('dev-mute').tap();
+  await muteDevice(page);
   await page.goto('/');
   await checkEverySize(['welcome-start']);
 

@@ -1,3 +1,4 @@
+import { muteDevice } from './support/devControls';
 import { expect, test } from './support/fixtures';
 import { moveToBackground, moveToForeground } from './support/lifecycle';
 import { openActivity } from './support/openActivity';
@@ -39,8 +40,7 @@ test('one voice plays at a time, and none in the background or after leaving', a
 });
 
 test('a muted device shows the speaker hint and the instruction', async ({ page }) => {
-  await page.goto('/?controls');
-  await page.getByTestId('dev-mute').tap();
+  await muteDevice(page);
   await (await openActivity(page, 'pola.same.animals')).skipDemonstration();
   const player = page.getByTestId('activity-player');
   await expect(player.getByTestId('speaker-hint')).toBeVisible();

@@ -2,6 +2,8 @@ import { FACTORS } from '../support/parentLock';
 
 /** Every screen that a child may reach. Any other screen, or a blank page, fails the test. */
 const CHILD_SCREEN_IDS = [
+  'welcome',
+  'time-limit-screen',
   'child-picker',
   'child-home',
   'subject-map',
@@ -32,6 +34,7 @@ function defineProbe({ screenIds, factors, seed }) {
   const findVisibleElements = (selector, root = document) =>
     [...root.querySelectorAll(selector)].filter((element) => element.checkVisibility());
   const findByTestId = (testId) => findVisibleElements(`[data-testid="${testId}"]`)[0];
+  const findDialog = () => findVisibleElements('[aria-modal="true"]').at(-1);
   const getScreenId = () => screenIds.find(findByTestId);
 
   function isLockAnswerCorrect() {
@@ -63,7 +66,7 @@ function defineProbe({ screenIds, factors, seed }) {
 
   /** The enabled buttons and stage targets whose center is in the window. */
   function getTargets() {
-    const root = findVisibleElements('[aria-modal="true"]').at(-1);
+    const root = findDialog();
     return findVisibleElements('button:enabled, [data-testid="activity-stage"] [data-testid]', root)
       .map((element) => {
         const { x, y, width, height } = element.getBoundingClientRect();
@@ -83,6 +86,7 @@ function defineProbe({ screenIds, factors, seed }) {
   window.readFuzzSnapshot = () =>
     JSON.stringify({
       screenId: getScreenId() ?? (findVisibleElements('[aria-label="Memuat"]')[0] && 'loading'),
+      hasDialog: findDialog() !== undefined,
       targets: getTargets(),
       doubleNavigations,
       progressByChild: Object.fromEntries(

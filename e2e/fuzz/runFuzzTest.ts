@@ -1,14 +1,11 @@
 import assert from 'node:assert/strict';
 import { writeFile } from 'node:fs/promises';
 import { createRandom } from '@/utils/random';
-import { accelerateNarration } from '../support/accelerateNarration';
+import { accelerateNarration, setNarrationAcceleration } from '../support/accelerateNarration';
 import { expect, test } from '../support/fixtures';
-import { createProgress } from '../support/openActivity';
-import { startWithChildren } from '../support/storage';
 import { installProbe, readSnapshot } from './pageProbe';
 import { createEventSender, isBackButton } from './randomEvents';
 
-const CHILD_NAMES = ['Sari', 'Budi'];
 const RETRY_OPTIONS = { intervals: [50], timeout: 60_000 };
 
 /** The stored values that no action of a child may lower. */
@@ -50,45 +47,40 @@ async function waitForPlayerInput(page) {
   }).toPass(RETRY_OPTIONS);
 }
 
-/** On-screen buttons must lead from any state to Child Home. */
-async function returnToChildHome(page) {
+/** The click of a tap is dispatched before the next frame. */
+function waitForClick(page) {
+  return page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
+}
+
+/** On-screen buttons must lead from any state to `rootScreenId`. */
+async function returnToRoot(page, rootScreenId) {
   await expect(async () => {
-    // The click of the previous tap is dispatched before the next frame.
-    await page.evaluate(async () => {
-      await new Promise(requestAnimationFrame);
-      await new Promise(requestAnimationFrame);
-    });
+    await waitForClick(page);
     const { screenId, targets } = await readSnapshot(page);
     const exitButton =
       targets.find(isBackButton) ??
       targets.find(({ id }) => ['result-continue', 'child-tile-child1'].includes(id));
     if (exitButton) await page.touchscreen.tap(...exitButton.point);
-    assert.equal(screenId, 'child-home');
+    assert.equal(screenId, rootScreenId);
   }).toPass(RETRY_OPTIONS);
 }
 
-async function expectStarsAfterRestart(page) {
-  const starLabel = await page.getByTestId('star-count').getAttribute('aria-label');
-  const greeting = await page.getByTestId('greeting').innerText();
-  const childIndex = CHILD_NAMES.findIndex((name) => greeting.includes(name));
-  await page.reload();
-  await page.getByTestId(`child-tile-child${childIndex + 1}`).tap();
-  await expect(page.getByTestId('star-count')).toHaveAccessibleName(starLabel);
-}
-
 /**
- * Calls each of `screenOpeners` at Child Home, sends `eventsPerScreen` random events, and returns
- * to Child Home. The `test` fixture fails on console errors and uncaught exceptions.
+ * Sends `eventsPerScreen` random events for each of `screenOpeners`, which start at the root screen
+ * of `launch`. After `maxOffScreenEventCount` events on other screens, the opener runs again. The
+ * `test` fixture fails on console errors and uncaught exceptions.
  */
 export async function runFuzzTest(page, options) {
-  const { seed, screenOpeners, eventsPerScreen, isAccelerated, completedIds, productIds } = options;
-  const progress = createProgress(completedIds);
-  const children = CHILD_NAMES.map((name) => ({ name, progress }));
-  if (isAccelerated) await accelerateNarration(page);
+  const { seed, launch, screenOpeners, eventsPerScreen, isAccelerated } = options;
+  const { maxOffScreenEventCount = Infinity, isOpeningAccelerated = false } = options;
+  const { rootScreenId, allowedScreenIds } = launch;
+  await accelerateNarration(page);
   await installProbe(page, seed);
-  await startWithChildren(page, children, productIds);
-  await page.getByTestId('child-tile-child1').tap();
-  await expect(page.getByTestId('child-home')).toBeVisible();
+  await launch.startApp(page);
+  await expect(page.getByTestId(rootScreenId)).toBeVisible();
 
   const eventLog = [];
   const sendRandomEvent = await createEventSender(page, createRandom(seed), eventLog);
@@ -98,22 +90,38 @@ export async function runFuzzTest(page, options) {
     const previousSnapshot = snapshot;
     snapshot = await readSnapshot(page);
     assertInvariants(previousSnapshot, snapshot);
+    const { screenId, doubleNavigations } = snapshot;
+    assert(allowedScreenIds?.includes(screenId) ?? true, `${rootScreenId} led to ${screenId}`);
     // Acceleration also shortens the app's double-tap timeout.
-    if (!isAccelerated) assert.deepEqual(snapshot.doubleNavigations, []);
+    if (!isAccelerated) assert.deepEqual(doubleNavigations, []);
+  }
+
+  /** Ends when `eventLog` has `endEventCount` entries, or earlier off the opened screen. */
+  async function visitScreen(openScreen, endEventCount) {
+    await setNarrationAcceleration(page, isAccelerated || isOpeningAccelerated);
+    await openScreen(page);
+    await waitForClick(page);
+    await expect(page.getByLabel('Memuat')).toHaveCount(0);
+    await setNarrationAcceleration(page, isAccelerated);
+    await checkNextSnapshot();
+    const { screenId, hasDialog } = snapshot;
+    let offScreenEventCount = 0;
+    while (eventLog.length < endEventCount && offScreenEventCount < maxOffScreenEventCount) {
+      if (snapshot.screenId !== screenId || snapshot.hasDialog !== hasDialog) offScreenEventCount++;
+      await sendRandomEvent(snapshot);
+      await checkNextSnapshot();
+    }
+    await setNarrationAcceleration(page, true);
+    await waitForPlayerInput(page);
+    await returnToRoot(page, rootScreenId);
   }
 
   try {
     for (const openScreen of screenOpeners) {
-      await openScreen(page);
-      await checkNextSnapshot();
-      for (let index = 0; index < eventsPerScreen; index++) {
-        await sendRandomEvent(snapshot);
-        await checkNextSnapshot();
-      }
-      await waitForPlayerInput(page);
-      await returnToChildHome(page);
+      const endEventCount = eventLog.length + eventsPerScreen;
+      while (eventLog.length < endEventCount) await visitScreen(openScreen, endEventCount);
     }
-    await expectStarsAfterRestart(page);
+    await launch.checkRestart(page);
     await checkNextSnapshot();
   } finally {
     await writeFile(test.info().outputPath('events.log'), `${eventLog.join('\n')}\n`);

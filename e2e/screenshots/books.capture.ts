@@ -1,6 +1,7 @@
 import { getBookActivityId } from '@/books/bookUnits';
 import { getAllBooks, getBook } from '@/data/books';
 import { openBookshelf, readPages } from '../support/books';
+import { muteDevice } from '../support/devControls';
 import { expect, test } from '../support/fixtures';
 import { createProgress } from '../support/openActivity';
 import { captureScreen } from './captureScreen';
@@ -10,8 +11,7 @@ test('books, free and muted', async ({ page }) => {
   await captureScreen(page, 'book-shelf-free');
   await page.getByTestId('bookshelf-back').tap();
   await captureScreen(page, 'bookshelf-button');
-  await page.goto('/?controls');
-  await page.getByTestId('dev-mute').tap();
+  await muteDevice(page);
   await openBookshelf(page);
   await page.getByTestId('book-giant-yam').tap();
   await captureScreen(page, 'book-title-narrated');

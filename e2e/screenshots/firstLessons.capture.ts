@@ -1,8 +1,8 @@
 import { accelerateNarration } from '../support/accelerateNarration';
+import { muteDevice } from '../support/devControls';
 import { openNameScreen } from '../support/firstRun';
 import { expect, test } from '../support/fixtures';
-import { createProgress, openActivity } from '../support/openActivity';
-import { startWithProfile } from '../support/storage';
+import { openActivity } from '../support/openActivity';
 import { captureScreen } from './captureScreen';
 
 test('first run', async ({ page }) => {
@@ -15,18 +15,6 @@ test('first run', async ({ page }) => {
   await openNameScreen(page);
   await captureScreen(page, 'name');
 });
-
-for (const subjectId of ['baca', 'hitung', 'pola']) {
-  test(`home and the ${subjectId} map`, async ({ page }) => {
-    await startWithProfile(page, {
-      progress: createProgress(['baca.vowels.listen', 'baca.vowels.aiu']),
-    });
-    await captureScreen(page, 'home');
-    await page.getByTestId(`subject-tile-${subjectId}`).tap();
-    await expect(page.getByTestId('subject-map')).toBeVisible();
-    await captureScreen(page, `map-${subjectId}`);
-  });
-}
 
 test('demonstration', async ({ page }) => {
   await openActivity(page, 'baca.vowels.listen');
@@ -62,8 +50,7 @@ test('muted player and result', async ({ page }) => {
   await (await openActivity(page, 'pola.same.odd')).finishActivity();
   await captureScreen(page, 'result');
 
-  await page.goto('/?controls');
-  await page.getByTestId('dev-mute').tap();
+  await muteDevice(page);
   const driver = await openActivity(page, 'pola.same.detail');
   await page.getByTestId(`choice-option-${(driver.rounds[0].state.answerIndex + 1) % 4}`).tap();
   await captureScreen(page, 'player-muted');

@@ -1,21 +1,12 @@
 import { getUnits } from '@/curriculum/catalog';
 import { COLORING_PICTURES } from '@/data/coloringPictures';
-import { getStickerIds } from '@/data/stickers';
 import { EMPTY_PROGRESS } from '@/progress/progressDocument';
+import { createColorings, createFullProgress } from '../support/childFixtures';
 import { expect, test } from '../support/fixtures';
 import { createProgress } from '../support/openActivity';
 import { earnFourStickers } from '../support/rewards';
 import { startWithProfile } from '../support/storage';
 import { captureScreen } from './captureScreen';
-
-function createColorings(pictures) {
-  return Object.fromEntries(
-    pictures.map(({ slug, regions }) => [
-      slug,
-      Object.fromEntries(regions.map(({ id, sampleColorId }) => [id, sampleColorId])),
-    ]),
-  );
-}
 
 const activityIds = ['baca', 'hitung', 'tulis', 'pola'].map(
   (subjectId) => getUnits(subjectId)[0].activityIds[0],
@@ -28,14 +19,7 @@ const PROGRESS_BY_STATE = {
     starCount: 155,
     colorings: createColorings(COLORING_PICTURES[1].slice(0, 3)),
   },
-  full: {
-    ...createProgress(Array(5).fill(activityIds).flat()),
-    starCount: 2500,
-    challengeStickers: Object.fromEntries(
-      getStickerIds('challenge').map((id, index) => [id, index < 12 ? 2 : 1]),
-    ),
-    colorings: createColorings(Object.values(COLORING_PICTURES).flat()),
-  },
+  full: createFullProgress(),
 };
 
 for (const [state, progress] of Object.entries(PROGRESS_BY_STATE)) {

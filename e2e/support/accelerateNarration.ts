@@ -5,14 +5,17 @@ export async function accelerateNarration(page) {
     // The narrator takes an earlier finish event for that of the previous clip.
     const CLIP_DURATION_MS = 6;
     const originalSetTimeout = window.setTimeout;
+    const originalPlay = HTMLMediaElement.prototype.play;
+    window.isNarrationAccelerated = true;
     window.setTimeout = (handler, delayMs = 0, ...handlerArguments) =>
       originalSetTimeout(
         handler,
-        delayMs <= MAX_SHORTENED_DELAY_MS ? delayMs / 25 : delayMs,
+        window.isNarrationAccelerated && delayMs <= MAX_SHORTENED_DELAY_MS ? delayMs / 25 : delayMs,
         ...handlerArguments,
       );
 
     HTMLMediaElement.prototype.play = async function () {
+      if (!window.isNarrationAccelerated) return originalPlay.call(this);
       if (this.loop) return;
       originalSetTimeout(() => {
         Object.defineProperty(this, 'ended', { value: true, configurable: true });
@@ -21,4 +24,9 @@ export async function accelerateNarration(page) {
       }, CLIP_DURATION_MS);
     };
   });
+}
+
+/** Suspends or resumes `accelerateNarration` until the next page load. */
+export function setNarrationAcceleration(page, isAccelerated) {
+  return page.evaluate((value) => void (window.isNarrationAccelerated = value), isAccelerated);
 }

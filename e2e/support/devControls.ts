@@ -14,3 +14,9 @@ export async function openDevControls(page: Page) {
 
   return { controlsPage, tapControl };
 }
+
+/** Closes the app. The device volume is 0 from the next launch on. */
+export async function muteDevice(page: Page) {
+  await page.goto('/?controls');
+  await page.getByTestId('dev-mute').tap();
+}

@@ -4,6 +4,7 @@ import { getLocalDay } from '@/progress/localDay';
 import { EMPTY_PROGRESS } from '@/progress/progressDocument';
 import { accelerateNarration } from './accelerateNarration';
 import { createActivityDriver } from './activityDriver';
+import { muteDevice } from './devControls';
 import { startWithProfile } from './storage';
 
 /** On a muted device, finishes a session's first activity, which earns the maximum of four stickers. */
@@ -17,8 +18,7 @@ export async function earnFourStickers(page) {
     }),
   );
   await accelerateNarration(page);
-  await page.goto('/?controls');
-  await page.getByTestId('dev-mute').tap();
+  await muteDevice(page);
   await startWithProfile(page, { progress: { ...EMPTY_PROGRESS, challenges } });
   await page.getByTestId('daily-session-start').tap();
   await (await createActivityDriver(page, getUnits('baca')[0].activityIds[0])).finishActivity();

@@ -6,13 +6,10 @@ import { createProgress } from './openActivity';
 export const TIME_LIMIT_START_TIME = Date.parse('2026-01-05T10:00Z');
 
 /** A child with a 15-minute limit who last played the first Baca activity. */
-export function createLimitedChild(name, remainingSeconds) {
+export function createLimitedChild(name, remainingSeconds, time = TIME_LIMIT_START_TIME) {
   const dailyTotals = [
-    { day: getLocalDay(TIME_LIMIT_START_TIME), subjects: { baca: [900 - remainingSeconds, 3, 1] } },
+    { day: getLocalDay(time), subjects: { baca: [900 - remainingSeconds, 3, 1] } },
   ];
-  const progress = createProgress(
-    getUnits('baca')[0].activityIds.slice(0, 1),
-    TIME_LIMIT_START_TIME,
-  );
+  const progress = createProgress(getUnits('baca')[0].activityIds.slice(0, 1), time);
   return { name, dailyLimitMinutes: 15, progress: { ...progress, dailyTotals } };
 }
