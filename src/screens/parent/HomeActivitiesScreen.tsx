@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { AppText } from '@/components/AppText';
-import { DeferredContent } from '@/components/parent/DeferredContent';
+import { DeferredContent } from '@/components/DeferredContent';
 import { SegmentedControl } from '@/components/parent/SegmentedControl';
 import { getAllUnits, getUnits } from '@/curriculum/catalog';
 import { SUBJECTS } from '@/data/subjects';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { AppText } from '@/components/AppText';
-import { DeferredContent } from '@/components/parent/DeferredContent';
+import { DeferredContent } from '@/components/DeferredContent';
 import { LinkRow } from '@/components/parent/LinkRow';
 import { Section } from '@/components/parent/Section';
 import { ASSET_NOTICES, LIBRARY_NOTICES, LICENSE_PARAGRAPHS } from '@/data/licenses.generated';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card } from '@/components/Card';
-import { DeferredContent } from '@/components/parent/DeferredContent';
+import { DeferredContent } from '@/components/DeferredContent';
 import { LinkRow } from '@/components/parent/LinkRow';
 import { MascotCard } from '@/components/parent/MascotCard';
 import { getAllUnits } from '@/curriculum/catalog';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { AppText } from '@/components/AppText';
-import { DeferredContent } from '@/components/parent/DeferredContent';
+import { DeferredContent } from '@/components/DeferredContent';
 import { MascotCard } from '@/components/parent/MascotCard';
 import { Section } from '@/components/parent/Section';
 import { SegmentedControl } from '@/components/parent/SegmentedControl';

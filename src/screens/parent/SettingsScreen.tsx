@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { DeferredContent } from '@/components/parent/DeferredContent';
+import { DeferredContent } from '@/components/DeferredContent';
 import { LinkRow } from '@/components/parent/LinkRow';
 import { LegalLinks } from './LegalLinks';
 import { ParentPage } from './ParentPage';

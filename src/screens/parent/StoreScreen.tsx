@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { DeferredContent } from '@/components/parent/DeferredContent';
+import { DeferredContent } from '@/components/DeferredContent';
 import { Notice } from '@/components/parent/Notice';
 import { Section } from '@/components/parent/Section';
 import { TextButton } from '@/components/TextButton';

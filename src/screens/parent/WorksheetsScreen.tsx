@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { DeferredContent } from '@/components/parent/DeferredContent';
+import { DeferredContent } from '@/components/DeferredContent';
 import { useTierAccess } from '@/hooks/useTierAccess';
 import { CATEGORY_IDS } from '@/worksheets/catalog';
 import { ParentPage } from './ParentPage';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { DeferredContent } from '@/components/parent/DeferredContent';
+import { DeferredContent } from '@/components/DeferredContent';
 import { colors, radii, shadows, spacing, subjectPalettes } from '@/theme/tokens';
 import type { SubjectId } from '@/types/catalog';
 import type { WorksheetCategory } from '@/types/worksheets';
