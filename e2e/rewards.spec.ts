@@ -55,4 +55,5 @@ test('a new child has three challenges, and the empty coloring tab opens Mewarna
   await expect(
     page.getByTestId('subject-map').getByRole('heading', { name: 'Mewarnai' }),
   ).toBeVisible();
+  await expect(page.getByTestId('map-back')).toHaveAccessibleName('Kembali ke galeri');
 });

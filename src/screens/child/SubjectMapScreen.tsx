@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,6 +32,9 @@ import { useOpeningInstruction } from './map/useOpeningInstruction';
 export function SubjectMapScreen({ route }: ScreenProps<'SubjectMap'>) {
   const { subjectId, gameId } = route.params;
   const navigation = useNavigation();
+  const gameOrigin = useNavigationState(({ routes }) =>
+    routes.some(({ name }) => name === 'Gallery') ? 'gallery' : 'games',
+  );
   const narrator = useNarrator();
   const progress = useProgress();
   const canAccessTier = useTierAccess();
@@ -80,7 +83,7 @@ export function SubjectMapScreen({ route }: ScreenProps<'SubjectMap'>) {
       <MapHeader
         title={title}
         palette={subjectPalettes[subjectId]}
-        backDestination={gameId ? 'games' : 'home'}
+        backDestination={gameId ? gameOrigin : 'home'}
         hasCaption={!gridUnit}
         testIDPrefix="map"
       >

@@ -14,6 +14,7 @@ import { ScreenCaption } from '../ScreenCaption';
 
 const BACK_BUTTONS = {
   home: { icon: 'home', accessibilityLabel: 'Kembali ke beranda' },
+  gallery: { icon: 'back', accessibilityLabel: 'Kembali ke galeri' },
   games: { icon: 'back', accessibilityLabel: 'Kembali ke daftar permainan' },
   map: { icon: 'back', accessibilityLabel: 'Kembali ke peta' },
 } as const;
