@@ -3,14 +3,17 @@ import type { BookDefinition, BookPage } from '@/data/books/types';
 import { SCENE_HEIGHT, SCENE_WIDTH } from '@/data/scenes/sceneLayout';
 import { createRect, fitRect, insetRect, splitLeftRight, splitTopBottom } from '@/geometry/rect';
 import { measureText } from '@/geometry/textLayout';
+import { sizes } from '@/theme/tokens';
 import type { Rect, Size } from '@/types/geometry';
 
 /** On each side of a word. */
 export const WORD_PADDING_EM = 0.18;
 const SCENE_SIZE = { width: SCENE_WIDTH, height: SCENE_HEIGHT };
 const MIN_TEXT_HEIGHT = 176;
-const MIN_WORD_TARGET_SIZE = 48;
-const PREFERRED_WORD_TARGET_HEIGHT = 58;
+/** The text area holds at least this many lines of touch targets. */
+const MIN_LINE_CAPACITY = 3;
+/** A column beside the picture is narrow but tall, so it takes shorter lines of larger text. */
+const WIDE_STAGE_TEXT_SCALE = 1.15;
 const MIN_LINE_HEIGHT_EM = 1.35;
 const PREFERRED_LINE_HEIGHT_EM = 1.6;
 
@@ -67,10 +70,7 @@ export function layOutLines(text: string, layout: PageTextLayout) {
   const sentences = text.replace(/([.!?]”?) /g, '$1\n').split('\n');
   const sentenceLines = sentences.flatMap((sentence) => balanceLines(sentence, layout));
   const lines = canFitLines(sentenceLines, layout) ? sentenceLines : balanceLines(text, layout);
-  const preferredHeight = Math.max(
-    layout.minWordSize > 0 ? PREFERRED_WORD_TARGET_HEIGHT : 0,
-    layout.fontSize * PREFERRED_LINE_HEIGHT_EM,
-  );
+  const preferredHeight = Math.max(layout.minWordSize, layout.fontSize * PREFERRED_LINE_HEIGHT_EM);
   return { lines, lineHeight: Math.min(preferredHeight, layout.rect.height / lines.length) };
 }
 
@@ -83,24 +83,26 @@ function fitText(pages: readonly BookPage[], layout: PageTextLayout): PageTextLa
 }
 
 /** The picture lies above the text, or beside it on a wide stage. */
-export function layOutPage(book: BookDefinition, stageSize: Size): PageLayout {
+export function layOutPage(book: BookDefinition, stageSize: Size, targetSize: number): PageLayout {
+  const minWordSize = isNarratedBook(book) ? 0 : Math.min(targetSize, sizes.childTarget);
   const margin = Math.min(stageSize.width, stageSize.height) / 48;
   const bounds = insetRect(createRect(stageSize), margin);
   const pictureHeight = Math.min(
     (bounds.width * SCENE_HEIGHT) / SCENE_WIDTH,
-    bounds.height - MIN_TEXT_HEIGHT,
+    bounds.height - Math.max(MIN_TEXT_HEIGHT, MIN_LINE_CAPACITY * minWordSize + margin),
   );
-  const [pictureBounds, rect] =
-    bounds.width > bounds.height
-      ? splitLeftRight(bounds, bounds.width * 0.6, margin)
-      : splitTopBottom(bounds, pictureHeight, margin / 2);
+  const isWide = bounds.width > bounds.height;
+  const [pictureBounds, rect] = isWide
+    ? splitLeftRight(bounds, bounds.width * 0.6, margin)
+    : splitTopBottom(bounds, pictureHeight, margin / 2);
   const pictureRect = fitRect(SCENE_SIZE, pictureBounds);
+  const textWidth = rect.width * (isWide ? WIDE_STAGE_TEXT_SCALE : 1);
 
   if (!isNarratedBook(book)) {
-    const fontSize = Math.round(Math.min(rect.width / 10.5, 60));
+    const fontSize = Math.round(Math.min(textWidth / 10.5, 60));
     return {
       pictureRect,
-      text: fitText(book.pages, { rect, fontSize, minWordSize: MIN_WORD_TARGET_SIZE }),
+      text: fitText(book.pages, { rect, fontSize, minWordSize }),
     };
   }
   const [narrationRect, wordBounds] = splitTopBottom(rect, rect.height * 0.5, 0);
@@ -108,8 +110,8 @@ export function layOutPage(book: BookDefinition, stageSize: Size): PageLayout {
     pictureRect,
     text: fitText(book.pages, {
       rect: narrationRect,
-      fontSize: Math.round(Math.min(rect.width / 15, 34)),
-      minWordSize: 0,
+      fontSize: Math.round(Math.min(textWidth / 15, 34)),
+      minWordSize,
     }),
     targetWordRect: fitRect(
       { width: 2.3, height: 1 },

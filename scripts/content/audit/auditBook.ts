@@ -36,11 +36,13 @@ function auditPage(page: BookPage, isNarrated: boolean, unitOrder: number): stri
 function auditPageLayout(book: BookDefinition): string[] {
   const minFontSize = isNarratedBook(book) ? MIN_NARRATION_FONT_SIZE : MIN_READING_FONT_SIZE;
   return SCREEN_SIZES.flatMap((screenSize) => {
-    const { text, targetWordRect } = layOutPage(book, layOutPlayer(screenSize, INSETS).stageRect);
+    const targetSize = getChildTargetSize(screenSize);
+    const { stageRect } = layOutPlayer(screenSize, INSETS);
+    const { text, targetWordRect } = layOutPage(book, stageRect, targetSize);
     const faults: string[] = [];
     if (text.fontSize < minFontSize)
       faults.push(`fontSize is ${text.fontSize}; the minimum is ${minFontSize}`);
-    if (targetWordRect && targetWordRect.height < getChildTargetSize(screenSize))
+    if (targetWordRect && targetWordRect.height < targetSize)
       faults.push(`targetWordRect is only ${Math.round(targetWordRect.height)} px high`);
     return faults.map((fault) => `at ${screenSize.width}×${screenSize.height}, ${fault}`);
   });

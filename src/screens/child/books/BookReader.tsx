@@ -15,6 +15,7 @@ import {
 import { useReadAlong } from '@/books/useReadAlong';
 import { NarrationCaption } from '@/components/NarrationCaption';
 import { getRectStyle } from '@/components/rectStyle';
+import { useChildTargetSize } from '@/components/useChildTargetSize';
 import { getUnitOfActivity } from '@/curriculum/catalog';
 import type { BookDefinition } from '@/data/books/types';
 import { useIsForeground } from '@/hooks/useIsForeground';
@@ -63,11 +64,12 @@ export function BookReader({ book, mode, onFinish, onExit }: BookReaderProps) {
       },
     },
   );
+  const targetSize = useChildTargetSize();
   const { headerRect, stageRect, footerRect } = layOutPlayer(
     useWindowDimensions(),
     useSafeAreaInsets(),
   );
-  const { pictureRect, text, targetWordRect } = layOutPage(book, stageRect);
+  const { pictureRect, text, targetWordRect } = layOutPage(book, stageRect, targetSize);
   const page = getElement(book.pages, pageIndex);
   const instruction = getInstruction(state);
 

@@ -12,6 +12,7 @@ import { Glow } from '@/components/Glow';
 import { RaisedButton } from '@/components/RaisedButton';
 import { getRectStyle } from '@/components/rectStyle';
 import { RoundButton } from '@/components/RoundButton';
+import { useChildTargetSize } from '@/components/useChildTargetSize';
 import { VisualView } from '@/components/visuals/VisualView';
 import { createPicture } from '@/curriculum/common/visuals';
 import { getLevelOfBook, isNarratedBook } from '@/data/books';
@@ -28,6 +29,8 @@ import { ActivityBackground } from '../activity/ActivityBackground';
 import { BookCover } from './BookCover';
 import { ReaderHeader } from './ReaderHeader';
 
+/** A body wider than this, relative to its height, has the buttons beside the cover. */
+const MIN_WIDE_ASPECT_RATIO = 1.45;
 const MODES = ['listen', 'readAlone'] as const;
 const MODE_LABELS = { listen: 'Dibacakan', readAlone: 'Baca sendiri' };
 
@@ -53,14 +56,23 @@ export function TitlePage({ book, onStart, onExit }: TitlePageProps) {
     createIntroduction,
   );
   const namedMode = useStepPlayback(useIsForeground() ? step : null, useNarrator(), dispatch);
+  const targetSize = useChildTargetSize();
   const { headerRect, stageRect, footerRect } = layOutPlayer(
     useWindowDimensions(),
     useSafeAreaInsets(),
   );
   const level = getLevelOfBook(book);
   const bodyRect = { ...stageRect, height: footerRect.y + footerRect.height - stageRect.y };
-  const buttonHeight = Math.min(bodyRect.height * 0.26, bodyRect.width * 0.42, 220);
-  const coverWidth = Math.min(bodyRect.width * 0.92, bodyRect.height * 0.66 * COVER_ASPECT_RATIO);
+  const isWide = bodyRect.width > bodyRect.height * MIN_WIDE_ASPECT_RATIO;
+  const buttonHeight = Math.min(
+    bodyRect.height * (isWide ? 0.4 : 0.26),
+    bodyRect.width * 0.42,
+    250,
+  );
+  const coverHeight = bodyRect.height * (isWide ? 0.92 : 0.66);
+  const coverWidth = Math.min(bodyRect.width * 0.92, coverHeight * COVER_ASPECT_RATIO);
+  const buttonWidth = Math.min(buttonHeight * 1.3, (bodyRect.width - spacing.gutter) / 2);
+  const playButtonSize = buttonHeight * 0.72;
 
   return (
     <ActivityBackground subjectId="baca">
@@ -70,17 +82,20 @@ export function TitlePage({ book, onStart, onExit }: TitlePageProps) {
         onExit={onExit}
         onReplay={() => dispatch({ type: 'replayRequested' })}
       />
-      <View testID="book-title-page" style={[styles.body, getRectStyle(bodyRect)]}>
+      <View
+        testID="book-title-page"
+        style={[styles.body, isWide && styles.row, getRectStyle(bodyRect)]}
+      >
         <BookCover book={book} palette={getLevelPalette(level.order)} width={coverWidth} />
-        <View style={[styles.buttons, { height: buttonHeight }]}>
+        <View style={[styles.buttons, !isWide && styles.row, { minHeight: buttonHeight }]}>
           {isNarratedBook(book) ? (
             <>
-              <Glow size={headerRect.height * 2.6} />
+              <Glow size={playButtonSize * 1.7} />
               <RoundButton
                 testID="book-start-listen"
                 icon="play"
                 palette={palettes.highlight}
-                scale={1.6}
+                scale={playButtonSize / targetSize}
                 accessibilityLabel="Mulai membaca"
                 onPress={() => onStart('listen')}
               />
@@ -94,7 +109,7 @@ export function TitlePage({ book, onStart, onExit }: TitlePageProps) {
                 palette={mode === namedMode ? palettes.highlight : palettes.neutral}
                 radius={radii.card}
                 depth={6}
-                style={{ flex: 1, maxWidth: buttonHeight * 1.3, height: buttonHeight }}
+                style={{ width: buttonWidth, height: buttonHeight }}
                 onPress={() => onStart(mode)}
               >
                 <VisualView
@@ -120,11 +135,6 @@ export function TitlePage({ book, onStart, onExit }: TitlePageProps) {
 
 const styles = StyleSheet.create({
   body: { alignItems: 'center', justifyContent: 'space-evenly' },
-  buttons: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.gutter,
-  },
+  row: { flexDirection: 'row' },
+  buttons: { alignItems: 'center', justifyContent: 'center', gap: spacing.gutter },
 });
