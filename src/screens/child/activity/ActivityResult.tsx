@@ -11,12 +11,15 @@ import { useNarrationOnFocus } from '@/hooks/useNarrationOnFocus';
 import type { Attempt } from '@/progress/progressDocument';
 import { createAwardUtterance } from '@/progress/rewardSpeech';
 import { getAwardedStickerIds } from '@/progress/stickers';
+import { getTextSize } from '@/theme/textSize';
 import { palettes, spacing, subjectPalettes } from '@/theme/tokens';
 import { getElement } from '@/utils/array';
 import { FallbackCaption } from '../FallbackCaption';
 import { ActivityBackground } from './ActivityBackground';
 import { ResultStars } from './ResultStars';
 import { StickerCelebration } from './StickerCelebration';
+
+const TALL_WINDOW_HEIGHT = 1000;
 
 interface ActivityResultProps {
   attempt: Attempt;
@@ -62,7 +65,7 @@ export function ActivityResult(props: ActivityResultProps) {
           >
             {title}
           </AppText>
-          <AppText variant="childTitle">
+          <AppText variant="childTitle" style={getTextSize(10 + starSize / 7)}>
             {attempt.stars} bintang{hasStickers && ` dan ${stickerIds.length} stiker`}
           </AppText>
         </View>
@@ -92,7 +95,7 @@ export function ActivityResult(props: ActivityResultProps) {
             testID="result-continue"
             icon="next"
             palette={palettes.highlight}
-            scale={1.5}
+            scale={height > TALL_WINDOW_HEIGHT ? 2 : 1.5}
             accessibilityLabel="Lanjut"
             onPress={onContinue}
           />

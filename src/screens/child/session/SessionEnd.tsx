@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { CounterPill } from '@/components/CounterPill';
 import { Mascot } from '@/components/Mascot';
 import { Picture } from '@/components/Picture';
 import { RoundButton } from '@/components/RoundButton';
@@ -13,7 +12,7 @@ import { useNarrationOnFocus } from '@/hooks/useNarrationOnFocus';
 import { useNarrator } from '@/hooks/useNarrator';
 import type { Attempt } from '@/progress/progressDocument';
 import { getTextSize } from '@/theme/textSize';
-import { palettes, spacing } from '@/theme/tokens';
+import { palettes, sizes, spacing } from '@/theme/tokens';
 import { ActivityBackground } from '../activity/ActivityBackground';
 import { FallbackCaption } from '../FallbackCaption';
 import { SessionSteps } from './SessionSteps';
@@ -29,7 +28,9 @@ export function SessionEnd({ attempts, onExit }: SessionEndProps) {
   useNarrationOnFocus(SESSION_END_UTTERANCE);
   useEffect(() => narrator.playEffect('fanfare'), [narrator]);
   const { width, height } = useWindowDimensions();
-  const mascotSize = Math.min(width * 0.55, height * 0.45 - 140);
+  const mascotSize = Math.min(width * 0.5, height * 0.45 - 140);
+  const starSize = mascotSize * 0.8;
+  const isTablet = Math.min(width, height) >= sizes.tabletWidth;
 
   const starCount = attempts.reduce((total, { stars }) => total + stars, 0);
   const hardestAttempt = attempts.reduce((hardest, attempt) =>
@@ -46,19 +47,36 @@ export function SessionEnd({ attempts, onExit }: SessionEndProps) {
         <View style={styles.mascotRow}>
           <Picture pictureKey="result_rays" size={mascotSize * 2.4} style={styles.rays} />
           <Mascot pose="wave" size={mascotSize} />
-          <CounterPill
-            pictureKey="ui_star"
-            count={starCount}
-            accessibilityLabel={`${starCount} bintang`}
+          <View
             testID="session-star-count"
-          />
+            accessible
+            role="img"
+            accessibilityLabel={`${starCount} bintang`}
+            style={styles.star}
+          >
+            <Picture pictureKey="ui_star" size={starSize} />
+            <AppText
+              variant="display"
+              style={[
+                styles.starCount,
+                getTextSize(starSize * 0.28),
+                { paddingTop: starSize * 0.08 },
+              ]}
+            >
+              {starCount}
+            </AppText>
+          </View>
         </View>
         <FallbackCaption />
         <Card style={styles.idea}>
-          <AppText variant="overline" maxFontSizeMultiplier={1.2}>
+          <AppText
+            variant="overline"
+            maxFontSizeMultiplier={1.2}
+            style={isTablet && getTextSize(15)}
+          >
             Main di Rumah
           </AppText>
-          <AppText variant="body" maxFontSizeMultiplier={1.2}>
+          <AppText variant="body" maxFontSizeMultiplier={1.2} style={isTablet && getTextSize(21)}>
             {getUnitOfActivity(hardestAttempt.activityId).homeIdea}
           </AppText>
         </Card>
@@ -85,5 +103,7 @@ const styles = StyleSheet.create({
     zIndex: -1,
   },
   rays: { position: 'absolute' },
-  idea: { maxWidth: 480, gap: spacing.tiny, paddingVertical: spacing.inner },
+  star: { alignItems: 'center', justifyContent: 'center' },
+  starCount: { position: 'absolute' },
+  idea: { maxWidth: sizes.parentContentWidth, gap: spacing.tiny, paddingVertical: spacing.inner },
 });

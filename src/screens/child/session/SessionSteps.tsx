@@ -1,15 +1,15 @@
-import { StyleSheet, View } from 'react-native';
-import { useChildTargetSize } from '@/components/useChildTargetSize';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { VisualView } from '@/components/visuals/VisualView';
 import { getUnitOfActivity } from '@/curriculum/catalog';
 import { SESSION_LENGTH } from '@/dailySession/selectSessionActivity';
 import type { Attempt } from '@/progress/progressDocument';
-import { colors, radii, spacing, subjectPalettes } from '@/theme/tokens';
+import { colors, palettes, radii, spacing, subjectPalettes } from '@/theme/tokens';
 import { createRange } from '@/utils/array';
 
 /** One circle per activity of the session; a finished one holds its unit's picture. */
 export function SessionSteps({ attempts }: { attempts: readonly Attempt[] }) {
-  const size = useChildTargetSize() * 0.86;
+  const { width, height } = useWindowDimensions();
+  const size = Math.min(width / 6.6, height / 11.6);
   return (
     <View
       testID="session-steps"
@@ -28,6 +28,7 @@ export function SessionSteps({ attempts }: { attempts: readonly Attempt[] }) {
               styles.step,
               { width: size, height: size },
               unit ? { borderColor: subjectPalettes[unit.subjectId].base } : styles.openStep,
+              index === attempts.length && styles.nextStep,
             ]}
           >
             {unit && (
@@ -50,4 +51,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   openStep: { borderStyle: 'dashed', borderColor: colors.borderStrong },
+  nextStep: { borderColor: palettes.highlight.edge, backgroundColor: palettes.highlight.tint },
 });
