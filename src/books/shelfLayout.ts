@@ -62,5 +62,7 @@ export function getShelfScrollTarget(
   listHeight: number,
 ) {
   const offset = clampValue(rows[rowIndex]?.offset ?? 0, 0, contentHeight - listHeight);
-  return { offset, firstRowIndex: rows.findLastIndex((row) => row.offset <= offset) };
+  const firstRowIndex = rows.findLastIndex((row) => row.offset <= offset);
+  const lastRowIndex = rows.findLastIndex((row) => row.offset < offset + listHeight);
+  return { offset, firstRowIndex, visibleRowCount: lastRowIndex - firstRowIndex + 1 };
 }

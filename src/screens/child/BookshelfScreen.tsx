@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getBookActivityId } from '@/books/bookUnits';
 import { getShelfScrollTarget, layOutShelf, type ShelfRowLayout } from '@/books/shelfLayout';
+import { useIsFirstFrame } from '@/components/useIsFirstFrame';
 import { getUnitOfActivity } from '@/curriculum/catalog';
 import { getAllBooks } from '@/data/books';
 import type { BookDefinition } from '@/data/books/types';
@@ -36,6 +37,8 @@ export function BookshelfScreen() {
   const requestUnlock = useLockedContent();
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const isFirstFrame = useIsFirstFrame();
+  const headerHeight = useMapHeaderHeight();
   useNarrationOnFocus([BOOK_LINES.shelf, CHOOSE_ACTIVITY_CLIP]);
 
   const layout = layOutShelf(windowSize, Math.max(insets.left, insets.right));
@@ -43,7 +46,7 @@ export function BookshelfScreen() {
   const nextUnit = findNextUnit(progress, openBooks.map(getUnitOfBook));
   const isNextBook = (book: BookDefinition) => getUnitOfBook(book) === nextUnit;
   const nextRowIndex = layout.rows.findIndex((row) => row.books.some(isNextBook));
-  const listHeight = windowSize.height - useMapHeaderHeight() - insets.bottom;
+  const listHeight = windowSize.height - headerHeight - insets.bottom;
   const target = getShelfScrollTarget(layout, nextRowIndex, listHeight);
   const [initialTarget] = useState(target);
   const listRef = useRef<FlatList<ShelfRowLayout>>(null);
@@ -87,6 +90,7 @@ export function BookshelfScreen() {
                 starCount={getActivityStars(progress, getBookActivityId(book))}
                 isLocked={!openBooks.includes(book)}
                 isNext={isNextBook(book)}
+                showsPicture={!isFirstFrame || isNextBook(book)}
                 onOpen={() => openBook(book)}
                 onSpeakTitle={() => void narrator.playUtterance([createLineClip(book.title)])}
               />
@@ -99,9 +103,9 @@ export function BookshelfScreen() {
         }}
         contentOffset={{ x: 0, y: initialTarget.offset }}
         initialScrollIndex={initialTarget.firstRowIndex}
-        initialNumToRender={4}
-        maxToRenderPerBatch={2}
-        windowSize={5}
+        initialNumToRender={initialTarget.visibleRowCount}
+        maxToRenderPerBatch={1}
+        windowSize={isFirstFrame ? 1 : 5}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
         bounces={false}
         showsVerticalScrollIndicator={false}

@@ -10,11 +10,12 @@ interface BookCoverProps {
   book: BookDefinition;
   palette: Palette;
   width: number;
+  showsPicture?: boolean;
 }
 
-export function BookCover({ book, palette, width }: BookCoverProps) {
+export function BookCover({ book, palette, width, showsPicture = true }: BookCoverProps) {
   const unit = width / 100;
-  const contentWidth = 82 * unit;
+  const pictureSize = { width: 82 * unit, height: (82 * unit * SCENE_HEIGHT) / SCENE_WIDTH };
   return (
     <View
       style={{
@@ -32,11 +33,9 @@ export function BookCover({ book, palette, width }: BookCoverProps) {
           { paddingTop: 5 * unit, borderTopRightRadius: 6 * unit, backgroundColor: palette.base },
         ]}
       >
-        <ScenePicture
-          scene={book.cover}
-          width={contentWidth}
-          height={(contentWidth * SCENE_HEIGHT) / SCENE_WIDTH}
-        />
+        <View style={pictureSize}>
+          {showsPicture && <ScenePicture scene={book.cover} {...pictureSize} />}
+        </View>
         <VisualView
           visual={{ kind: 'text', text: book.title, color: palette.text }}
           width={88 * unit}

@@ -16,6 +16,7 @@ interface ShelfBookProps {
   starCount: number;
   isLocked: boolean;
   isNext: boolean;
+  showsPicture: boolean;
   onOpen: () => void;
   onSpeakTitle: () => void;
 }
@@ -29,6 +30,7 @@ export function ShelfBook({
   starCount,
   isLocked,
   isNext,
+  showsPicture,
   onOpen,
   onSpeakTitle,
 }: ShelfBookProps) {
@@ -46,7 +48,12 @@ export function ShelfBook({
         {isNext && <Glow size={width * 1.7} />}
         {isNext && <View style={[styles.outline, { borderRadius: width * 0.09 }]} />}
         <View style={isLocked && styles.lockedCover}>
-          <BookCover book={book} palette={isLocked ? palettes.locked : palette} width={width} />
+          <BookCover
+            book={book}
+            palette={isLocked ? palettes.locked : palette}
+            width={width}
+            showsPicture={showsPicture}
+          />
         </View>
         {isLocked && (
           <View testID={`${testID}-padlock`} style={[styles.overlay, { top: width * 0.2 }]}>

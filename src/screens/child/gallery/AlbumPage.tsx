@@ -36,9 +36,10 @@ interface AlbumPageProps {
   page: StickerPage;
   progress: Progress;
   width: number;
+  showsStickers: boolean;
 }
 
-export function AlbumPage({ page, progress, width }: AlbumPageProps) {
+export function AlbumPage({ page, progress, width, showsStickers }: AlbumPageProps) {
   const { paper, binding } = getElement(
     ALBUM_PAGE_COLORS,
     STICKER_PAGES.indexOf(page) % ALBUM_PAGE_COLORS.length,
@@ -66,36 +67,38 @@ export function AlbumPage({ page, progress, width }: AlbumPageProps) {
             {stickers.filter(({ unlocked }) => unlocked).length}/{stickers.length}
           </AppText>
         </View>
-        <View style={styles.grid}>
-          {stickers.map((sticker, index) => {
-            const ownedCount = progress.challengeStickers[sticker.id] ?? 0;
-            const tilt = sticker.unlocked ? TILT_DEGREES[index % TILT_DEGREES.length] : 0;
-            return (
-              <SpeakingButton
-                key={sticker.id}
-                testID={`sticker-${sticker.id}`}
-                accessibilityLabel={describeSticker(sticker, ownedCount)}
-                utterance={createStickerUtterance(sticker, progress.starCount)}
-                peakScale={sticker.unlocked ? 1.3 : 1.06}
-                style={[styles.cell, { width: cellSize, height: cellSize }]}
-              >
-                {sticker.id === nextStickerId && <Glow size={cellSize * 1.1} />}
-                <View style={{ transform: [{ rotate: `${tilt}deg` }] }}>
-                  <StickerPicture
-                    stickerId={sticker.id}
-                    size={cellSize * (sticker.unlocked ? 0.98 : 0.84)}
-                    isSilhouette={!sticker.unlocked}
-                  />
-                </View>
-                {ownedCount > 1 && (
-                  <AppText variant="childTitle" style={styles.ownedCount}>
-                    ×{ownedCount}
-                  </AppText>
-                )}
-              </SpeakingButton>
-            );
-          })}
-        </View>
+        {showsStickers && (
+          <View style={styles.grid}>
+            {stickers.map((sticker, index) => {
+              const ownedCount = progress.challengeStickers[sticker.id] ?? 0;
+              const tilt = sticker.unlocked ? TILT_DEGREES[index % TILT_DEGREES.length] : 0;
+              return (
+                <SpeakingButton
+                  key={sticker.id}
+                  testID={`sticker-${sticker.id}`}
+                  accessibilityLabel={describeSticker(sticker, ownedCount)}
+                  utterance={createStickerUtterance(sticker, progress.starCount)}
+                  peakScale={sticker.unlocked ? 1.3 : 1.06}
+                  style={[styles.cell, { width: cellSize, height: cellSize }]}
+                >
+                  {sticker.id === nextStickerId && <Glow size={cellSize * 1.1} />}
+                  <View style={{ transform: [{ rotate: `${tilt}deg` }] }}>
+                    <StickerPicture
+                      stickerId={sticker.id}
+                      size={cellSize * (sticker.unlocked ? 0.98 : 0.84)}
+                      isSilhouette={!sticker.unlocked}
+                    />
+                  </View>
+                  {ownedCount > 1 && (
+                    <AppText variant="childTitle" style={styles.ownedCount}>
+                      ×{ownedCount}
+                    </AppText>
+                  )}
+                </SpeakingButton>
+              );
+            })}
+          </View>
+        )}
       </View>
     </View>
   );

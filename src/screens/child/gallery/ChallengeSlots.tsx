@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { ChildIcon } from '@/components/ChildIcon';
+import { DeferredContent } from '@/components/DeferredContent';
 import { Picture } from '@/components/Picture';
 import type { Challenge } from '@/progress/progressDocument';
 import { palettes, radii } from '@/theme/tokens';
@@ -39,14 +40,16 @@ export function ChallengeSlots({ challenge, width, height }: ChallengeSlotsProps
 
   return (
     <View style={[styles.slots, { width, height, gap: cellSize - size }]}>
-      {createRange(0, rowCount - 1).map((rowIndex) => (
-        <View key={rowIndex} style={[styles.row, { gap: cellSize - size }]}>
-          {createRange(
-            rowIndex * columnCount,
-            Math.min((rowIndex + 1) * columnCount, targetValue) - 1,
-          ).map(renderSlot)}
-        </View>
-      ))}
+      <DeferredContent>
+        {createRange(0, rowCount - 1).map((rowIndex) => (
+          <View key={rowIndex} style={[styles.row, { gap: cellSize - size }]}>
+            {createRange(
+              rowIndex * columnCount,
+              Math.min((rowIndex + 1) * columnCount, targetValue) - 1,
+            ).map(renderSlot)}
+          </View>
+        ))}
+      </DeferredContent>
     </View>
   );
 }

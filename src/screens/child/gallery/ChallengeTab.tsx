@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Mascot } from '@/components/Mascot';
 import { REWARD_LINES } from '@/data/narration/lines/rewards';
@@ -11,11 +12,22 @@ import { ChallengeCard } from './ChallengeCard';
 import { StreakCard } from './StreakCard';
 
 const MAX_CARD_WIDTH = 680;
-/** A card's height with its gap, relative to its width. */
-const ROW_HEIGHT_RATIO = 0.32;
-/** The header, the tab bar and the safe areas. */
-const RESERVED_HEIGHT = 260;
 const MIN_MASCOT_SIZE = 80;
+
+/** Takes the height that the cards and a caption leave, and is hidden when that is too little. */
+function FlexibleMascot({ isCheering }: { isCheering: boolean }) {
+  const [size, setSize] = useState(0);
+  return (
+    <View
+      style={styles.mascotArea}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout.height)}
+    >
+      {size >= MIN_MASCOT_SIZE && (
+        <Mascot pose={isCheering ? 'cheer' : 'encourage'} size={size} style={styles.mascot} />
+      )}
+    </View>
+  );
+}
 
 export function ChallengeTab({ width }: { width: number }) {
   const progress = useProgress();
@@ -25,17 +37,10 @@ export function ChallengeTab({ width }: { width: number }) {
   const { height } = useWindowDimensions();
   const isLandscape = width > height;
   const cardWidth = Math.min(isLandscape ? width / 2 - spacing.inner : width, MAX_CARD_WIDTH);
-  const mascotSize =
-    height - RESERVED_HEIGHT - (isLandscape ? 2 : 4) * ROW_HEIGHT_RATIO * cardWidth;
 
   return (
     <ScrollView contentContainerStyle={styles.content} showsVerticalScrollIndicator={false}>
-      {mascotSize >= MIN_MASCOT_SIZE && (
-        <Mascot
-          pose={challenges.every(({ done }) => done) ? 'cheer' : 'encourage'}
-          size={mascotSize}
-        />
-      )}
+      <FlexibleMascot isCheering={challenges.every(({ done }) => done)} />
       <View style={[styles.cards, { width, gap: cardWidth / 32 }]}>
         <StreakCard progress={progress} now={now} width={cardWidth} />
         {challenges.map((challenge) => (
@@ -53,5 +58,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: spacing.inner,
   },
+  mascotArea: { flexGrow: 1, alignSelf: 'stretch', alignItems: 'center' },
+  mascot: { position: 'absolute' },
   cards: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useIsFirstFrame } from '@/components/useIsFirstFrame';
 import { REWARD_LINES } from '@/data/narration/lines/rewards';
 import { STICKER_PAGES } from '@/data/stickers';
 import { useNarrationOnFocus } from '@/hooks/useNarrationOnFocus';
@@ -15,6 +16,7 @@ const MIN_COLUMN_WIDTH = 340;
 export function StickerTab({ width }: { width: number }) {
   const progress = useProgress();
   useNarrationOnFocus([REWARD_LINES.album]);
+  const isFirstFrame = useIsFirstFrame();
   const [initialPageIndex] = useState(() => getCurrentPageIndex(progress));
 
   const columnCount = Math.max(1, Math.floor(width / MIN_COLUMN_WIDTH));
@@ -35,7 +37,13 @@ export function StickerTab({ width }: { width: number }) {
         renderItem={({ item: pages }) => (
           <View style={[styles.row, { height: rowHeight }]}>
             {pages.map((page) => (
-              <AlbumPage key={page.title} page={page} progress={progress} width={pageWidth} />
+              <AlbumPage
+                key={page.title}
+                page={page}
+                progress={progress}
+                width={pageWidth}
+                showsStickers={!isFirstFrame || page === STICKER_PAGES[initialPageIndex]}
+              />
             ))}
           </View>
         )}
@@ -43,7 +51,7 @@ export function StickerTab({ width }: { width: number }) {
         initialScrollIndex={Math.floor(initialPageIndex / columnCount)}
         initialNumToRender={2}
         maxToRenderPerBatch={1}
-        windowSize={5}
+        windowSize={isFirstFrame ? 1 : 5}
         showsVerticalScrollIndicator={false}
       />
     </>

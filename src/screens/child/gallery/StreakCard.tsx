@@ -37,7 +37,7 @@ export function StreakCard({ progress, now, width }: StreakCardProps) {
           size={width * 0.12}
           tintColor={dayCount === 0 ? palettes.locked.base : undefined}
         />
-        <AppText variant="childTitle" style={getTextSize(width * 0.044)}>
+        <AppText variant="childTitle" style={getTextSize(width * (dayCount < 100 ? 0.044 : 0.036))}>
           {dayCount} hari
         </AppText>
       </View>
