@@ -113,6 +113,7 @@ export async function runFuzzTest(page, options) {
     }
     await setNarrationAcceleration(page, true);
     await waitForPlayerInput(page);
+    await setNarrationAcceleration(page, isAccelerated);
     await returnToRoot(page, rootScreenId);
   }
 
