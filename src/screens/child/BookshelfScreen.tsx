@@ -77,6 +77,7 @@ export function BookshelfScreen() {
       />
       <FlatList
         ref={listRef}
+        aria-busy={isFirstFrame}
         data={layout.rows}
         renderItem={({ item: row }) => (
           <ShelfRow row={row} layout={layout}>

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import { DeferredContent } from '@/components/DeferredContent';
 import { Mascot } from '@/components/Mascot';
 import { Picture } from '@/components/Picture';
 import { StickerPicture } from '@/components/StickerPicture';
@@ -43,7 +44,9 @@ export function StickerCelebration({ stickerIds, width, maxHeight }: StickerCele
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       <Picture pictureKey="result_rays" size={maxHeight * 2.4} style={styles.backdrop} />
-      <Confetti radius={maxHeight * 0.9} delayMs={REVEAL_DELAY_MS} />
+      <DeferredContent>
+        <Confetti radius={maxHeight * 0.9} delayMs={REVEAL_DELAY_MS} />
+      </DeferredContent>
       {hasMascot && <Mascot pose="cheer" size={size * MASCOT_SCALE} />}
       {stickerIds.map((stickerId, index) => {
         const delayStyle = { animationDelay: REVEAL_DELAY_MS + index * REVEAL_INTERVAL_MS };

@@ -81,6 +81,7 @@ export function ColoringTab({ width }: { width: number }) {
     <FlatList
       key={columnCount}
       testID="coloring-list"
+      aria-busy={isFirstFrame}
       data={createRange(0, pictureCount)}
       numColumns={columnCount}
       keyExtractor={String}

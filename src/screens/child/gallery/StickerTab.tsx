@@ -33,6 +33,7 @@ export function StickerTab({ width }: { width: number }) {
       </View>
       <FlatList
         testID="sticker-album"
+        aria-busy={isFirstFrame}
         data={rows}
         renderItem={({ item: pages }) => (
           <View style={[styles.row, { height: rowHeight }]}>
