@@ -15,6 +15,8 @@ interface CounterPillProps {
 
 export function CounterPill({ pictureKey, count, ...viewProps }: CounterPillProps) {
   const height = useChildTargetSize() * 0.72;
+  // A longer count keeps about the width of three digits, which fits every header.
+  const textScale = Math.min(1, 3.4 / String(count).length);
   return (
     <View
       accessible
@@ -23,7 +25,7 @@ export function CounterPill({ pictureKey, count, ...viewProps }: CounterPillProp
       {...viewProps}
     >
       <Picture pictureKey={pictureKey} size={height * 0.66} />
-      <AppText variant="childTitle" style={getTextSize(height * 0.46)}>
+      <AppText variant="childTitle" style={getTextSize(height * 0.46 * textScale)}>
         {count}
       </AppText>
     </View>

@@ -5,8 +5,8 @@ import { AppText } from '@/components/AppText';
 import { ChildIcon } from '@/components/ChildIcon';
 import { Dialog } from '@/components/Dialog';
 import { Picture } from '@/components/Picture';
-import { TextButton } from '@/components/TextButton';
-import { colors, radii, shadows, sizes, spacing } from '@/theme/tokens';
+import { RoundButton } from '@/components/RoundButton';
+import { colors, palettes, radii, shadows, sizes, spacing } from '@/theme/tokens';
 import type { Unit } from '@/types/catalog';
 
 /** The height that the card takes from the map at the default text size, without the bottom inset. */
@@ -62,7 +62,15 @@ export function HomeIdeaCard({ levels, currentLevel }: HomeIdeaCardProps) {
               <AppText variant="caption">{homeIdea}</AppText>
             </View>
           ))}
-          <TextButton label="Tutup" onPress={closeDialog} testID="home-idea-close" />
+          {/* A child who cannot read can open this dialog. */}
+          <RoundButton
+            icon="close"
+            palette={palettes.highlight}
+            accessibilityLabel="Tutup"
+            onPress={closeDialog}
+            style={styles.closeButton}
+            testID="home-idea-close"
+          />
         </Dialog>
       )}
     </>
@@ -91,4 +99,5 @@ const styles = StyleSheet.create({
     minHeight: HOME_IDEA_CARD_HEIGHT + radii.card - 2 * spacing.small,
   },
   texts: { flex: 1 },
+  closeButton: { alignSelf: 'center' },
 });
