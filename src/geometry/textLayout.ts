@@ -22,6 +22,13 @@ export function measureText(text: string): number {
   return width;
 }
 
+const BOLD_WIDTH_RATIO = 1.06;
+
+/** Width of `text` on one line in Lexend Bold, in em. */
+export function measureBoldText(text: string): number {
+  return measureText(text) * BOLD_WIDTH_RATIO;
+}
+
 export interface TextLayout {
   fontSize: number;
   lines: string[];

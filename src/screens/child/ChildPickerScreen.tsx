@@ -5,11 +5,11 @@ import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Dialog } from '@/components/Dialog';
 import { Mascot } from '@/components/Mascot';
-import { Picture } from '@/components/Picture';
 import { RaisedButton } from '@/components/RaisedButton';
 import { TextButton } from '@/components/TextButton';
 import { AVATAR_LABELS } from '@/data/avatars';
 import { CHILD_PICKER_UTTERANCE } from '@/data/narration/lines/profiles';
+import { measureBoldText } from '@/geometry/textLayout';
 import { useNarrationOnFocus } from '@/hooks/useNarrationOnFocus';
 import { useNarrator } from '@/hooks/useNarrator';
 import { useOperation } from '@/hooks/useOperation';
@@ -17,13 +17,18 @@ import { useProfiles } from '@/hooks/useProfiles';
 import { useStores } from '@/hooks/useStores';
 import type { ProfileId } from '@/profiles/profileDocument';
 import { ACTIVATION_FAILURE_MESSAGE } from '@/profiles/profileMessages';
-import { sceneColors } from '@/theme/scenery';
 import { getTextSize } from '@/theme/textSize';
 import { palettes, radii, spacing } from '@/theme/tokens';
+import { clampValue } from '@/utils/clampValue';
 import { ScreenCaption } from './ScreenCaption';
+import { WelcomeBackdrop } from './WelcomeBackdrop';
 
-/** A longer name is set smaller and may take two lines. */
-const MAX_SHORT_NAME_LENGTH = 9;
+/** A name shrinks to fit one line. Below a tenth of `tileWidth`, it takes two lines instead. */
+function getNameFontSize(name: string, tileWidth: number): number {
+  const oneLineSize = (tileWidth - 2 * spacing.small) / measureBoldText(name);
+  const twoLineSize = Math.min(oneLineSize * 1.85, tileWidth / 10);
+  return Math.floor(clampValue(oneLineSize, twoLineSize, tileWidth / 7.5));
+}
 
 export function ChildPickerScreen() {
   const navigation = useNavigation();
@@ -50,13 +55,7 @@ export function ChildPickerScreen() {
   }
 
   return (
-    <View style={styles.page} testID="child-picker">
-      <Picture
-        pictureKey={isLandscape ? 'welcome_scene_wide' : 'welcome_scene'}
-        contentFit="cover"
-        contentPosition="bottom"
-        style={StyleSheet.absoluteFill}
-      />
+    <WelcomeBackdrop testID="child-picker">
       <SafeAreaView style={[styles.content, { gap }]}>
         <Pressable
           accessibilityRole="button"
@@ -90,10 +89,7 @@ export function ChildPickerScreen() {
                 <AppText
                   variant="childTitle"
                   numberOfLines={2}
-                  style={[
-                    styles.name,
-                    getTextSize(tileWidth / (name.length > MAX_SHORT_NAME_LENGTH ? 10 : 7.5)),
-                  ]}
+                  style={[styles.name, getTextSize(getNameFontSize(name, tileWidth))]}
                 >
                   {name}
                 </AppText>
@@ -109,17 +105,16 @@ export function ChildPickerScreen() {
           <TextButton label="Mengerti" onPress={clearFailure} />
         </Dialog>
       )}
-    </View>
+    </WelcomeBackdrop>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: sceneColors.sky },
   content: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.small },
   prompt: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   title: { flex: 1 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   tile: { justifyContent: 'flex-end' },
-  nameBox: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: spacing.small },
+  nameBox: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: spacing.tiny },
   name: { textAlign: 'center' },
 });

@@ -12,9 +12,9 @@ import { getCaption } from '@/data/narration/caption';
 import { WELCOME_UTTERANCE } from '@/data/narration/lines/welcome';
 import { useNarrationStatus } from '@/hooks/useNarrationStatus';
 import { useStores } from '@/hooks/useStores';
-import { sceneColors } from '@/theme/scenery';
 import { palettes, spacing } from '@/theme/tokens';
 import { getTextSize } from '@/theme/textSize';
+import { WelcomeBackdrop } from './WelcomeBackdrop';
 
 const START_BUTTON_SCALE = 1.8;
 
@@ -35,13 +35,7 @@ export function WelcomeScreen() {
   }
 
   return (
-    <View style={styles.page} testID="welcome">
-      <Picture
-        pictureKey={isLandscape ? 'welcome_scene_wide' : 'welcome_scene'}
-        contentFit="cover"
-        contentPosition="bottom"
-        style={StyleSheet.absoluteFill}
-      />
+    <WelcomeBackdrop testID="welcome">
       <SafeAreaView style={styles.content}>
         <View
           accessible
@@ -77,12 +71,11 @@ export function WelcomeScreen() {
           />
         </View>
       </SafeAreaView>
-    </View>
+    </WelcomeBackdrop>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, overflow: 'hidden', backgroundColor: sceneColors.sky },
   content: {
     flex: 1,
     alignItems: 'center',

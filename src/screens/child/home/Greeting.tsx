@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { measureBoldText } from '@/geometry/textLayout';
 import { getTextSize } from '@/theme/textSize';
-import { colors, radii, shadows, spacing } from '@/theme/tokens';
+import { colors, radii, shadows } from '@/theme/tokens';
 import { clampValue } from '@/utils/clampValue';
 
-/** A generous mean advance of a Lexend Bold letter, in em. A still wider word wraps. */
-const LETTER_WIDTH = 0.74;
+const HORIZONTAL_PADDING_EM = 0.6;
+/** A word that is too wide at this size wraps. */
 const MIN_FONT_SIZE = 11;
 const TAIL_SIZE = 14;
 
@@ -19,14 +20,21 @@ interface GreetingProps {
 export function Greeting({ name, maxWidth, maxFontSize }: GreetingProps) {
   const text = `Halo, ${name}!`;
   // The text takes two lines at most, and its longest word must fit on one.
-  const lineLength = Math.max(text.length * 0.62, ...text.split(' ').map((word) => word.length));
-  const fittingFontSize = (maxWidth - 2 * spacing.inner) / (lineLength * LETTER_WIDTH);
+  const lineWidthEm = Math.max(
+    measureBoldText(text) * 0.7,
+    ...text.split(' ').map(measureBoldText),
+  );
+  const fittingFontSize = maxWidth / (lineWidthEm + 2 * HORIZONTAL_PADDING_EM);
   const fontSize = clampValue(Math.floor(fittingFontSize), MIN_FONT_SIZE, maxFontSize);
   return (
     <View
       style={[
         styles.bubble,
-        { maxWidth, paddingHorizontal: fontSize * 0.6, paddingVertical: fontSize * 0.45 },
+        {
+          maxWidth,
+          paddingHorizontal: fontSize * HORIZONTAL_PADDING_EM,
+          paddingVertical: fontSize * 0.45,
+        },
       ]}
     >
       <View style={styles.tail} />
