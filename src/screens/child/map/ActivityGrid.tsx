@@ -39,9 +39,17 @@ export function ActivityGrid({ unit, onSelect, onClose }: ActivityGridProps) {
   const cellWidth = Math.floor((panelWidth - GAP - 1) / columnCount) - GAP;
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      accessibilityLabel={`Pilih kegiatan ${unit.titleId}`}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
       <DoubleTapGuard>
         <View
+          onAccessibilityEscape={onClose}
           style={[
             styles.scrim,
             { paddingTop: insets.top + GAP, paddingBottom: insets.bottom + GAP },
