@@ -8,6 +8,8 @@ function getDisplayText({ clipKind, text }: Clip): string {
 }
 
 function getSeparator(clip: Clip, nextClip: Clip): string {
+  // A title has no final punctuation.
+  if (/\w$/.test(clip.text) && /^[A-Z].* .*[.!?]$/.test(nextClip.text)) return '. ';
   if (clip.clipKind === 'line' || /[.,!?]$/.test(clip.text)) return ' ';
   if (nextClip.clipKind === 'line') return /^[A-Z]/.test(nextClip.text) ? '. ' : ' ';
   return clip.clipKind === nextClip.clipKind && clip.clipKind !== 'word' ? ', ' : ' ';

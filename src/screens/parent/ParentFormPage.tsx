@@ -20,6 +20,9 @@ const MAX_MASCOT_SIZE = 176;
 
 interface ParentFormPageProps {
   title: string;
+  subtitle?: string;
+  /** Shown at the end of the header. */
+  headerPicture?: ReactNode;
   mascotPose: MascotPose;
   /** The height that the header and the form need. The mascot gets the remainder, if any. */
   reservedHeight: number;
@@ -32,6 +35,8 @@ interface ParentFormPageProps {
 /** A narrow, keyboard-safe page. Its back button is child-sized, since a child can get here. */
 export function ParentFormPage({
   title,
+  subtitle,
+  headerPicture,
   mascotPose,
   reservedHeight,
   onBack,
@@ -72,14 +77,21 @@ export function ParentFormPage({
             onPress={onBack}
             testID={`${testID}-back`}
           />
-          <AppText
-            variant="section"
-            accessibilityRole="header"
-            maxFontSizeMultiplier={MAX_TITLE_SCALE}
-            style={styles.title}
-          >
-            {title}
-          </AppText>
+          <View style={styles.title}>
+            <AppText
+              variant="section"
+              accessibilityRole="header"
+              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            >
+              {title}
+            </AppText>
+            {subtitle !== undefined && (
+              <AppText variant="caption" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+          {headerPicture}
         </View>
         <ScrollView
           ref={scrollViewRef}

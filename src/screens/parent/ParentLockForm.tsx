@@ -3,6 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { NarrationCaption, TYPICAL_CAPTION_HEIGHT } from '@/components/NarrationCaption';
+import { ParentsPicture } from '@/components/ParentsPicture';
 import { Picture } from '@/components/Picture';
 import { spellNumber } from '@/data/numberWords';
 import { useStores } from '@/hooks/useStores';
@@ -17,19 +19,24 @@ import { ParentFormPage } from './ParentFormPage';
 const PROMPT_FONT_FRACTION = 0.068;
 /** Keeps the prompt, the answer and the keys in view together. */
 const MAX_FONT_SCALE = 1.4;
+/** The header, the card and the keys. */
+const FORM_HEIGHT = 670;
 
 interface ParentLockFormProps {
+  /** The narrator's words, while they cannot be heard. */
+  caption?: string;
   onBack: () => void;
   onUnlock?: () => void;
 }
 
-export function ParentLockForm({ onBack, onUnlock }: ParentLockFormProps) {
+export function ParentLockForm({ caption, onBack, onUnlock }: ParentLockFormProps) {
   const { prompt, failureCount, cooldownSeconds, submitAnswer } = useStore(useStores().parentLock);
   const [digits, setDigits] = useState('');
-  const promptFontSize = Math.min(
-    typography.title.fontSize,
-    useWindowDimensions().width * PROMPT_FONT_FRACTION,
-  );
+  const { width, height } = useWindowDimensions();
+  const hasCaptionBubble = caption !== undefined && height >= FORM_HEIGHT + TYPICAL_CAPTION_HEIGHT;
+  // In a short window, a bubble would push the keys out of view.
+  const subtitle = hasCaptionBubble ? undefined : caption;
+  const promptFontSize = Math.min(typography.title.fontSize, width * PROMPT_FONT_FRACTION);
   const hasCooldown = cooldownSeconds > 0;
 
   function submitDigits() {
@@ -40,11 +47,14 @@ export function ParentLockForm({ onBack, onUnlock }: ParentLockFormProps) {
   return (
     <ParentFormPage
       title="Khusus orang tua"
+      subtitle={subtitle}
+      headerPicture={!subtitle && <ParentsPicture height={Math.min(width, height) * 0.12} />}
       mascotPose="think"
-      reservedHeight={670}
+      reservedHeight={FORM_HEIGHT + (hasCaptionBubble ? TYPICAL_CAPTION_HEIGHT : 0)}
       onBack={onBack}
       testID="parent-lock"
     >
+      {hasCaptionBubble && <NarrationCaption text={caption} isMuted={false} />}
       <Card>
         <View style={styles.instructionRow}>
           <Picture pictureKey="ui_padlock" size={44} />
@@ -71,7 +81,6 @@ export function ParentLockForm({ onBack, onUnlock }: ParentLockFormProps) {
             <View accessible role="timer" tabIndex={0}>
               <AppText
                 variant="section"
-
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
                 style={styles.centered}
                 testID="parent-lock-cooldown"
