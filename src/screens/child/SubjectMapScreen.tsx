@@ -2,6 +2,7 @@ import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TYPICAL_CAPTION_HEIGHT } from '@/components/NarrationCaption';
 import { getUnits } from '@/curriculum/catalog';
 import { GAME_TITLES } from '@/data/games';
 import { createLineClip } from '@/data/narration/clips';
@@ -13,6 +14,7 @@ import {
 import { SUBJECTS } from '@/data/subjects';
 import { useLockedContent } from '@/hooks/useLockedContent';
 import { useNarrationOnFocus } from '@/hooks/useNarrationOnFocus';
+import { useNarrationStatus } from '@/hooks/useNarrationStatus';
 import { useNarrator } from '@/hooks/useNarrator';
 import { useProgress } from '@/hooks/useProgress';
 import { useTierAccess } from '@/hooks/useTierAccess';
@@ -42,6 +44,7 @@ export function SubjectMapScreen({ route }: ScreenProps<'SubjectMap'>) {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const headerHeight = useMapHeaderHeight();
+  const captionHeight = useNarrationStatus().isMuted ? TYPICAL_CAPTION_HEIGHT : 0;
   const [gridUnit, setGridUnit] = useState<Unit>();
   const title = gameId ? GAME_TITLES[gameId] : SUBJECTS[subjectId].titleId;
   const instruction = useOpeningInstruction(subjectId);
@@ -95,7 +98,7 @@ export function SubjectMapScreen({ route }: ScreenProps<'SubjectMap'>) {
         openUnits={openUnits}
         progress={progress}
         width={width}
-        height={height - headerHeight - footerHeight}
+        height={height - headerHeight - captionHeight - footerHeight}
         onPressUnit={openUnit}
         onOpenActivities={openGrid}
       />

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Picture } from '@/components/Picture';
 import { mapColors, mapGeometry } from '@/theme/scenery';
@@ -25,6 +26,15 @@ interface SceneryProps {
   layout: MapLayout;
 }
 
+interface MapEndProps extends SceneryProps {
+  /** If false, the large picture is decoded after those of the first frame. */
+  isInitiallyVisible: boolean;
+}
+
+interface RowSceneryProps extends SceneryProps {
+  rowIndex: number;
+}
+
 /** One pixel taller than `height`, which hides rounding at fractional screen densities. */
 function getStripStyle(layout: MapLayout, unitWidth: number, height: number, isMirrored: boolean) {
   const width = unitWidth * layout.scale;
@@ -34,44 +44,61 @@ function getStripStyle(layout: MapLayout, unitWidth: number, height: number, isM
   ];
 }
 
-export function MapStart({ subjectId, layout }: SceneryProps) {
+export function MapStart({ subjectId, layout, isInitiallyVisible }: MapEndProps) {
+  const hasPicture = useDeferredValue(true, isInitiallyVisible);
   return (
     <View style={{ height: layout.startHeight }}>
-      <Picture
-        pictureKey={`map_${subjectId}_start`}
-        contentFit="fill"
-        style={getStripStyle(layout, mapGeometry.fullWidth, layout.startHeight, false)}
-      />
+      {hasPicture && (
+        <Picture
+          pictureKey={`map_${subjectId}_start`}
+          contentFit="fill"
+          style={getStripStyle(layout, mapGeometry.fullWidth, layout.startHeight, false)}
+        />
+      )}
     </View>
   );
 }
 
-export function RowScenery({ subjectId, layout, rowIndex }: SceneryProps & { rowIndex: number }) {
+export function RowRoad({ subjectId, layout, rowIndex }: RowSceneryProps) {
+  return (
+    <Picture
+      pictureKey={`map_${subjectId}_road`}
+      contentFit="fill"
+      style={getStripStyle(
+        layout,
+        mapGeometry.roadWidth,
+        layout.rowHeight,
+        getRowSide(rowIndex) > 0,
+      )}
+    />
+  );
+}
+
+export function RowLandmarks({ subjectId, layout, rowIndex }: RowSceneryProps) {
   const side = getRowSide(rowIndex);
   const maxDistance = layout.width / layout.scale / 2 + SPOT_MARGIN;
-  return (
-    <>
+  return SCENERY_SPOTS.filter(({ x }) => Math.abs(x) < maxDistance).map(
+    ({ x, y, names, shift }) => (
       <Picture
-        pictureKey={`map_${subjectId}_road`}
-        contentFit="fill"
-        style={getStripStyle(layout, mapGeometry.roadWidth, layout.rowHeight, side > 0)}
+        key={x}
+        pictureKey={`map_${subjectId}_${getCyclicElement(names, rowIndex + shift)}`}
+        style={[
+          getSquareStyle(layout, -side * x, y, mapGeometry.landmarkSize * layout.scale),
+          side * x > 0 && styles.mirrored,
+        ]}
       />
-      {SCENERY_SPOTS.filter(({ x }) => Math.abs(x) < maxDistance).map(({ x, y, names, shift }) => (
-        <Picture
-          key={x}
-          pictureKey={`map_${subjectId}_${getCyclicElement(names, rowIndex + shift)}`}
-          style={[
-            getSquareStyle(layout, -side * x, y, mapGeometry.landmarkSize * layout.scale),
-            side * x > 0 && styles.mirrored,
-          ]}
-        />
-      ))}
-    </>
+    ),
   );
 }
 
 /** Grows to fill the window below a short map. */
-export function MapFinish({ subjectId, layout, rowCount }: SceneryProps & { rowCount: number }) {
+export function MapFinish({
+  subjectId,
+  layout,
+  rowCount,
+  isInitiallyVisible,
+}: MapEndProps & { rowCount: number }) {
+  const hasPicture = useDeferredValue(true, isInitiallyVisible);
   return (
     <View style={[styles.growing, { minHeight: layout.finishHeight + 1 }]} testID="map-finish">
       <View
@@ -80,16 +107,18 @@ export function MapFinish({ subjectId, layout, rowCount }: SceneryProps & { rowC
           { top: layout.finishHeight - 1, backgroundColor: mapColors[subjectId].border },
         ]}
       />
-      <Picture
-        pictureKey={`map_${subjectId}_finish`}
-        contentFit="fill"
-        style={getStripStyle(
-          layout,
-          mapGeometry.fullWidth,
-          layout.finishHeight,
-          getRowSide(rowCount) > 0,
-        )}
-      />
+      {hasPicture && (
+        <Picture
+          pictureKey={`map_${subjectId}_finish`}
+          contentFit="fill"
+          style={getStripStyle(
+            layout,
+            mapGeometry.fullWidth,
+            layout.finishHeight,
+            getRowSide(rowCount) > 0,
+          )}
+        />
+      )}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { findNextUnit } from '@/progress/nextUnit';
@@ -41,6 +41,8 @@ export function UnitPath({
     height,
   );
   const [initialTarget] = useState(target);
+  // Each batch of off-screen rows would restart the deferred render of the visible ones.
+  const windowSize = useDeferredValue(5, 1);
   const listRef = useRef<FlatList<Unit>>(null);
   const hasScrolledRef = useRef(false);
   const isFocused = useIsFocused();
@@ -85,12 +87,23 @@ export function UnitPath({
       initialScrollIndex={initialTarget.firstRowIndex}
       initialNumToRender={initialTarget.visibleRowCount}
       maxToRenderPerBatch={3}
-      windowSize={5}
+      windowSize={windowSize}
       // The glow reaches into the neighboring row.
       removeClippedSubviews={false}
-      ListHeaderComponent={<MapStart subjectId={subjectId} layout={layout} />}
+      ListHeaderComponent={
+        <MapStart
+          subjectId={subjectId}
+          layout={layout}
+          isInitiallyVisible={initialTarget.offset < layout.startHeight}
+        />
+      }
       ListFooterComponent={
-        <MapFinish subjectId={subjectId} layout={layout} rowCount={units.length} />
+        <MapFinish
+          subjectId={subjectId}
+          layout={layout}
+          rowCount={units.length}
+          isInitiallyVisible={initialTarget.offset + height > getRowOffset(layout, units.length)}
+        />
       }
       ListFooterComponentStyle={styles.growing}
       contentContainerStyle={styles.growing}

@@ -10,7 +10,7 @@ import { getTextSize } from '@/theme/textSize';
 import { colors, palettes, radii, shadows, spacing, subjectPalettes } from '@/theme/tokens';
 import type { Unit } from '@/types/catalog';
 import { getRowSide, getSquareStyle, type MapLayout } from './mapLayout';
-import { RowScenery } from './MapScenery';
+import { RowLandmarks, RowRoad } from './MapScenery';
 import { UnitButton, type UnitState } from './UnitButton';
 
 // In map units.
@@ -27,17 +27,53 @@ interface UnitRowProps extends UnitState {
   onOpenActivities: (unit: Unit) => void;
 }
 
-/** Only the next step renders in the map's first frame; other rows follow without blocking input. */
+/** The first render holds the road and the next step's button. The rest follows without blocking input. */
 export function UnitRow(props: UnitRowProps) {
-  const isRendered = useDeferredValue(true, props.isNext);
+  const { unit, rowIndex, layout, onPress, isNext, isLocked, bestStars, completedCount } = props;
+  const isComplete = useDeferredValue(true, false);
+  const sceneryProps = { subjectId: unit.subjectId, layout, rowIndex };
+  const buttonSize = BUTTON_SIZE * layout.scale;
+  const unitX = getRowSide(rowIndex) * mapGeometry.unitOffsetX;
+  const hasButton = isComplete || isNext;
+
   return (
-    <View style={{ height: props.layout.rowHeight }}>
-      {isRendered && <RowContent {...props} />}
+    <View aria-busy={!isComplete} style={{ height: layout.rowHeight }}>
+      <RowRoad {...sceneryProps} />
+      {isComplete && <RowLandmarks {...sceneryProps} />}
+      <View
+        style={[
+          hasButton ? styles.centered : styles.buttonPlaceholder,
+          getSquareStyle(layout, unitX, mapGeometry.unitCenterY, buttonSize),
+        ]}
+      >
+        {isComplete && isNext && <Glow size={buttonSize * 1.7} />}
+        {hasButton && (
+          <UnitButton
+            unit={unit}
+            size={buttonSize}
+            onPress={() => onPress(unit)}
+            isNext={isNext}
+            isLocked={isLocked}
+            bestStars={bestStars}
+            completedCount={completedCount}
+          />
+        )}
+      </View>
+      {isComplete && <RowDetails {...props} />}
     </View>
   );
 }
 
-function RowContent({ unit, rowIndex, layout, onPress, onOpenActivities, ...state }: UnitRowProps) {
+/** The title, the mascot and the button of the activity grid. */
+function RowDetails({
+  unit,
+  rowIndex,
+  layout,
+  onOpenActivities,
+  isNext,
+  isLocked,
+  completedCount,
+}: UnitRowProps) {
   const targetSize = useChildTargetSize();
   const { scale } = layout;
   const { unitOffsetX, unitCenterY } = mapGeometry;
@@ -53,34 +89,22 @@ function RowContent({ unit, rowIndex, layout, onPress, onOpenActivities, ...stat
 
   return (
     <>
-      <RowScenery subjectId={unit.subjectId} layout={layout} rowIndex={rowIndex} />
-      <View
-        style={[styles.centered, getSquareStyle(layout, unitX, unitCenterY, BUTTON_SIZE * scale)]}
-      >
-        {state.isNext && <Glow size={BUTTON_SIZE * scale * 1.7} />}
-        <UnitButton
-          unit={unit}
-          size={BUTTON_SIZE * scale}
-          onPress={() => onPress(unit)}
-          {...state}
-        />
-      </View>
       {/* The button's label includes the title. */}
       <View
         aria-hidden
         style={[styles.titleBox, { left: titleLeft, width: titleWidth, top: TITLE_TOP * scale }]}
       >
-        <View style={[styles.titlePill, state.isLocked && styles.lockedTitlePill]}>
+        <View style={[styles.titlePill, isLocked && styles.lockedTitlePill]}>
           <AppText
             variant="childTitle"
             numberOfLines={2}
-            style={[styles.title, getTextSize(15 * scale), state.isLocked && styles.lockedTitle]}
+            style={[styles.title, getTextSize(15 * scale), isLocked && styles.lockedTitle]}
           >
             {unit.titleId}
           </AppText>
         </View>
       </View>
-      {state.isNext && (
+      {isNext && (
         <View
           style={[
             styles.mascot,
@@ -91,7 +115,7 @@ function RowContent({ unit, rowIndex, layout, onPress, onOpenActivities, ...stat
           <Mascot pose="point" size={MASCOT_SIZE * scale} />
         </View>
       )}
-      {!state.isLocked && state.completedCount > 0 && (
+      {!isLocked && completedCount > 0 && (
         <View style={getSquareStyle(layout, gridButtonX, unitCenterY + 28, targetSize)}>
           <RoundButton
             icon="grid"
@@ -108,6 +132,7 @@ function RowContent({ unit, rowIndex, layout, onPress, onOpenActivities, ...stat
 
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
+  buttonPlaceholder: { borderRadius: radii.full, backgroundColor: colors.card },
   mascot: { pointerEvents: 'none' },
   titleBox: { position: 'absolute', alignItems: 'center', pointerEvents: 'none' },
   titlePill: {

@@ -50,11 +50,9 @@ export function getScrollTarget(
   // The horizon stays in view while the row is well inside the first screenful.
   const isNearStart = getRowOffset(layout, rowIndex + 1.5) <= viewportHeight;
   const offset = isNearStart ? 0 : clampValue(centeredOffset, 0, maxOffset);
-  return {
-    offset,
-    firstRowIndex: Math.max(0, Math.floor((offset - startHeight) / rowHeight)),
-    visibleRowCount: Math.ceil(viewportHeight / rowHeight) + 1,
-  };
+  const firstRowIndex = Math.max(0, Math.floor((offset - startHeight) / rowHeight));
+  const endRowIndex = Math.ceil((offset + viewportHeight - startHeight) / rowHeight);
+  return { offset, firstRowIndex, visibleRowCount: Math.max(1, endRowIndex - firstRowIndex) };
 }
 
 /** Positions a square of `size` pixels around a point in map units, measured from a row's top middle. */
