@@ -1,8 +1,8 @@
 /** Pictures load lazily, so those outside the window or on a covered screen never complete. */
 export async function waitForPictures(page) {
-  // A map row is busy until its deferred pictures have mounted.
+  // A list is busy until its deferred pictures have mounted. A busy stage only ignores input.
   await page.waitForFunction(
-    () => !document.querySelector('[data-testid="map-scroll"] [aria-busy="true"]'),
+    () => !document.querySelector('[aria-busy="true"]:not([data-testid^="activity-"])'),
   );
   await page.waitForFunction(() =>
     [...document.images].every((image) => {
