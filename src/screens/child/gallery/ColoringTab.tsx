@@ -34,7 +34,7 @@ export function ColoringTab({ width }: { width: number }) {
   useNarrationOnFocus([colorings.length > 0 ? REWARD_LINES.colorings : REWARD_LINES.noColorings]);
 
   if (colorings.length === 0) {
-    const size = Math.min(width * 0.52, height * 0.4);
+    const size = Math.min(width * 0.52, height * 0.3);
     return (
       <ScrollView
         testID="colorings-empty"

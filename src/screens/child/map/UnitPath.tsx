@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useIsFirstFrame } from '@/components/useIsFirstFrame';
 import { findNextUnit } from '@/progress/nextUnit';
 import type { Progress } from '@/progress/progressDocument';
 import { getUnitProgress } from '@/progress/unitProgress';
@@ -41,8 +42,7 @@ export function UnitPath({
     height,
   );
   const [initialTarget] = useState(target);
-  // Each batch of off-screen rows would restart the deferred render of the visible ones.
-  const windowSize = useDeferredValue(5, 1);
+  const windowSize = useIsFirstFrame() ? 1 : 5;
   const listRef = useRef<FlatList<Unit>>(null);
   const hasScrolledRef = useRef(false);
   const isFocused = useIsFocused();

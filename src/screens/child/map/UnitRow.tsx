@@ -1,10 +1,10 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Glow } from '@/components/Glow';
 import { Mascot } from '@/components/Mascot';
 import { RoundButton } from '@/components/RoundButton';
 import { useChildTargetSize } from '@/components/useChildTargetSize';
+import { useIsFirstFrame } from '@/components/useIsFirstFrame';
 import { mapGeometry } from '@/theme/scenery';
 import { getTextSize } from '@/theme/textSize';
 import { colors, palettes, radii, shadows, spacing, subjectPalettes } from '@/theme/tokens';
@@ -30,7 +30,7 @@ interface UnitRowProps extends UnitState {
 /** The first render holds the road and the next step's button. The rest follows without blocking input. */
 export function UnitRow(props: UnitRowProps) {
   const { unit, rowIndex, layout, onPress, isNext, isLocked, bestStars, completedCount } = props;
-  const isComplete = useDeferredValue(true, false);
+  const isComplete = !useIsFirstFrame();
   const sceneryProps = { subjectId: unit.subjectId, layout, rowIndex };
   const buttonSize = BUTTON_SIZE * layout.scale;
   const unitX = getRowSide(rowIndex) * mapGeometry.unitOffsetX;
